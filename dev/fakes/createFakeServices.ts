@@ -1,0 +1,12 @@
+import type { Services } from '../../src/services/types';
+import { FakeDatePicker } from './FakeDatePicker';
+import { FakeMapView } from './FakeMapView';
+
+export function createFakeServices(overrides: Partial<Services> = {}): Services {
+  return {
+    apiUrl: 'http://api.test',
+    MapView: FakeMapView,
+    DatePicker: FakeDatePicker,
+    ...overrides,
+  };
+}

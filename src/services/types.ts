@@ -1,0 +1,11 @@
+import type { ComponentType } from 'react';
+
+import type { DatePickerProps } from './datePicker/types';
+import type { MapViewProps } from './map/types';
+
+/** What an entry point hands to the app: the capabilities that need a stand-in off the phone. */
+export interface Services {
+  apiUrl: string;
+  MapView: ComponentType<MapViewProps>;
+  DatePicker: ComponentType<DatePickerProps>;
+}
