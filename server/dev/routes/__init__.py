@@ -1,0 +1,9 @@
+"""Routes of the development server alone, with which end-to-end tests arrange and inspect state."""
+
+from fastapi import APIRouter
+
+from dev.routes import listings, state
+
+router = APIRouter(prefix="/dev", tags=["dev"])
+router.include_router(state.router)
+router.include_router(listings.router)

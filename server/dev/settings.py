@@ -1,0 +1,19 @@
+from pathlib import Path
+
+from pydantic import HttpUrl, PostgresDsn
+
+from puddlehop.settings import MediaSettings, Settings
+
+SERVER_DIRECTORY = Path(__file__).parent.parent
+
+
+class DevSettings(Settings, MediaSettings):
+    """The production settings with defaults for a developer's machine."""
+
+    database_url: PostgresDsn = PostgresDsn("postgresql://127.0.0.1/puddlehop_dev")
+    media_directory: Path = SERVER_DIRECTORY / "var" / "media"
+    public_url: HttpUrl = HttpUrl("http://localhost:8000")
+    # All interfaces, so that a phone on the same network reaches the server.
+    host: str = "0.0.0.0"
+    port: int = 8000
+    seed_data: bool = True

@@ -1,0 +1,34 @@
+from uuid import UUID
+
+from fastapi import APIRouter
+
+from puddlehop.activities import service
+from puddlehop.activities.dependencies import RequestCardContext
+from puddlehop.activities.schemas import ActivityCard, ActivityDetail, SessionSummary
+from puddlehop.activities.sessions import list_upcoming_sessions
+from puddlehop.dependencies import CurrentTime, Database
+from puddlehop.pagination import Page
+
+router = APIRouter(tags=["activities"])
+
+
+@router.get("/activities/{activity_id}")
+async def get_activity(
+    activity_id: UUID, database: Database, context: RequestCardContext
+) -> ActivityDetail:
+    return await service.get_activity_detail(database, activity_id, context)
+
+
+@router.get("/activities/{activity_id}/sessions")
+async def list_activity_sessions(
+    activity_id: UUID, database: Database, now: CurrentTime, cursor: str | None = None
+) -> Page[SessionSummary]:
+    activity = await service.get_published_activity(database, activity_id)
+    return await list_upcoming_sessions(database, activity, cursor, now)
+
+
+@router.get("/providers/{provider_id}/activities")
+async def list_provider_activities(
+    provider_id: UUID, database: Database, context: RequestCardContext, cursor: str | None = None
+) -> Page[ActivityCard]:
+    return await service.list_provider_activities(database, provider_id, cursor, context)

@@ -1,0 +1,71 @@
+from datetime import datetime
+from enum import StrEnum
+from uuid import UUID
+
+from pydantic import Field
+
+from puddlehop.activities.enums import ActivityStatus, Amenity, Category, Participant, Setting
+from puddlehop.activities.opening_hours import OpeningPeriod
+from puddlehop.providers.schemas import ProviderProfile
+from puddlehop.schemas import ApiModel
+
+
+class AvailabilityKind(StrEnum):
+    SESSION = "session"
+    FULLY_BOOKED = "fullyBooked"
+    OPEN_NOW = "openNow"
+    OPENS_LATER = "opensLater"
+    NO_DATES = "noDates"
+
+
+class Availability(ApiModel):
+    """The next session with seats or the next opening period, with the venue's offset."""
+
+    kind: AvailabilityKind
+    starts_at: datetime | None = None
+    ends_at: datetime | None = None
+
+
+class ActivityCard(ApiModel):
+    id: UUID
+    title: str
+    category: Category
+    participants: list[Participant]
+    age_min: int
+    age_max: int
+    age_min_months: int
+    age_max_months: int
+    price_cents: int
+    currency: str
+    setting: Setting
+    amenities: list[Amenity]
+    lat: float
+    lng: float
+    photo_url: str = Field(description="The first photo, in card size")
+    rating_avg: float
+    rating_count: int
+    distance_km: float | None = Field(description="Null when the request has no lat and lng")
+    availability: Availability
+
+
+class ActivityDetail(ActivityCard):
+    status: ActivityStatus
+    provider_id: UUID
+    provider: ProviderProfile
+    description: str
+    address: str
+    time_zone: str
+    url: str | None
+    photo_urls: list[str]
+    opening_hours: list[OpeningPeriod]
+    created_at: datetime
+
+
+class SessionSummary(ApiModel):
+    id: UUID
+    activity_id: UUID
+    starts_at: datetime
+    ends_at: datetime
+    capacity: int
+    booked: int
+    seats_left: int

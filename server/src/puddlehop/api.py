@@ -1,0 +1,35 @@
+"""The HTTP interface: every router, and the conventions that they share."""
+
+from fastapi import FastAPI
+from pydantic.alias_generators import to_camel
+
+from puddlehop import health
+from puddlehop.activities.router import router as activities_router
+from puddlehop.body_limit import BodyLimitMiddleware
+from puddlehop.curation.router import router as curation_router
+from puddlehop.errors import ErrorResponse, register_error_handlers
+from puddlehop.media.router import router as media_router
+from puddlehop.providers.router import router as providers_router
+
+ROUTERS = [
+    health.router,
+    media_router,
+    providers_router,
+    activities_router,
+    curation_router,
+]
+
+
+def create_api() -> FastAPI:
+    """Build the routes without connecting them to anything; `create_app` does that."""
+    api = FastAPI(
+        title="Puddlehop API",
+        version="1.0.0",
+        responses={"4XX": {"model": ErrorResponse}},
+        generate_unique_id_function=lambda route: to_camel(route.name),
+    )
+    api.add_middleware(BodyLimitMiddleware)
+    register_error_handlers(api)
+    for router in ROUTERS:
+        api.include_router(router)
+    return api

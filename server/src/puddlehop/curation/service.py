@@ -1,0 +1,129 @@
+from datetime import date, datetime
+from uuid import UUID
+from zoneinfo import ZoneInfo
+
+from sqlalchemy import any_, func, select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from puddlehop.activities.cards import CardContext, load_activity_cards
+from puddlehop.activities.enums import ActivityStatus
+from puddlehop.activities.models import Activity
+from puddlehop.curation.models import BestOfList, Campaign
+from puddlehop.curation.schemas import BestOfListDetail, CampaignBanner, CampaignDetail
+from puddlehop.errors import NotFoundError
+from puddlehop.geo.coordinates import Coordinates, build_distance_km
+from puddlehop.media.images import PhotoSize
+from puddlehop.media.service import build_photo_url
+
+HOME_LIST_CARD_COUNT = 6
+
+
+class ListNotFoundError(NotFoundError):
+    code = "list_not_found"
+
+
+class CampaignNotFoundError(NotFoundError):
+    code = "campaign_not_found"
+
+
+async def get_local_date(database: AsyncSession, center: Coordinates | None, now: datetime) -> date:
+    """Return today's date at `center`, or in UTC when the request names no position."""
+    return now.astimezone(ZoneInfo("UTC")).date()
+
+
+async def list_active_campaigns(
+    database: AsyncSession, today: date, public_url: str
+) -> list[CampaignBanner]:
+    published_count = (
+        select(func.count())
+        .where(Activity.id == any_(Campaign.activity_ids))
+        .where(Activity.status == ActivityStatus.PUBLISHED)
+        .correlate(Campaign)
+        .scalar_subquery()
+    )
+    rows = await database.execute(
+        select(Campaign, published_count)
+        .where(Campaign.starts_on <= today, Campaign.ends_on >= today)
+        .order_by(Campaign.starts_on.desc(), Campaign.id)
+    )
+    return [build_banner(campaign, count, public_url) for campaign, count in rows]
+
+
+async def get_campaign(
+    database: AsyncSession, campaign_id: UUID, context: CardContext
+) -> CampaignDetail:
+    today = await get_local_date(database, context.center, context.now)
+    campaign = await database.get(Campaign, campaign_id)
+    if campaign is None or not campaign.starts_on <= today <= campaign.ends_on:
+        raise CampaignNotFoundError(f"campaign_id={campaign_id} is not running on {today}")
+    cards = await load_activity_cards(database, campaign.activity_ids, context)
+    return CampaignDetail(
+        **dict(build_banner(campaign, len(cards), context.public_url)),
+        activities=sorted(cards, key=lambda card: card.distance_km or 0),
+    )
+
+
+def build_banner(campaign: Campaign, activity_count: int, public_url: str) -> CampaignBanner:
+    return CampaignBanner(
+        id=campaign.id,
+        title=campaign.title,
+        description=campaign.description,
+        image_url=build_photo_url(public_url, campaign.photo_id, PhotoSize.FULL),
+        starts_on=campaign.starts_on,
+        ends_on=campaign.ends_on,
+        activity_count=activity_count,
+    )
+
+
+async def list_regional_lists(
+    database: AsyncSession, center: Coordinates, today: date, context: CardContext
+) -> list[BestOfListDetail]:
+    """Return the lists that cover `center` today, nearest first, each with its first cards."""
+    distance_km = build_distance_km(center, BestOfList.region_lat, BestOfList.region_lng)
+    result = await database.scalars(
+        select(BestOfList)
+        .where(
+            distance_km <= BestOfList.radius_km,
+            func.coalesce(BestOfList.starts_on, today) <= today,
+            func.coalesce(BestOfList.ends_on, today) >= today,
+        )
+        .order_by(distance_km, BestOfList.title, BestOfList.id)
+    )
+    return [
+        detail.model_copy(update={"activities": detail.activities[:HOME_LIST_CARD_COUNT]})
+        for detail in await build_list_details(database, list(result), context)
+        if detail.activities
+    ]
+
+
+async def get_best_of_list(
+    database: AsyncSession, list_id: UUID, context: CardContext
+) -> BestOfListDetail:
+    today = await get_local_date(database, context.center, context.now)
+    best_of_list = await database.get(BestOfList, list_id)
+    if best_of_list is None or not (
+        (best_of_list.starts_on or today) <= today <= (best_of_list.ends_on or today)
+    ):
+        raise ListNotFoundError(f"list_id={list_id} is not shown on {today}")
+    [detail] = await build_list_details(database, [best_of_list], context)
+    return detail
+
+
+async def build_list_details(
+    database: AsyncSession, best_of_lists: list[BestOfList], context: CardContext
+) -> list[BestOfListDetail]:
+    all_ids = [activity_id for each in best_of_lists for activity_id in each.activity_ids]
+    cards_by_id = {card.id: card for card in await load_activity_cards(database, all_ids, context)}
+    details = []
+    for best_of_list in best_of_lists:
+        cards = [cards_by_id[key] for key in best_of_list.activity_ids if key in cards_by_id]
+        details.append(
+            BestOfListDetail(
+                id=best_of_list.id,
+                title=best_of_list.title,
+                description=best_of_list.description,
+                activity_count=len(cards),
+                activities=cards,
+            )
+        )
+    return details

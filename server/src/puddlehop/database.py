@@ -1,0 +1,74 @@
+"""The SQLAlchemy base class, column types and connection set-up."""
+
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+from datetime import datetime
+from enum import StrEnum
+from typing import Annotated, Any, ClassVar
+from uuid import UUID, uuid4
+
+from pydantic import PostgresDsn
+from sqlalchemy import DateTime, Enum, MetaData, Text, make_url
+from sqlalchemy.ext.asyncio import (
+    AsyncEngine,
+    AsyncSession,
+    async_sessionmaker,
+    create_async_engine,
+)
+from sqlalchemy.orm import DeclarativeBase, mapped_column
+
+SessionFactory = async_sessionmaker[AsyncSession]
+PrimaryKey = Annotated[UUID, mapped_column(primary_key=True, default=uuid4)]
+
+
+def build_enum_type(enum_class: type[StrEnum]) -> Enum:
+    """Store the members of `enum_class` as text, so that a new member needs no migration."""
+    return Enum(
+        enum_class,
+        native_enum=False,
+        length=32,
+        values_callable=lambda members: [member.value for member in members],
+    )
+
+
+class Base(DeclarativeBase):
+    metadata = MetaData(
+        naming_convention={
+            "pk": "pk_%(table_name)s",
+            "fk": "fk_%(table_name)s_%(column_0_name)s",
+            "uq": "uq_%(table_name)s_%(column_0_N_name)s",
+            "ix": "ix_%(table_name)s_%(column_0_N_name)s",
+            "ck": "ck_%(table_name)s_%(constraint_name)s",
+        }
+    )
+    type_annotation_map: ClassVar[dict[Any, Any]] = {
+        str: Text,
+        datetime: DateTime(timezone=True),
+        StrEnum: build_enum_type(StrEnum),
+    }
+
+
+def create_database_engine(database_url: PostgresDsn) -> AsyncEngine:
+    return create_async_engine(
+        make_url(str(database_url)).set(drivername="postgresql+asyncpg"),
+        pool_size=10,
+        max_overflow=0,
+        # Parameters hold users' text and coordinates, which must stay out of logs.
+        hide_parameters=True,
+    )
+
+
+def create_session_factory(engine: AsyncEngine) -> SessionFactory:
+    return async_sessionmaker(engine, expire_on_commit=False)
+
+
+@asynccontextmanager
+async def open_database(database_url: PostgresDsn) -> AsyncIterator[AsyncSession]:
+    """Yield a session for a one-off command, and commit unless the block raises."""
+    engine = create_database_engine(database_url)
+    try:
+        async with create_session_factory(engine)() as database:
+            yield database
+            await database.commit()
+    finally:
+        await engine.dispose()

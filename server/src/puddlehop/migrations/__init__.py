@@ -1,0 +1,19 @@
+from alembic import command
+from alembic.config import Config
+from pydantic import PostgresDsn
+from sqlalchemy.orm import Session
+
+from puddlehop.database import open_database
+
+
+def build_alembic_config(database: Session) -> Config:
+    config = Config(attributes={"connection": database.connection()})
+    config.set_main_option("script_location", "puddlehop:migrations")
+    return config
+
+
+async def migrate_database(database_url: PostgresDsn) -> None:
+    """Apply the pending migrations in one transaction."""
+    async with open_database(database_url) as database:
+        config = await database.run_sync(build_alembic_config)
+        await database.run_sync(lambda _: command.upgrade(config, "head"))
