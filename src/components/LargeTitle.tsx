@@ -1,0 +1,35 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { spacing } from '../theme';
+import { Text } from './Text';
+
+interface LargeTitleProps {
+  title: string;
+  /** The small line above the title. */
+  overline?: string;
+  actions?: ReactNode;
+}
+
+export function LargeTitle({ title, overline, actions }: LargeTitleProps) {
+  return (
+    <View style={styles.row}>
+      <View style={styles.titles}>
+        {overline ? (
+          <Text variant="label" color="textSecondary">
+            {overline}
+          </Text>
+        ) : null}
+        <Text role="heading" variant="title" maxFontSizeMultiplier={1.5}>
+          {title}
+        </Text>
+      </View>
+      {actions}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  titles: { flexGrow: 1, flexShrink: 1 },
+});

@@ -1,0 +1,39 @@
+import { Children, type PropsWithChildren } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { spacing } from '../theme';
+import { Card } from './Card';
+import { Divider } from './Divider';
+import { Text } from './Text';
+
+interface ListGroupProps extends PropsWithChildren {
+  title?: string;
+  /** Places the rows directly on the parent, without a card. */
+  plain?: boolean;
+}
+
+/** Rows separated by dividers. */
+export function ListGroup({ title, plain, children }: ListGroupProps) {
+  const rows = Children.map(Children.toArray(children), (row, rowIndex) => (
+    <>
+      {rowIndex > 0 && <Divider />}
+      {row}
+    </>
+  ));
+
+  return (
+    <View style={styles.group}>
+      {title ? (
+        <Text role="heading" variant="label" weight="semibold" color="textSecondary">
+          {title}
+        </Text>
+      ) : null}
+      {plain ? <View>{rows}</View> : <Card style={styles.card}>{rows}</Card>}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  group: { gap: spacing.sm },
+  card: { paddingVertical: spacing.xs },
+});

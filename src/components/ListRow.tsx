@@ -1,0 +1,86 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { spacing } from '../theme';
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+interface ListRowProps {
+  title: string;
+  subtitle?: string;
+  /** The current value of a setting, shown at the right. */
+  value?: string;
+  icon?: IconName;
+  leading?: ReactNode;
+  /** Replaces the chevron of a pressable row. */
+  trailing?: ReactNode;
+  destructive?: boolean;
+  disabled?: boolean;
+  onPress?: () => void;
+}
+
+export function ListRow({
+  title,
+  subtitle,
+  value,
+  icon,
+  leading,
+  trailing,
+  destructive,
+  disabled,
+  onPress,
+}: ListRowProps) {
+  const content = (
+    <>
+      {icon && <Icon name={icon} size={22} color={destructive ? 'error' : 'textSecondary'} />}
+      {leading}
+      <View style={styles.titles}>
+        <Text
+          weight={subtitle || leading ? 'medium' : 'regular'}
+          color={destructive ? 'error' : 'text'}
+        >
+          {title}
+        </Text>
+        {subtitle ? (
+          <Text variant="caption" color="textMuted">
+            {subtitle}
+          </Text>
+        ) : null}
+      </View>
+      {value ? (
+        <Text variant="label" color="textMuted" align="right" style={styles.value}>
+          {value}
+        </Text>
+      ) : null}
+      {trailing ??
+        (onPress && !destructive && <Icon name="chevron-right" size={20} color="textMuted" />)}
+    </>
+  );
+
+  if (!onPress) {
+    return <View style={styles.row}>{content}</View>;
+  }
+  return (
+    <Touchable
+      aria-label={[title, subtitle, value].filter(Boolean).join(', ')}
+      disabled={disabled}
+      onPress={onPress}
+      style={styles.row}
+    >
+      {content}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: 48,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingVertical: spacing.md,
+  },
+  titles: { flex: 1 },
+  value: { maxWidth: '50%' },
+});

@@ -1,0 +1,16 @@
+export const stateImages = {
+  bookingConfirmed: require('../../assets/states/booking-confirmed.png'),
+  bookingFailed: require('../../assets/states/booking-failed.png'),
+  error: require('../../assets/states/error.png'),
+  location: require('../../assets/states/location.png'),
+  moderationClear: require('../../assets/states/moderation-clear.png'),
+  noActivities: require('../../assets/states/no-activities.png'),
+  noBookings: require('../../assets/states/no-bookings.png'),
+  noMessages: require('../../assets/states/no-messages.png'),
+  noPlans: require('../../assets/states/no-plans.png'),
+  noResults: require('../../assets/states/no-results.png'),
+  noReviews: require('../../assets/states/no-reviews.png'),
+  noSaved: require('../../assets/states/no-saved.png'),
+  offline: require('../../assets/states/offline.png'),
+  signIn: require('../../assets/states/sign-in.png'),
+} satisfies Record<string, number>;

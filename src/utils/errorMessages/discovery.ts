@@ -1,0 +1,6 @@
+export const discoveryErrorMessages = {
+  activity_not_found: 'This activity is no longer listed.',
+  provider_not_found: 'This provider is no longer listed.',
+  list_not_found: 'This list is no longer available.',
+  campaign_not_found: 'This collection is no longer available.',
+};

@@ -1,0 +1,21 @@
+import { commonErrorMessages } from './common';
+import { discoveryErrorMessages } from './discovery';
+
+const errorMessages: Record<string, string> = {
+  ...commonErrorMessages,
+  ...discoveryErrorMessages,
+};
+
+const DEFAULT_MESSAGE = 'Something went wrong. Please try again.';
+
+/** The user-facing text for any thrown value. The server's technical `message` is never shown. */
+export function getErrorMessage(error: unknown): string {
+  return (
+    (error instanceof Error && 'code' in error && errorMessages[String(error.code)]) ||
+    DEFAULT_MESSAGE
+  );
+}
+
+export function isNotFoundError(error: unknown): boolean {
+  return error instanceof Error && 'status' in error && error.status === 404;
+}
