@@ -63,12 +63,17 @@ module.exports = defineConfig([
     },
   },
   {
+    // These files run in Node, where Metro does not inline environment variables.
+    files: ['app.config.ts', 'scripts/**', 'e2e/**'],
+    rules: { 'expo/no-dynamic-env-var': 'off', 'expo/no-env-var-destructuring': 'off' },
+  },
+  {
     // Playwright fixtures destructure their dependencies, even when they have none.
     files: ['e2e/**'],
     rules: { 'no-empty-pattern': 'off' },
   },
   {
-    files: ['*.config.js'],
+    files: ['**/*.config.js'],
     languageOptions: { globals: { __dirname: 'readonly' } },
   },
 ]);
