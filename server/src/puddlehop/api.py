@@ -8,11 +8,13 @@ from puddlehop.activities.router import router as activities_router
 from puddlehop.body_limit import BodyLimitMiddleware
 from puddlehop.curation.router import router as curation_router
 from puddlehop.errors import ErrorResponse, register_error_handlers
+from puddlehop.geo.router import router as geo_router
 from puddlehop.media.router import router as media_router
 from puddlehop.providers.router import router as providers_router
 
 ROUTERS = [
     health.router,
+    geo_router,
     media_router,
     providers_router,
     activities_router,
