@@ -3,7 +3,7 @@
 from sqlalchemy import BigInteger, ColumnElement, case, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from puddlehop.geo.models import City, CityName, build_prefix_filter
+from puddlehop.geo.models import IS_LARGE_CITY_NAME, City, CityName, build_prefix_filter
 from puddlehop.geo.query import LocationQuery, has_qualifier
 
 # With the hint US, "Birmingham" is in Alabama but "Paris" is still in France.
@@ -13,7 +13,6 @@ EXACT_MATCH_FACTOR = 10
 MIN_ALTERNATE_PREFIX_LENGTH = 5
 # One or two letters match up to 30,000 names; only large cities among them are ranked.
 MAX_SHORT_PREFIX_LENGTH = 2
-MIN_SHORT_PREFIX_WEIGHT = 20_000
 
 
 def build_rank(country: str | None) -> ColumnElement[int]:
@@ -53,7 +52,7 @@ async def find_cities_by_prefix(
     if len(prefix) < MIN_ALTERNATE_PREFIX_LENGTH:
         names = names.where(CityName.is_primary | is_exact)
     if len(prefix) <= MAX_SHORT_PREFIX_LENGTH:
-        names = names.where((CityName.weight >= MIN_SHORT_PREFIX_WEIGHT) | is_exact)
+        names = names.where(IS_LARGE_CITY_NAME)
     best_names = names.order_by(rank.desc(), CityName.city_id).limit(limit).subquery()
     cities = await database.scalars(
         select(City)

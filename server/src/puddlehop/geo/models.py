@@ -1,4 +1,4 @@
-from sqlalchemy import ColumnElement, Index, SQLColumnExpression, Text, func
+from sqlalchemy import ColumnElement, Index, SQLColumnExpression, Text, func, literal_column
 from sqlalchemy.orm import Mapped, mapped_column
 
 from puddlehop.database import Base
@@ -62,6 +62,11 @@ class CityName(Base):
     is_primary: Mapped[bool]
     # The city's population, or a tenth of it for an alternate name.
     weight: Mapped[int]
+
+
+# A literal, because PostgreSQL cannot match a bound parameter to a partial index.
+IS_LARGE_CITY_NAME = CityName.weight >= literal_column("50000")
+Index("ix_geo_city_names_large", CityName.search_key, postgresql_where=IS_LARGE_CITY_NAME)
 
 
 class PostalCode(Place, Base):

@@ -26,6 +26,12 @@ def upgrade() -> None:
         [sa.literal_column("point(lng, lat)")],
         postgresql_using="gist",
     )
+    op.create_index(
+        "ix_geo_city_names_large",
+        "geo_city_names",
+        ["search_key"],
+        postgresql_where=sa.text("weight >= 50000"),
+    )
 
 
 def create_tables() -> None:
