@@ -12,6 +12,7 @@ from puddlehop.curation.models import BestOfList, Campaign
 from puddlehop.curation.schemas import BestOfListDetail, CampaignBanner, CampaignDetail
 from puddlehop.errors import NotFoundError
 from puddlehop.geo.coordinates import Coordinates, build_distance_km
+from puddlehop.geo.nearest import get_time_zone
 from puddlehop.media.images import PhotoSize
 from puddlehop.media.service import build_photo_url
 
@@ -28,7 +29,8 @@ class CampaignNotFoundError(NotFoundError):
 
 async def get_local_date(database: AsyncSession, center: Coordinates | None, now: datetime) -> date:
     """Return today's date at `center`, or in UTC when the request names no position."""
-    return now.astimezone(ZoneInfo("UTC")).date()
+    time_zone = await get_time_zone(database, center) if center else "UTC"
+    return now.astimezone(ZoneInfo(time_zone)).date()
 
 
 async def list_active_campaigns(
