@@ -1,7 +1,7 @@
 from datetime import timedelta
 from http import HTTPStatus
 
-from fastapi import APIRouter
+from fastapi import APIRouter, Request
 
 from dev.databases import delete_all_rows
 from dev.dependencies import AppFakes
@@ -22,5 +22,6 @@ async def reset_state(database: Database, fakes: AppFakes) -> None:
 
 
 @router.post("/clock/advance", status_code=HTTPStatus.NO_CONTENT)
-async def advance_clock(body: ClockAdvance, fakes: AppFakes) -> None:
+async def advance_clock(body: ClockAdvance, fakes: AppFakes, request: Request) -> None:
     fakes.clock.advance(timedelta(seconds=body.seconds))
+    await request.app.state.job_runner.run_due_jobs()

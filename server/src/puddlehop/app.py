@@ -1,3 +1,4 @@
+import asyncio
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 
@@ -6,16 +7,22 @@ from fastapi import FastAPI
 from puddlehop.adapters import Adapters
 from puddlehop.api import create_api
 from puddlehop.database import create_database_engine, create_session_factory
+from puddlehop.jobs.runner import JobRunner
 from puddlehop.settings import Settings
 
 
 def create_app(settings: Settings, adapters: Adapters) -> FastAPI:
     """Connect the API to its database and adapters."""
     engine = create_database_engine(settings.database_url)
+    session_factory = create_session_factory(engine)
+    job_runner = JobRunner(session_factory, adapters, settings.public_origin)
 
     @asynccontextmanager
     async def manage_resources(_app: FastAPI) -> AsyncIterator[None]:
+        polling_task = asyncio.create_task(job_runner.poll_forever())
         yield
+        polling_task.cancel()
+        await asyncio.wait([polling_task])
         await engine.dispose()
 
     app = create_api()
@@ -23,5 +30,6 @@ def create_app(settings: Settings, adapters: Adapters) -> FastAPI:
     app.state.settings = settings
     app.state.adapters = adapters
     app.state.engine = engine
-    app.state.session_factory = create_session_factory(engine)
+    app.state.session_factory = session_factory
+    app.state.job_runner = job_runner
     return app

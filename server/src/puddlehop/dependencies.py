@@ -4,18 +4,23 @@ from collections.abc import AsyncIterator
 from datetime import datetime
 from typing import Annotated
 
-from fastapi import Depends
+from fastapi import BackgroundTasks, Depends
 from fastapi.requests import HTTPConnection
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from puddlehop.adapters import Adapters
+from puddlehop.jobs.definitions import HAS_DUE_JOB
 from puddlehop.settings import Settings
 
 
-async def get_database(connection: HTTPConnection) -> AsyncIterator[AsyncSession]:
+async def get_database(
+    connection: HTTPConnection, background_tasks: BackgroundTasks
+) -> AsyncIterator[AsyncSession]:
     async with connection.app.state.session_factory() as database:
         yield database
         await database.commit()
+        if database.info.get(HAS_DUE_JOB):
+            background_tasks.add_task(connection.app.state.job_runner.run_due_jobs)
 
 
 async def get_adapters(connection: HTTPConnection) -> Adapters:
@@ -30,7 +35,7 @@ async def get_current_time(connection: HTTPConnection) -> datetime:
 async def get_public_url(connection: HTTPConnection) -> str:
     """Return the server's address as clients see it, without a trailing slash."""
     settings: Settings = connection.app.state.settings
-    return str(settings.public_url).rstrip("/")
+    return settings.public_origin
 
 
 # The function scope commits before the response is sent, so a failed commit is never a 200.

@@ -20,6 +20,10 @@ class MediaSettings(BaseSettings):
 class Settings(DatabaseSettings):
     public_url: HttpUrl
 
+    @property
+    def public_origin(self) -> str:
+        return str(self.public_url).rstrip("/")
+
 
 def load_settings(settings_class: type[SettingsT]) -> SettingsT:
     """Read `settings_class` from the environment, or exit naming each invalid variable."""

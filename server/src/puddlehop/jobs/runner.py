@@ -1,0 +1,94 @@
+"""Claims due jobs and runs them. Any number of processes can do so at once."""
+
+import asyncio
+import logging
+from collections.abc import Sequence
+from dataclasses import dataclass
+from datetime import timedelta
+
+from sqlalchemy import delete, select, update
+
+from puddlehop.adapters import Adapters
+from puddlehop.database import SessionFactory
+from puddlehop.jobs.definitions import JOB_DEFINITIONS, JobContext
+from puddlehop.jobs.models import Job
+
+BATCH_SIZE = 20
+POLL_INTERVAL_SECONDS = 1
+HANDLER_TIMEOUT_SECONDS = 60
+# A claim postpones the job by this long, so that another process retries it if this one dies.
+LEASE_DURATION = timedelta(seconds=2 * HANDLER_TIMEOUT_SECONDS)
+FIRST_RETRY_DELAY_SECONDS = 10
+MAX_RETRY_DELAY_SECONDS = 3600
+
+logger = logging.getLogger(__name__)
+
+
+def compute_retry_delay(attempt_count: int) -> timedelta:
+    seconds = FIRST_RETRY_DELAY_SECONDS << (attempt_count - 1)
+    return timedelta(seconds=min(seconds, MAX_RETRY_DELAY_SECONDS))
+
+
+@dataclass(frozen=True)
+class JobRunner:
+    session_factory: SessionFactory
+    adapters: Adapters
+    public_url: str
+
+    async def poll_forever(self) -> None:
+        async with asyncio.TaskGroup() as tasks:
+            while True:
+                # Not awaited, so that a job that hangs does not delay those that fall due later.
+                tasks.create_task(self.run_due_jobs())
+                await asyncio.sleep(POLL_INTERVAL_SECONDS)
+
+    async def run_due_jobs(self) -> None:
+        """Run jobs until none is due. After a database failure the next poll takes over."""
+        try:
+            while jobs := await self.claim_due_jobs():
+                await asyncio.gather(*map(self.run_job, jobs))
+        except Exception:
+            logger.exception("Could not process the job table")
+
+    async def claim_due_jobs(self) -> Sequence[Job]:
+        now = self.adapters.clock.now()
+        due_jobs = (
+            select(Job.id)
+            # During a deployment, a newer process may enqueue a job that this one does not know.
+            .where(Job.run_at <= now, Job.name.in_(JOB_DEFINITIONS))
+            .order_by(Job.run_at, Job.id)
+            .limit(BATCH_SIZE)
+            .with_for_update(skip_locked=True)
+            .cte()
+        )
+        async with self.session_factory.begin() as database:
+            claimed_jobs = await database.scalars(
+                update(Job)
+                .where(Job.id == due_jobs.c.id)
+                .values(run_at=now + LEASE_DURATION, attempt_count=Job.attempt_count + 1)
+                .returning(Job)
+            )
+            return claimed_jobs.all()
+
+    async def run_job(self, job: Job) -> None:
+        definition = JOB_DEFINITIONS[job.name]
+        try:
+            async with self.session_factory() as database:
+                context = JobContext(database, self.adapters, self.public_url)
+                payload = definition.payload_class.model_validate(job.payload)
+                async with asyncio.timeout(HANDLER_TIMEOUT_SECONDS):
+                    await definition.handler(context, payload)
+                await database.execute(delete(Job).where(Job.id == job.id))
+                await database.commit()
+        except Exception:
+            logger.exception("Job %s id=%d failed attempt %d", job.name, job.id, job.attempt_count)
+            await self.record_failure(job, definition.max_attempts)
+
+    async def record_failure(self, job: Job, max_attempts: int | None) -> None:
+        async with self.session_factory.begin() as database:
+            if max_attempts is not None and job.attempt_count >= max_attempts:
+                logger.error("Job %s id=%d reached max_attempts=%d", job.name, job.id, max_attempts)
+                await database.execute(delete(Job).where(Job.id == job.id))
+            else:
+                run_at = self.adapters.clock.now() + compute_retry_delay(job.attempt_count)
+                await database.execute(update(Job).where(Job.id == job.id).values(run_at=run_at))
