@@ -8,25 +8,31 @@ from sqlalchemy.exc import DBAPIError
 
 from dev.app import create_dev_app
 from dev.databases import create_database_if_missing
+from dev.factories import Factory
 from dev.fakes import Fakes
 from dev.fakes.clock import FakeClock
+from dev.seed import seed_database
 from dev.settings import DevSettings
+from puddlehop.database import open_database
 from puddlehop.migrations import migrate_database
 from puddlehop.settings import load_settings
 
 
-async def prepare_database(settings: DevSettings) -> None:
+async def prepare_database(settings: DevSettings, fakes: Fakes) -> None:
     try:
         await create_database_if_missing(settings.database_url)
     except (OSError, PostgresError, DBAPIError) as error:
         raise SystemExit(f"Cannot use PostgreSQL; start it or set DATABASE_URL. {error}") from None
     await migrate_database(settings.database_url)
+    if settings.seed_data:
+        async with open_database(settings.database_url) as database:
+            await seed_database(Factory(database, fakes.build_adapters(settings.media_directory)))
 
 
 def main() -> None:
     settings = load_settings(DevSettings)
     fakes = Fakes(clock=FakeClock())
-    asyncio.run(prepare_database(settings))
+    asyncio.run(prepare_database(settings, fakes))
     uvicorn.run(create_dev_app(settings, fakes), host=settings.host, port=settings.port)
 
 
