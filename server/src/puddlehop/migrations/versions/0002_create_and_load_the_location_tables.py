@@ -32,6 +32,10 @@ def upgrade() -> None:
         ["search_key"],
         postgresql_where=sa.text("weight >= 50000"),
     )
+    # Until autovacuum runs, a name lookup would otherwise be planned as a scan of every city.
+    op.execute(
+        "ANALYZE geo_cities (id), geo_city_names (search_key), geo_postal_codes (search_key)"
+    )
 
 
 def create_tables() -> None:
