@@ -8,7 +8,7 @@ export interface Page<Item> {
 /** Spread after a generated `...InfiniteOptions(...)` to follow the API's `nextCursor`. */
 export const cursorPaging = {
   // The generated query function merges an object page parameter into the request: no cursor.
-  initialPageParam: { query: {}, path: {} } as never,
+  initialPageParam: {},
   getNextPageParam: (lastPage: { nextCursor?: string | null }) => lastPage.nextCursor,
 };
 

@@ -1,3 +1,4 @@
+import { ApiError } from '../../services/httpClient';
 import { commonErrorMessages } from './common';
 import { discoveryErrorMessages } from './discovery';
 
@@ -10,12 +11,9 @@ const DEFAULT_MESSAGE = 'Something went wrong. Please try again.';
 
 /** The user-facing text for any thrown value. The server's technical `message` is never shown. */
 export function getErrorMessage(error: unknown): string {
-  return (
-    (error instanceof Error && 'code' in error && errorMessages[String(error.code)]) ||
-    DEFAULT_MESSAGE
-  );
+  return (error instanceof ApiError && errorMessages[error.code]) || DEFAULT_MESSAGE;
 }
 
 export function isNotFoundError(error: unknown): boolean {
-  return error instanceof Error && 'status' in error && error.status === 404;
+  return error instanceof ApiError && error.status === 404;
 }

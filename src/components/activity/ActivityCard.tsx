@@ -1,0 +1,106 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { ActivityCard as Activity } from '../../api';
+import { useOpenActivity } from '../../hooks/useOpenActivity';
+import { radii, spacing } from '../../theme';
+import { joinDetails } from '../../utils/text';
+import { Card } from '../Card';
+import { Photo } from '../Photo';
+import { Rating } from '../Rating';
+import { Skeleton, SkeletonGroup } from '../Skeleton';
+import { Text } from '../Text';
+import { Touchable } from '../Touchable';
+import { AmenityIcons } from './AmenityIcons';
+import { describeActivity } from './describeActivity';
+
+interface ActivityCardProps {
+  activity: Activity;
+  /** Over the photo's top left corner. */
+  badge?: ReactNode;
+  /** A control over the photo's top right corner. */
+  action?: ReactNode;
+}
+
+const PHOTO_HEIGHT = 168;
+
+export function ActivityCard({ activity, badge, action }: ActivityCardProps) {
+  const openActivity = useOpenActivity();
+  const { availability, distance, ages, setting, price, accessibilityLabel } =
+    describeActivity(activity);
+
+  return (
+    <Card padding={spacing.sm}>
+      <Touchable aria-label={accessibilityLabel} onPress={() => openActivity(activity)}>
+        <Photo url={activity.photoUrl} style={styles.photo} />
+        <View style={styles.details}>
+          <View style={styles.row}>
+            <Text variant="subheading" numberOfLines={2} style={styles.title}>
+              {activity.title}
+            </Text>
+            <Rating average={activity.ratingAvg} count={activity.ratingCount} />
+          </View>
+          <Text variant="label" color="textSecondary">
+            <Text variant="label" weight="medium">
+              {availability}
+            </Text>
+            {distance && ` · ${distance}`}
+          </Text>
+          <View style={styles.row}>
+            <View style={styles.facts}>
+              <Text variant="label" color="textSecondary">
+                {joinDetails(ages, setting)}
+              </Text>
+              <AmenityIcons amenities={activity.amenities} />
+            </View>
+            <Text weight="semibold">{price}</Text>
+          </View>
+        </View>
+      </Touchable>
+      {/* Siblings of the Touchable: a screen reader cannot reach a control nested in another. */}
+      <View style={styles.badge}>{badge}</View>
+      <View style={styles.action}>{action}</View>
+    </Card>
+  );
+}
+
+export function ActivityCardsSkeleton({ cardCount = 3 }: { cardCount?: number }) {
+  return (
+    <SkeletonGroup>
+      {Array.from({ length: cardCount }, (_, cardIndex) => (
+        <Card key={cardIndex} padding={spacing.sm}>
+          <Skeleton height={PHOTO_HEIGHT} radius={radii.photo} />
+          <View style={[styles.details, styles.skeletonLines]}>
+            <Skeleton width="60%" height={20} />
+            <Skeleton width="45%" />
+            <Skeleton width="80%" />
+          </View>
+        </Card>
+      ))}
+    </SkeletonGroup>
+  );
+}
+
+const styles = StyleSheet.create({
+  photo: { height: PHOTO_HEIGHT },
+  details: { gap: spacing.xs, padding: spacing.sm, paddingTop: spacing.md },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  title: { flex: 1 },
+  facts: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: 10,
+    rowGap: spacing.xs,
+  },
+  badge: {
+    position: 'absolute',
+    top: spacing.xl,
+    left: spacing.xl,
+    right: 64,
+    pointerEvents: 'none',
+  },
+  action: { position: 'absolute', top: spacing.lg, right: spacing.lg },
+  skeletonLines: { gap: spacing.md },
+});

@@ -1,0 +1,17 @@
+import type { StackScreenProps } from '@react-navigation/stack';
+
+import type { CollectionParamList } from './collectionScreens';
+
+export type RootStackParamList = CollectionParamList & { ActivityDetail: { activityId: string } };
+
+export type RootScreenProps<Name extends keyof RootStackParamList> = StackScreenProps<
+  RootStackParamList,
+  Name
+>;
+
+declare global {
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- merged declaration
+    interface RootParamList extends RootStackParamList {}
+  }
+}

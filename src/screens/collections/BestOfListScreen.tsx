@@ -1,0 +1,25 @@
+import { LargeTitle } from '../../components/LargeTitle';
+import { Screen } from '../../components/Screen';
+import { useBestOfList } from '../../hooks/useCuration';
+import type { RootScreenProps } from '../../navigation/types';
+import { formatCount } from '../../utils/text';
+import { CollectionList } from './components/CollectionList';
+
+export function BestOfListScreen({ route }: RootScreenProps<'BestOfList'>) {
+  const listQuery = useBestOfList(route.params.listId);
+
+  return (
+    <Screen title="Editors’ picks">
+      <CollectionList
+        query={listQuery}
+        removedTitle="This list is no longer available"
+        renderHeading={(list) => (
+          <LargeTitle
+            overline={formatCount(list.activityCount, 'activity', 'activities')}
+            title={list.title}
+          />
+        )}
+      />
+    </Screen>
+  );
+}
