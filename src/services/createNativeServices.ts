@@ -1,0 +1,7 @@
+import { NativeDatePicker } from './datePicker/NativeDatePicker';
+import { GoogleMapView } from './map/NativeMapView';
+import type { Services } from './types';
+
+export function createNativeServices(apiUrl: string): Services {
+  return { apiUrl, MapView: GoogleMapView, DatePicker: NativeDatePicker };
+}
