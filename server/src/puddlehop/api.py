@@ -11,12 +11,14 @@ from puddlehop.errors import ErrorResponse, register_error_handlers
 from puddlehop.geo.router import router as geo_router
 from puddlehop.media.router import router as media_router
 from puddlehop.providers.router import router as providers_router
+from puddlehop.search.router import router as search_router
 
 ROUTERS = [
     health.router,
     geo_router,
     media_router,
     providers_router,
+    search_router,
     activities_router,
     curation_router,
 ]

@@ -1,0 +1,110 @@
+"""The filters as SQL, shared by pages, counts and clusters.
+
+A condition applies when its parameter is present. Statements therefore depend only on the names
+of the parameters, and each is built once, which saves more time than running it takes.
+"""
+
+from typing import Any
+
+from sqlalchemy import (
+    ColumnElement,
+    Double,
+    FromClause,
+    Integer,
+    Select,
+    Text,
+    any_,
+    bindparam,
+    cast,
+    func,
+    select,
+)
+from sqlalchemy.dialects.postgresql import ARRAY, TSQUERY
+
+from puddlehop.search.dates import build_date_condition
+from puddlehop.search.geometry import build_box_condition, build_center_distance_km
+from puddlehop.search.models import search_entries
+
+ParameterNames = frozenset[str]
+Conditions = dict[str, ColumnElement[bool]]
+
+STATEMENT_CACHE_SIZE = 512
+
+
+def build_text_condition(words: ColumnElement[Any], parameter_name: str) -> ColumnElement[bool]:
+    # The function behind @@. Unlike the operator, it never makes the planner use the word index.
+    return func.ts_match_vq(words, cast(bindparam(parameter_name), TSQUERY))
+
+
+entry = search_entries.c
+# These read only columns of the position index.
+COVERED_CONDITIONS: Conditions = {
+    "max_price_cents": entry.price_cents <= bindparam("max_price_cents"),
+    "youngest_months": entry.age_min_months <= bindparam("youngest_months"),
+    "oldest_months": entry.age_max_months >= bindparam("oldest_months"),
+    "categories": entry.category == any_(bindparam("categories", type_=ARRAY(Text))),
+    "settings": entry.setting == any_(bindparam("settings", type_=ARRAY(Text))),
+    "participants": entry.participants.overlap(bindparam("participants")),
+    "amenities": entry.amenities.contains(bindparam("amenities")),
+    "title_query": build_text_condition(entry.title_words, "title_query"),
+    "excluded_title_query": ~build_text_condition(entry.title_words, "excluded_title_query"),
+}
+# With any of these, the statement starts from the word index instead.
+WORD_INDEX_CONDITIONS: Conditions = {
+    "index_title_query": entry.title_words.bool_op("@@")(
+        cast(bindparam("index_title_query"), TSQUERY)
+    ),
+    "index_words_query": entry.words.bool_op("@@")(cast(bindparam("index_words_query"), TSQUERY)),
+    "index_cells": entry.cells.overlap(bindparam("index_cells", type_=ARRAY(Integer))),
+}
+# These cost an index lookup for each entry, so they run last, on as few entries as possible.
+looked_up_entries = search_entries.alias("looked_up_entries")
+LOOKUP_CONDITIONS: Conditions = {
+    "words_query": build_text_condition(looked_up_entries.c.words, "words_query"),
+    "first_date": build_date_condition(looked_up_entries),
+}
+
+
+def filter_conditions(conditions: Conditions, names: ParameterNames) -> list[ColumnElement[bool]]:
+    return [condition for name, condition in conditions.items() if name in names]
+
+
+def uses_word_index(names: ParameterNames) -> bool:
+    return not names.isdisjoint(WORD_INDEX_CONDITIONS)
+
+
+def select_candidates(names: ParameterNames, boxes: FromClause) -> Select[*tuple[Any, ...]]:
+    """Select the entries in one row of `boxes` that pass all but the lookup conditions."""
+    query = select(
+        entry.id, entry.lat_band, entry.lat, entry.lng, entry.price_cents, entry.currency
+    ).where(*filter_conditions(COVERED_CONDITIONS | WORD_INDEX_CONDITIONS, names))
+    # MATERIALIZED reads the word index once for all boxes.
+    source = query.cte().prefix_with("MATERIALIZED") if uses_word_index(names) else query.subquery()
+    # OFFSET 0 stops the planner from copying the distance expression into each of its uses.
+    candidates = (
+        select(source, build_center_distance_km(source.c.lat, source.c.lng).label("distance_km"))
+        .where(build_box_condition(source, boxes))
+        .correlate(boxes)
+        .offset(0)
+        .lateral()
+    )
+    return select(candidates).where(
+        candidates.c.distance_km <= bindparam("radius_km", type_=Double)
+    )
+
+
+def build_lookup_conditions(
+    names: ParameterNames, entry_id: ColumnElement[Any]
+) -> list[ColumnElement[bool]]:
+    conditions = filter_conditions(LOOKUP_CONDITIONS, names)
+    if not conditions:
+        return []
+    # OFFSET 0 keeps this a lookup by id, where the planner might choose a join over all entries.
+    lookup = select(looked_up_entries.c.id).where(looked_up_entries.c.id == entry_id, *conditions)
+    return [lookup.correlate_except(looked_up_entries).offset(0).exists()]
+
+
+def select_matches(names: ParameterNames, boxes: FromClause) -> Select[*tuple[Any, ...]]:
+    """Select the entries in one row of `boxes` that pass every condition, in no order."""
+    candidates = select_candidates(names, boxes)
+    return candidates.where(*build_lookup_conditions(names, candidates.selected_columns.id))

@@ -1,0 +1,141 @@
+"""The order of results, read in rings of growing distance until a page is full."""
+
+from functools import lru_cache
+from math import floor
+from typing import Annotated, Any, NamedTuple
+from uuid import UUID
+
+from pydantic import Field
+from sqlalchemy import (
+    BigInteger,
+    Integer,
+    Select,
+    Uuid,
+    bindparam,
+    cast,
+    func,
+    select,
+    true,
+    tuple_,
+)
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from puddlehop.schemas import RequestModel
+from puddlehop.search.conditions import (
+    STATEMENT_CACHE_SIZE,
+    ParameterNames,
+    build_lookup_conditions,
+    select_candidates,
+)
+from puddlehop.search.criteria import SearchCriteria, Tier, build_parameters
+from puddlehop.search.geometry import build_box_parameters, build_box_table, compute_bounding_box
+from puddlehop.search.schemas import MAX_RADIUS_KM, SearchFilters
+
+STEPS_PER_KM = 10
+RING_GROWTH_FACTOR = 4
+
+Int64 = Annotated[int, Field(ge=-(2**63), lt=2**63)]
+
+
+class SearchPosition(RequestModel):
+    """The cursor: the sort key of the last result, and the seed that ordered it."""
+
+    seed: Int64
+    tier: Tier
+    step: int = Field(ge=-1, le=MAX_RADIUS_KM * STEPS_PER_KM)
+    tie_break: Int64
+    id: UUID
+
+
+class RankedMatch(NamedTuple):
+    tier: Tier
+    step: int
+    tie_break: int
+    id: UUID
+
+
+def build_start_position(seed: int, tier: Tier = Tier.TITLE) -> SearchPosition:
+    """Return a position before every result of `tier`."""
+    return SearchPosition(seed=seed, tier=tier, step=-1, tie_break=0, id=UUID(int=0))
+
+
+async def find_ranked_matches(
+    database: AsyncSession, criteria: SearchCriteria, after: SearchPosition, limit: int
+) -> list[RankedMatch]:
+    """Return the first `limit` matches that follow `after`."""
+    matches: list[RankedMatch] = []
+    for tier in criteria.tiers:
+        if tier < after.tier or len(matches) == limit:
+            continue
+        position = after if tier == after.tier else build_start_position(after.seed, tier)
+        parameters = {
+            **build_parameters(criteria, tier),
+            **build_ring_parameters(criteria.filters, position.step),
+            "seed": position.seed,
+            "after_step": position.step,
+            "after_tie_break": position.tie_break,
+            "after_id": position.id,
+            "limit": limit - len(matches),
+        }
+        rows = await database.execute(build_ranking_query(frozenset(parameters)), parameters)
+        matches += [RankedMatch(tier, *row) for row in rows]
+    return matches
+
+
+def build_ring_parameters(filters: SearchFilters, start_step: int) -> dict[str, Any]:
+    """Divide the steps from `start_step` to the radius into rings, each with its bounding box."""
+    radius_step = floor(filters.radius_km * STEPS_PER_KM)
+    last_steps = []
+    width = RING_GROWTH_FACTOR
+    # A ring's box covers the inner rings again, so one that nearly reaches the radius is wasteful.
+    while start_step + 2 * width < radius_step:
+        last_steps.append(start_step + width)
+        width *= RING_GROWTH_FACTOR
+    last_steps.append(radius_step)
+    boxes = [compute_bounding_box(filters.center, (step + 1) / STEPS_PER_KM) for step in last_steps]
+    return {
+        **build_box_parameters(boxes),
+        "box_first_step": [start_step, *(step + 1 for step in last_steps[:-1])],
+        "box_last_step": last_steps,
+    }
+
+
+@lru_cache(maxsize=STATEMENT_CACHE_SIZE)
+def build_ranking_query(names: ParameterNames) -> Select[*tuple[Any, ...]]:
+    rings = build_box_table("first_step", "last_step")
+    limit = bindparam("limit", type_=Integer)
+    candidates = select_candidates(names, rings)
+    entry_id = candidates.selected_columns.id
+    step = cast(func.floor(candidates.selected_columns.distance_km * STEPS_PER_KM), Integer)
+    tie_break = func.uuid_hash_extended(entry_id, bindparam("seed", type_=BigInteger))
+    sort_key = (step.label("step"), tie_break.label("tie_break"), entry_id)
+    after_key = (
+        bindparam("after_step", type_=Integer),
+        bindparam("after_tie_break", type_=BigInteger),
+        bindparam("after_id", type_=Uuid),
+    )
+    # OFFSET 0 sorts before the lookups, which then stop as soon as the page is full.
+    ordered = (
+        candidates.with_only_columns(*sort_key)
+        .where(step.between(rings.c.first_step, rings.c.last_step))
+        .where(tuple_(step, tie_break, entry_id) > tuple_(*after_key))
+        .order_by(*sort_key)
+        .correlate(rings)
+        .offset(0)
+        .lateral()
+    )
+    matches = (
+        select(ordered)
+        .where(*build_lookup_conditions(names, ordered.c.id))
+        .order_by(*ordered.c)
+        .limit(limit)
+        .lateral()
+    )
+    # A lateral join is a nested loop: it keeps each ring's order and reads no ring past the limit.
+    # Repeating the sort key here would make PostgreSQL read the next ring too.
+    return (
+        select(matches)
+        .select_from(rings.join(matches, true()))
+        .order_by(rings.c.ordinal)
+        .limit(limit)
+    )

@@ -1,0 +1,62 @@
+"""Pages and counts of the activities that match a `SearchFilters`."""
+
+from dataclasses import replace
+from datetime import date, datetime
+from functools import lru_cache
+
+from sqlalchemy import Select, func, select, true
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from puddlehop.activities.cards import CardContext, load_activity_cards
+from puddlehop.pagination import PAGE_SIZE, decode_cursor, split_page
+from puddlehop.search.conditions import STATEMENT_CACHE_SIZE, ParameterNames, select_matches
+from puddlehop.search.criteria import build_parameters, resolve_criteria
+from puddlehop.search.geometry import build_box_parameters, build_box_table
+from puddlehop.search.ranking import SearchPosition, build_start_position, find_ranked_matches
+from puddlehop.search.schemas import MAX_RESULT_COUNT, ResultCount, SearchFilters, SearchPage
+
+
+def compute_daily_seed(now: datetime) -> int:
+    return now.toordinal()
+
+
+async def search_activities(
+    database: AsyncSession, filters: SearchFilters, cursor: str | None, context: CardContext
+) -> SearchPage:
+    after = (
+        decode_cursor(cursor, SearchPosition)
+        if cursor
+        else build_start_position(compute_daily_seed(context.now))
+    )
+    criteria = await resolve_criteria(database, filters, context.now)
+    matches, next_cursor = split_page(
+        await find_ranked_matches(database, criteria, after, PAGE_SIZE + 1),
+        lambda match: SearchPosition(seed=after.seed, **match._asdict()),
+    )
+    from_date = criteria.date_range.first if criteria.date_range else date.min
+    cards = await load_activity_cards(
+        database,
+        [match.id for match in matches],
+        replace(context, center=filters.center, from_date=from_date),
+    )
+    corrected_query = criteria.text.corrected_query if criteria.text else None
+    return SearchPage(items=cards, next_cursor=next_cursor, corrected_query=corrected_query)
+
+
+async def count_activities(
+    database: AsyncSession, filters: SearchFilters, now: datetime
+) -> ResultCount:
+    criteria = await resolve_criteria(database, filters, now)
+    if not criteria.tiers:
+        return ResultCount(count=0, is_capped=False)
+    parameters = build_parameters(criteria) | build_box_parameters([criteria.box])
+    result = await database.execute(build_count_query(frozenset(parameters)), parameters)
+    count = result.scalar_one()
+    return ResultCount(count=min(count, MAX_RESULT_COUNT), is_capped=count > MAX_RESULT_COUNT)
+
+
+@lru_cache(maxsize=STATEMENT_CACHE_SIZE)
+def build_count_query(names: ParameterNames) -> Select[int]:
+    boxes = build_box_table()
+    matches = select_matches(names, boxes).limit(MAX_RESULT_COUNT + 1).lateral()
+    return select(func.count()).select_from(boxes.join(matches, true()))
