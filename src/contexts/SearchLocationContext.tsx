@@ -11,6 +11,7 @@ const searchLocationSchema = z.object({
   lat: z.number(),
   lng: z.number(),
   label: z.string(),
+  postalCode: z.string().nullish(),
   /** True when the coordinates came from the phone, so that they follow it on later launches. */
   isDevicePosition: z.boolean().optional(),
 });
@@ -42,7 +43,7 @@ function applyLocation(state: StoredState, location: SearchLocation): StoredStat
   const previousLocations =
     state.location && !state.location.isDevicePosition ? [state.location] : [];
   const recentLocations = [...previousLocations, ...state.recentLocations]
-    .filter(({ label }) => location.isDevicePosition || label !== location.label)
+    .filter(({ lat, lng }) => lat !== location.lat || lng !== location.lng)
     .slice(0, MAX_RECENT_COUNT);
   return { ...state, location, recentLocations };
 }

@@ -1,8 +1,21 @@
 import type { StackScreenProps } from '@react-navigation/stack';
 
+import type { SearchActivitiesData } from '../api';
 import type { CollectionParamList } from './collectionScreens';
+import type { HomeParamList } from './homeScreens';
 
-export type RootStackParamList = CollectionParamList & { ActivityDetail: { activityId: string } };
+type SearchParamList = {
+  Search:
+    | {
+        filters?: Partial<SearchActivitiesData['query']>;
+        view?: 'list' | 'map';
+        openFilters?: boolean;
+      }
+    | undefined;
+  ActivityDetail: { activityId: string };
+};
+
+export type RootStackParamList = HomeParamList & CollectionParamList & SearchParamList;
 
 export type RootScreenProps<Name extends keyof RootStackParamList> = StackScreenProps<
   RootStackParamList,

@@ -1,0 +1,26 @@
+import { useQuery } from '@tanstack/react-query';
+
+import { searchActivities } from '../api';
+import {
+  listNearestPlacesOptions,
+  searchActivitiesInfiniteQueryKey,
+} from '../api/@tanstack/react-query.gen';
+import { useSearchLocation } from '../contexts/SearchLocationContext';
+import { usePagedQuery } from './usePagedQuery';
+
+export function useNearbyActivities() {
+  const { location, radiusKm } = useSearchLocation();
+  const query = { lat: location.lat, lng: location.lng, radiusKm };
+
+  return usePagedQuery({
+    queryKey: searchActivitiesInfiniteQueryKey({ query }),
+    fetchPage: (cursor, signal) =>
+      searchActivities({ query: { ...query, cursor }, signal, throwOnError: true }),
+  });
+}
+
+export function useNearestPlaces() {
+  const { lat, lng } = useSearchLocation().location;
+
+  return useQuery(listNearestPlacesOptions({ query: { lat, lng } }));
+}
