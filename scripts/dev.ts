@@ -16,7 +16,8 @@ console.log(`
   API      http://localhost:${PORT}/docs
 `);
 
-const expoEnvironment = { EXPO_PUBLIC_API_PORT: PORT };
+// The repository's tsconfig.json covers both Expo roots, so Expo must not generate their own.
+const expoEnvironment = { EXPO_PUBLIC_API_PORT: PORT, EXPO_NO_TYPESCRIPT_SETUP: '1' };
 const { result } = concurrently(
   [
     { command: 'scripts/venv python -m dev', env: { PORT } },

@@ -1,0 +1,16 @@
+import { isRunningInExpoGo } from 'expo';
+import Constants from 'expo-constants';
+import { Platform } from 'react-native';
+
+import { registerApp } from '../../src/registerApp';
+import { createNativeServices } from '../../src/services/createNativeServices';
+import { NativeMapView } from '../../src/services/map/NativeMapView';
+import { getDevApiUrl } from '../getDevApiUrl';
+
+const bundlerHostname = new URL(`http://${Constants.expoConfig?.hostUri}`).hostname;
+const services = createNativeServices(getDevApiUrl(bundlerHostname));
+
+// Expo Go on iOS contains only Apple's map, which is NativeMapView's default provider.
+const isAppleMapRequired = Platform.OS === 'ios' && isRunningInExpoGo();
+
+registerApp({ ...services, MapView: isAppleMapRequired ? NativeMapView : services.MapView });
