@@ -3,10 +3,11 @@
 from datetime import datetime, timedelta
 from pathlib import Path
 from typing import Any, TypeVar
-from uuid import UUID
+from uuid import UUID, uuid4
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from puddlehop.accounts.models import Child, User
 from puddlehop.activities.enums import ActivityStatus, Category, Participant
 from puddlehop.activities.models import Activity, ActivitySession
 from puddlehop.adapters import Adapters
@@ -44,6 +45,20 @@ class Factory:
             )
             self.photo_ids[name] = photo.id
         return self.photo_ids[name]
+
+    async def create_user(self, **columns: Any) -> User:
+        now = self.adapters.clock.now()
+        defaults = {
+            "email": f"user-{uuid4().hex}@example.com",
+            "display_name": "Sam Rivera",
+            "terms_accepted_at": now,
+            "created_at": now,
+        }
+        return await self.save_row(User(**defaults | columns))
+
+    async def create_child(self, user_id: UUID, **columns: Any) -> Child:
+        defaults = {"nickname": "Mia", "birth_year": self.adapters.clock.now().year - 4}
+        return await self.save_row(Child(user_id=user_id, **defaults | columns))
 
     async def create_provider(self, **columns: Any) -> Provider:
         defaults = {"name": "Little Acorns", "created_at": self.adapters.clock.now()}

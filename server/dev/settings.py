@@ -1,6 +1,6 @@
 from pathlib import Path
 
-from pydantic import HttpUrl, PostgresDsn
+from pydantic import HttpUrl, PostgresDsn, SecretStr
 
 from puddlehop.settings import MediaSettings, Settings
 
@@ -13,6 +13,7 @@ class DevSettings(Settings, MediaSettings):
     database_url: PostgresDsn = PostgresDsn("postgresql://127.0.0.1/puddlehop_dev")
     media_directory: Path = SERVER_DIRECTORY / "var" / "media"
     public_url: HttpUrl = HttpUrl("http://localhost:8000")
+    jwt_secret: SecretStr = SecretStr("development-only-secret-that-everyone-knows")
     # All interfaces, so that a phone on the same network reaches the server.
     host: str = "0.0.0.0"
     port: int = 8000

@@ -19,10 +19,13 @@ from dev.factories import Factory
 from dev.fakes import Fakes
 from dev.fakes.clock import FakeClock
 from dev.settings import DevSettings
+from puddlehop.accounts.auth_sessions import authenticate_access_token, start_auth_session
+from puddlehop.accounts.tokens import TokenSigner
 from puddlehop.migrations import migrate_database
 
 # Monday, 09:00 in Chicago.
 START_TIME = datetime(2027, 1, 11, 15, 0, tzinfo=UTC)
+BASE_URL = "http://api.test"
 
 hypothesis_settings.register_profile("seeded", derandomize=True, deadline=None, database=None)
 hypothesis_settings.load_profile("seeded")
@@ -89,8 +92,57 @@ def factory(app, database):
 @pytest.fixture
 async def client(app, database):
     """An API client that is not signed in."""
-    async with AsyncClient(transport=ASGITransport(app), base_url="http://api.test") as client:
+    async with AsyncClient(transport=ASGITransport(app), base_url=BASE_URL) as client:
         yield client
+
+
+class UserClient(AsyncClient):
+    """A signed-in API client. Like the app, it keeps its access token fresh as the clock moves."""
+
+    def __init__(self, app, user, auth_session, refresh_token):
+        super().__init__(transport=ASGITransport(app), base_url=BASE_URL, auth=self.add_token)
+        self.app_state = app.state
+        self.auth_session = auth_session
+        self.refresh_token = refresh_token
+        self.user = user
+        self.user_id = user.id
+
+    @property
+    def access_token(self):
+        signer = TokenSigner(self.app_state.settings.jwt_secret)
+        return signer.encode_access_token(self.auth_session, self.app_state.adapters.clock.now())
+
+    def add_token(self, request):
+        request.headers["Authorization"] = f"Bearer {self.access_token}"
+        return request
+
+
+@pytest.fixture
+def create_user_client(app, settings, factory, database, clock):
+    """Sign in a new user with the given columns, or the existing `user` on another device."""
+
+    async def create_user_client(user=None, **columns):
+        user = user or await factory.create_user(**columns)
+        signer = TokenSigner(settings.jwt_secret)
+        sign_in = await start_auth_session(database, signer, user, clock.now())
+        auth_session = await authenticate_access_token(
+            database, signer, sign_in.access_token, clock.now()
+        )
+        await database.commit()
+        return UserClient(app, user, auth_session, sign_in.refresh_token)
+
+    return create_user_client
+
+
+@pytest.fixture
+async def family(create_user_client):
+    """An API client that is signed in as a family user."""
+    return await create_user_client()
+
+
+@pytest.fixture
+def sent_emails(fakes, database):
+    return fakes.email_sender.sent_emails
 
 
 @pytest.fixture

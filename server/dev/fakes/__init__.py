@@ -1,7 +1,8 @@
-from dataclasses import dataclass
+from dataclasses import dataclass, field
 from pathlib import Path
 
 from dev.fakes.clock import FakeClock
+from dev.fakes.email import FakeEmailSender
 from puddlehop.adapters import Adapters
 from puddlehop.adapters.storage import FileStorage
 
@@ -11,9 +12,15 @@ class Fakes:
     """The stand-ins that the development server and the tests hand to `create_app`."""
 
     clock: FakeClock
+    email_sender: FakeEmailSender = field(default_factory=FakeEmailSender)
 
     def build_adapters(self, media_directory: Path) -> Adapters:
-        return Adapters(clock=self.clock, storage=FileStorage(media_directory))
+        return Adapters(
+            clock=self.clock,
+            storage=FileStorage(media_directory),
+            email_sender=self.email_sender,
+        )
 
     def reset(self) -> None:
         self.clock.reset()
+        self.email_sender.reset()

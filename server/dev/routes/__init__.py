@@ -2,8 +2,9 @@
 
 from fastapi import APIRouter
 
-from dev.routes import listings, state
+from dev.routes import accounts, listings, state
 
 router = APIRouter(prefix="/dev", tags=["dev"])
 router.include_router(state.router)
+router.include_router(accounts.router)
 router.include_router(listings.router)

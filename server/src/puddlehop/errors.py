@@ -27,6 +27,16 @@ class ApiError(Exception):
         self.fields = fields
 
 
+class UnauthorizedError(ApiError):
+    status_code = HTTPStatus.UNAUTHORIZED
+    code = "unauthorized"
+
+
+class ForbiddenError(ApiError):
+    status_code = HTTPStatus.FORBIDDEN
+    code = "forbidden"
+
+
 class NotFoundError(ApiError):
     status_code = HTTPStatus.NOT_FOUND
     code = "not_found"
@@ -47,8 +57,14 @@ class InvalidFieldError(InvalidRequestError):
         super().__init__(f"{field} {problem}", {field: problem})
 
 
+class ServiceUnavailableError(ApiError):
+    status_code = HTTPStatus.SERVICE_UNAVAILABLE
+    code = "service_unavailable"
+
+
 def build_error_response(status_code: int, error: ErrorResponse) -> JSONResponse:
-    return JSONResponse(error.model_dump(exclude_none=True), status_code)
+    headers = {"WWW-Authenticate": "Bearer"} if status_code == HTTPStatus.UNAUTHORIZED else None
+    return JSONResponse(error.model_dump(exclude_none=True), status_code, headers)
 
 
 def register_error_handlers(app: FastAPI) -> None:

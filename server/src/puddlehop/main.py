@@ -4,14 +4,17 @@ from fastapi import FastAPI
 
 from puddlehop.adapters import Adapters
 from puddlehop.adapters.clock import SystemClock
+from puddlehop.adapters.email import SmtpEmailSender
 from puddlehop.adapters.storage import FileStorage
 from puddlehop.app import create_app
-from puddlehop.settings import MediaSettings, Settings, load_settings
+from puddlehop.settings import ProductionSettings, load_settings
 
 
 def create_production_app() -> FastAPI:
+    settings = load_settings(ProductionSettings)
     adapters = Adapters(
         clock=SystemClock(),
-        storage=FileStorage(load_settings(MediaSettings).media_directory),
+        storage=FileStorage(settings.media_directory),
+        email_sender=SmtpEmailSender(settings),
     )
-    return create_app(load_settings(Settings), adapters)
+    return create_app(settings, adapters)

@@ -3,6 +3,7 @@
 from dataclasses import dataclass
 
 from puddlehop.adapters.clock import Clock
+from puddlehop.adapters.email import EmailSender
 from puddlehop.adapters.storage import FileStorage
 
 
@@ -10,3 +11,4 @@ from puddlehop.adapters.storage import FileStorage
 class Adapters:
     clock: Clock
     storage: FileStorage
+    email_sender: EmailSender
