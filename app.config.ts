@@ -36,10 +36,35 @@ const config: ExpoConfig = {
       'android.permission.READ_EXTERNAL_STORAGE',
       'android.permission.WRITE_EXTERNAL_STORAGE',
       'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.READ_CALENDAR',
+      'android.permission.WRITE_CALENDAR',
+      'android.permission.WRITE_CONTACTS',
     ],
   },
+  // Expo applies the permission plugins of installed modules with broad defaults unless listed here.
   plugins: [
+    [
+      'expo-calendar',
+      {
+        calendarPermission: 'Puddlehop adds a booking to your calendar when you ask it to.',
+        remindersPermission: false,
+      },
+    ],
+    [
+      'expo-contacts',
+      { contactsPermission: 'Puddlehop reads the contact you choose, to invite them to a plan.' },
+    ],
     'expo-font',
+    [
+      'expo-image-picker',
+      {
+        cameraPermission:
+          'Puddlehop uses the camera to take photos for your reviews, listings and profile.',
+        photosPermission:
+          'Puddlehop uses the photos you choose for your reviews, listings and profile.',
+        microphonePermission: false,
+      },
+    ],
     'expo-localization',
     [
       'expo-location',

@@ -1,0 +1,13 @@
+import { test } from '../support/screenshots';
+
+test.use({ searchLocation: null });
+
+test('first launch', async ({ capture, page }) => {
+  await page.goto('/');
+  await page.getByText('Find fun close to home').waitFor();
+  await capture('welcome');
+
+  await page.getByRole('button', { name: 'Use my location' }).click();
+  await page.getByText('Location is off').waitFor();
+  await capture('location-denied');
+});
