@@ -4,6 +4,7 @@ from fastapi import FastAPI
 from pydantic.alias_generators import to_camel
 
 from puddlehop import health
+from puddlehop.accounts.router import router as accounts_router
 from puddlehop.activities.router import router as activities_router
 from puddlehop.body_limit import BodyLimitMiddleware
 from puddlehop.curation.router import router as curation_router
@@ -15,6 +16,7 @@ from puddlehop.search.router import router as search_router
 
 ROUTERS = [
     health.router,
+    accounts_router,
     geo_router,
     media_router,
     providers_router,
