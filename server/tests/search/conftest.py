@@ -1,6 +1,7 @@
 import pytest
 
 from dev.factories import CHICAGO
+from tests.paging import fetch_all_items
 
 
 @pytest.fixture
@@ -24,16 +25,9 @@ def search_titles(search):
 
 
 @pytest.fixture
-def search_all_pages(search):
-    """Follow `nextCursor` to the end, and return the cards of all pages."""
-
+def search_all_pages(client):
     async def get_cards(**parameters):
-        page = await search(**parameters)
-        cards = page["items"]
-        while page["nextCursor"]:
-            page = await search(**parameters | {"cursor": page["nextCursor"]})
-            cards += page["items"]
-        return cards
+        return await fetch_all_items(client, "/activities", **CHICAGO._asdict() | parameters)
 
     return get_cards
 

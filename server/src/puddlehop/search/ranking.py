@@ -1,5 +1,6 @@
 """The order of results, read in rings of growing distance until a page is full."""
 
+from datetime import datetime
 from functools import lru_cache
 from math import floor
 from typing import Annotated, Any, NamedTuple
@@ -20,6 +21,7 @@ from sqlalchemy import (
 )
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from puddlehop.pagination import decode_cursor
 from puddlehop.schemas import RequestModel
 from puddlehop.search.conditions import (
     STATEMENT_CACHE_SIZE,
@@ -46,6 +48,14 @@ class SearchPosition(RequestModel):
     tie_break: Int64
     id: UUID
 
+    def build_parameters(self) -> dict[str, Any]:
+        return {
+            "seed": self.seed,
+            "after_step": self.step,
+            "after_tie_break": self.tie_break,
+            "after_id": self.id,
+        }
+
 
 class RankedMatch(NamedTuple):
     tier: Tier
@@ -57,6 +67,13 @@ class RankedMatch(NamedTuple):
 def build_start_position(seed: int, tier: Tier = Tier.TITLE) -> SearchPosition:
     """Return a position before every result of `tier`."""
     return SearchPosition(seed=seed, tier=tier, step=-1, tie_break=0, id=UUID(int=0))
+
+
+def resolve_position(cursor: str | None, now: datetime) -> SearchPosition:
+    """Return the position in `cursor`, or the start of the order that the UTC date seeds."""
+    if cursor:
+        return decode_cursor(cursor, SearchPosition)
+    return build_start_position(seed=now.toordinal())
 
 
 async def find_ranked_matches(
@@ -71,10 +88,7 @@ async def find_ranked_matches(
         parameters = {
             **build_parameters(criteria, tier),
             **build_ring_parameters(criteria.filters, position.step),
-            "seed": position.seed,
-            "after_step": position.step,
-            "after_tie_break": position.tie_break,
-            "after_id": position.id,
+            **position.build_parameters(),
             "limit": limit - len(matches),
         }
         rows = await database.execute(build_ranking_query(frozenset(parameters)), parameters)

@@ -8,26 +8,18 @@ from sqlalchemy import Select, func, select, true
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from puddlehop.activities.cards import CardContext, load_activity_cards
-from puddlehop.pagination import PAGE_SIZE, decode_cursor, split_page
+from puddlehop.pagination import PAGE_SIZE, split_page
 from puddlehop.search.conditions import STATEMENT_CACHE_SIZE, ParameterNames, select_matches
 from puddlehop.search.criteria import build_parameters, resolve_criteria
 from puddlehop.search.geometry import build_box_parameters, build_box_table
-from puddlehop.search.ranking import SearchPosition, build_start_position, find_ranked_matches
+from puddlehop.search.ranking import SearchPosition, find_ranked_matches, resolve_position
 from puddlehop.search.schemas import MAX_RESULT_COUNT, ResultCount, SearchFilters, SearchPage
-
-
-def compute_daily_seed(now: datetime) -> int:
-    return now.toordinal()
 
 
 async def search_activities(
     database: AsyncSession, filters: SearchFilters, cursor: str | None, context: CardContext
 ) -> SearchPage:
-    after = (
-        decode_cursor(cursor, SearchPosition)
-        if cursor
-        else build_start_position(compute_daily_seed(context.now))
-    )
+    after = resolve_position(cursor, context.now)
     criteria = await resolve_criteria(database, filters, context.now)
     matches, next_cursor = split_page(
         await find_ranked_matches(database, criteria, after, PAGE_SIZE + 1),
