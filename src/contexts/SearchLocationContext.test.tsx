@@ -1,0 +1,41 @@
+import { act, renderHookAsync } from '@testing-library/react-native';
+
+import {
+  type SearchLocation,
+  SearchLocationProvider,
+  useOptionalSearchLocation,
+} from './SearchLocationContext';
+
+const chicago = { lat: 41.9, lng: -87.6, label: 'Chicago, IL' };
+const orlando = { lat: 28.5, lng: -81.4, label: 'Orlando, FL' };
+
+async function launchAndSelect(...locations: SearchLocation[]) {
+  const { result } = await renderHookAsync(useOptionalSearchLocation, {
+    wrapper: SearchLocationProvider,
+  });
+  await act(async () => locations.forEach((location) => result.current.setLocation(location)));
+  return result.current;
+}
+
+test('the search location survives a restart', async () => {
+  await launchAndSelect(chicago);
+
+  const { location } = await launchAndSelect();
+
+  expect(location).toEqual(chicago);
+});
+
+test('recent locations hold neither the current one nor duplicates', async () => {
+  const { recentLocations } = await launchAndSelect(chicago, orlando, chicago, orlando);
+
+  expect(recentLocations).toEqual([chicago]);
+});
+
+test('a position of the phone is not kept as a recent location', async () => {
+  const { recentLocations } = await launchAndSelect(
+    { ...chicago, isDevicePosition: true },
+    orlando,
+  );
+
+  expect(recentLocations).toEqual([]);
+});
