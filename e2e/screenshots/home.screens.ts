@@ -18,6 +18,7 @@ test('Home', async ({ capture, page }) => {
   await page.getByTestId('activity-list').evaluate((list, top) => (list.scrollTop = top), y - 136);
   await capture('scrolled');
 
+  await page.getByTestId('activity-list').evaluate((list) => (list.scrollTop = 0));
   await page.context().setOffline(true);
   await page.getByText('You’re offline').waitFor();
   await capture('offline');

@@ -1,4 +1,6 @@
+import { useIsFocused } from '@react-navigation/native';
 import { Image } from 'expo-image';
+import { StatusBar } from 'expo-status-bar';
 import type { PropsWithChildren } from 'react';
 import { View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
@@ -17,6 +19,7 @@ const KEYBOARD_CLEARANCE = 112;
 export function BrandHero({ title, children }: BrandHeroProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const isFocused = useIsFocused();
 
   return (
     <KeyboardAwareScrollView
@@ -26,6 +29,8 @@ export function BrandHero({ title, children }: BrandHeroProps) {
       style={styles.screen}
       contentContainerStyle={styles.content}
     >
+      {/* The sky behind the status bar is light in both themes. */}
+      {isFocused && <StatusBar style="dark" />}
       <Image
         source={require('../../assets/brand/onboarding.jpg')}
         accessibilityLabel=""

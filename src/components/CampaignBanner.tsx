@@ -26,7 +26,8 @@ export function CampaignBanner({ campaign, children }: CampaignBannerProps) {
       <LinearGradient
         colors={[colors.photoScrim, colors.transparent]}
         start={{ x: 0, y: 0 }}
-        end={{ x: 0.65, y: 0 }}
+        end={{ x: 1, y: 0 }}
+        locations={[0, 0.6]}
         style={StyleSheet.absoluteFill}
       />
       <View style={styles.texts}>
@@ -59,5 +60,5 @@ const useStyles = createStyles(({ colors }) => ({
     borderRadius: radii.card,
     backgroundColor: colors.photoScrim,
   },
-  texts: { width: '54%', gap: spacing.xs },
+  texts: { width: '52%', gap: spacing.xs },
 }));

@@ -26,7 +26,9 @@ export interface PagedListProps<Item> extends Pick<
   /** Scrolls with the items and stays in every state. */
   header?: ReactNode;
   offlineMessage?: string;
-  /** Replaces the refetch of `query` on pull to refresh. */
+  /** For a tall `header` that places its own `StaleDataNotice` within view. */
+  hideStaleNotice?: boolean;
+  /** Replaces the refetch of `query` on pull to refresh and on Retry. */
   onRefresh?: () => Promise<unknown>;
 }
 
@@ -38,6 +40,7 @@ export function PagedList<Item extends { id: string }>({
   skeleton = <ListSkeleton />,
   header,
   offlineMessage,
+  hideStaleNotice,
   onRefresh = query.refetch,
   ...listProps
 }: PagedListProps<Item>) {
@@ -71,12 +74,18 @@ export function PagedList<Item extends { id: string }>({
       ListHeaderComponent={
         <View style={styles.header}>
           {header}
-          <StaleDataNotice query={query} offlineMessage={offlineMessage} />
+          {!hideStaleNotice && <StaleDataNotice query={query} offlineMessage={offlineMessage} />}
           <View />
         </View>
       }
       ListEmptyComponent={
-        <View>{query.data ? emptyState : <QueryFallback query={query} skeleton={skeleton} />}</View>
+        <View>
+          {query.data ? (
+            emptyState
+          ) : (
+            <QueryFallback query={query} skeleton={skeleton} onRetry={onRefresh} />
+          )}
+        </View>
       }
       ListFooterComponent={<NextPageStatus query={query} />}
       {...listProps}

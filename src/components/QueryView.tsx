@@ -23,6 +23,8 @@ interface QueryFallbackProps {
   query: QueryState;
   skeleton: ReactNode;
   compact?: boolean;
+  /** Defaults to a refetch of `query`. */
+  onRetry?: () => void;
 }
 
 interface QueryViewProps<Data> extends QueryFallbackProps {
@@ -50,7 +52,7 @@ export function QueryView<Data>({
 }
 
 /** The state of a query that has no data. */
-export function QueryFallback({ query, skeleton, compact }: QueryFallbackProps) {
+export function QueryFallback({ query, skeleton, compact, onRetry }: QueryFallbackProps) {
   const isOnline = useIsOnline();
 
   if (!isOnline) {
@@ -66,7 +68,7 @@ export function QueryFallback({ query, skeleton, compact }: QueryFallbackProps) 
     );
   }
   return query.error ? (
-    <ErrorState error={query.error} onRetry={query.refetch} compact={compact} />
+    <ErrorState error={query.error} onRetry={onRetry ?? query.refetch} compact={compact} />
   ) : (
     skeleton
   );

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { sizes, spacing } from '../theme';
@@ -15,9 +15,11 @@ export interface ScreenHeaderProps {
 
 /** A round back or close button, a centred title and optional actions. */
 export function ScreenHeader({ title, subtitle, actions, backButton, onBack }: ScreenHeaderProps) {
+  const [actionsWidth, setActionsWidth] = useState(0);
+
   return (
     <View style={styles.header}>
-      <View style={styles.side}>
+      <View style={[styles.leading, { flexBasis: actionsWidth }]}>
         <BackButton kind={backButton} onPress={onBack} />
       </View>
       <View style={styles.titles}>
@@ -36,14 +38,26 @@ export function ScreenHeader({ title, subtitle, actions, backButton, onBack }: S
           </Text>
         ) : null}
       </View>
-      <View style={[styles.side, styles.actions]}>{actions}</View>
+      <View
+        style={styles.actions}
+        onLayout={(event) => setActionsWidth(event.nativeEvent.layout.width)}
+      >
+        {actions}
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  side: { flexGrow: 1, flexDirection: 'row', alignItems: 'center', minWidth: sizes.touchTarget },
-  titles: { flexShrink: 1 },
-  actions: { justifyContent: 'flex-end', gap: spacing.sm },
+  // As wide as the actions, which centres the title, but the first to shrink for a long one.
+  leading: { minWidth: sizes.touchTarget, flexShrink: 1000 },
+  titles: { flexGrow: 1, flexShrink: 1 },
+  actions: {
+    minWidth: sizes.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    gap: spacing.sm,
+  },
 });

@@ -16,7 +16,7 @@ export function LocationEntryScreen({ route }: RootScreenProps<'LocationEntry'>)
         compact
         image={stateImages.location}
         title="Start anywhere"
-        message="You can change it whenever you plan a trip."
+        message="You can change it at any time."
       />
     </Screen>
   );

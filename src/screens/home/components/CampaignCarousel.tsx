@@ -15,7 +15,7 @@ import { createStyles, radii, spacing } from '../../../theme';
 
 const BANNER_GAP = spacing.md;
 /** How much narrower a banner is when the next one must show beside it. */
-const NEXT_BANNER_INSET = spacing.xxl;
+const NEXT_BANNER_INSET = BANNER_GAP;
 
 export function CampaignCarousel({ campaigns }: { campaigns: Campaign[] }) {
   const styles = useStyles();
