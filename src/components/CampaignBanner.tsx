@@ -41,7 +41,8 @@ export function CampaignBanner({ campaign, children }: CampaignBannerProps) {
           {campaign.title}
         </Text>
         <Text variant="label" weight="medium" color="onPhoto" maxFontSizeMultiplier={1.3}>
-          {formatCount(campaign.activityCount, 'idea')} until {formatDate(campaign.endsOn, 'MMM d')}
+          {formatCount(campaign.activityCount, 'idea')} until{' '}
+          {formatDate(campaign.endsOn, 'MMM\u00A0d')}
         </Text>
       </View>
       {children}
