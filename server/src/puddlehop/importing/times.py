@@ -2,6 +2,7 @@
 
 import re
 from datetime import time
+from functools import lru_cache
 
 from puddlehop.activities.opening_hours import OpeningPeriod
 
@@ -75,7 +76,8 @@ def parse_time_range(text: str) -> tuple[time, time]:
     return opens_at, closes_at
 
 
-def parse_weekly_hours(text: str) -> list[OpeningPeriod]:
+@lru_cache(maxsize=1024)
+def parse_weekly_hours(text: str) -> tuple[OpeningPeriod, ...]:
     """Parse a text such as "Mon-Fri 9:00-12:00, 13:00-17:00; Sat 10am-2pm; Sun closed"."""
     periods = []
     for rule in filter(None, map(str.strip, re.split(r"[;\n]", text))):
@@ -89,4 +91,4 @@ def parse_weekly_hours(text: str) -> list[OpeningPeriod]:
                 OpeningPeriod(weekday=weekday, opens_at=opens_at, closes_at=closes_at)
                 for weekday in sorted(parse_weekdays(match["weekdays"]))
             ]
-    return periods
+    return tuple(periods)
