@@ -9,11 +9,13 @@ import uvicorn
 
 from puddlehop.api import create_api
 from puddlehop.geo.commands import import_postal_codes
+from puddlehop.importing.commands import import_activities
 from puddlehop.main import create_production_app
 from puddlehop.migrations import migrate_database
 from puddlehop.settings import DatabaseSettings, load_settings
 
 cli = typer.Typer(no_args_is_help=True, add_completion=False, pretty_exceptions_enable=False)
+cli.command()(import_activities)
 cli.command()(import_postal_codes)
 
 
