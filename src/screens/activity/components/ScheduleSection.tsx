@@ -1,0 +1,41 @@
+import type { ActivityDetail, SessionSummary } from '../../../api';
+import { Notice } from '../../../components/Notice';
+import type { PagedQuery } from '../../../components/PagedList';
+import { OpeningHours } from './OpeningHours';
+import { Section } from './Section';
+import { SessionList } from './SessionList';
+
+interface ScheduleSectionProps {
+  activity: ActivityDetail;
+  sessionsQuery: PagedQuery<SessionSummary>;
+}
+
+export function ScheduleSection({ activity, sessionsQuery }: ScheduleSectionProps) {
+  switch (activity.availability.kind) {
+    case 'session':
+    case 'fullyBooked':
+      return (
+        <Section title="Sessions">
+          <SessionList query={sessionsQuery} />
+        </Section>
+      );
+    case 'openNow':
+    case 'opensLater':
+      return (
+        <Section title="Opening hours">
+          <OpeningHours periods={activity.openingHours} />
+        </Section>
+      );
+    case 'noDates':
+      return (
+        <Section title="Sessions">
+          <Notice
+            tone="neutral"
+            icon="calendar-blank-outline"
+            title="No upcoming dates"
+            message="New dates will show here as soon as they’re listed."
+          />
+        </Section>
+      );
+  }
+}

@@ -1,0 +1,69 @@
+import { StyleSheet, View } from 'react-native';
+
+import type { ProviderProfile } from '../../../api';
+import { Avatar } from '../../../components/Avatar';
+import { Button } from '../../../components/Button';
+import { Card } from '../../../components/Card';
+import { StatusPill } from '../../../components/StatusPill';
+import { Text } from '../../../components/Text';
+import { useOpenUrl } from '../../../hooks/useOpenUrl';
+import { spacing } from '../../../theme';
+import { ExpandableText } from '../../activity/components/ExpandableText';
+import { buildPhoneUrl } from '../phoneUrl';
+
+interface ProviderSummaryProps {
+  provider: ProviderProfile;
+}
+
+export function ProviderSummary({ provider }: ProviderSummaryProps) {
+  const { name, verified, description, phone, website } = provider;
+  const openUrl = useOpenUrl();
+
+  return (
+    <Card style={styles.card}>
+      <View style={styles.identity}>
+        <Avatar name={name} size={64} />
+        <View style={styles.titles}>
+          <Text role="heading" variant="heading" maxFontSizeMultiplier={1.5}>
+            {name}
+          </Text>
+          {verified && <StatusPill tone="info" icon="check-decagram" label="Verified provider" />}
+        </View>
+      </View>
+      <ExpandableText text={description} />
+      {phone || website ? (
+        <View style={styles.actions}>
+          {phone ? (
+            <Button
+              compact
+              variant="tinted"
+              icon="phone-outline"
+              label="Call"
+              accessibilityLabel={`Call ${phone}`}
+              onPress={() => openUrl(buildPhoneUrl(phone), `This device can’t call ${phone}.`)}
+              style={styles.action}
+            />
+          ) : null}
+          {website ? (
+            <Button
+              compact
+              variant="tinted"
+              icon="web"
+              label="Website"
+              onPress={() => openUrl(website)}
+              style={styles.action}
+            />
+          ) : null}
+        </View>
+      ) : null}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.lg, marginTop: spacing.sm },
+  identity: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
+  titles: { flex: 1, gap: spacing.xs },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  action: { flexGrow: 1 },
+});

@@ -1,0 +1,63 @@
+import type { Amenity, Category, Participant, RelativeDate } from '../../api';
+import type { SearchCriteria } from '../../hooks/useSearch';
+import type { Coordinate } from '../../services/map/types';
+
+/** An absent field does not filter. */
+export interface SearchFilters {
+  when?: RelativeDate;
+  /** A chosen day, as "2027-07-02"; never set together with `when`. */
+  date?: string;
+  /** In years. */
+  age?: number[];
+  ageMonths?: number[];
+  participants?: Participant[];
+  /** Defaults to the search location's radius. */
+  radiusKm?: number;
+  maxPriceCents?: number;
+  setting?: 'indoor' | 'outdoor';
+  category?: Category[];
+  amenities?: Amenity[];
+}
+
+export interface SearchArea extends Coordinate {
+  radiusKm: number;
+}
+
+export const MAX_SEARCH_TEXT_LENGTH = 200;
+
+export function buildSearchCriteria(
+  text: string,
+  { date, ...filters }: SearchFilters,
+  area: SearchArea,
+): SearchCriteria {
+  return {
+    ...filters,
+    lat: area.lat,
+    lng: area.lng,
+    radiusKm: filters.radiusKm ?? area.radiusKm,
+    q: [...text.trim()].slice(0, MAX_SEARCH_TEXT_LENGTH).join('') || undefined,
+    fromDate: date,
+    toDate: date,
+  };
+}
+
+/** Counts code points, as the server does. */
+export function isSearchTextTooLong(text: string): boolean {
+  return [...text.trim()].length > MAX_SEARCH_TEXT_LENGTH;
+}
+
+/** Adds `value` to `values` or removes it. An empty result is undefined, which does not filter. */
+export function toggleValue<Value>(values: Value[] | undefined, value: Value): Value[] | undefined {
+  const nextValues = values?.includes(value)
+    ? values.filter((other) => other !== value)
+    : [...(values ?? []), value];
+  return nextValues.length > 0 ? nextValues : undefined;
+}
+
+/** Removes everything that narrows the results; a radius above `defaultRadiusKm` stays. */
+export function clearNarrowingFilters(
+  { radiusKm }: SearchFilters,
+  defaultRadiusKm: number,
+): SearchFilters {
+  return radiusKm !== undefined && radiusKm > defaultRadiusKm ? { radiusKm } : {};
+}
