@@ -6,6 +6,7 @@ import { StatusBar } from 'expo-status-bar';
 import { useOptionalSearchLocation } from '../contexts/SearchLocationContext';
 import { useTheme } from '../theme';
 import { collectionScreens } from './collectionScreens';
+import { activityScreens, searchScreen } from './discoveryScreens';
 import { firstLaunchScreens, homeScreens } from './homeScreens';
 import { Stack } from './Stack';
 import { useNavigationTheme } from './useNavigationTheme';
@@ -24,6 +25,8 @@ export function RootNavigator() {
       <BottomSheetModalProvider>
         <Stack.Navigator screenOptions={{ headerShown: false, cardStyle: { flex: 1 } }}>
           {location ? homeScreens : firstLaunchScreens}
+          {location && searchScreen}
+          {activityScreens}
           {collectionScreens}
         </Stack.Navigator>
       </BottomSheetModalProvider>

@@ -1,21 +1,10 @@
 import type { StackScreenProps } from '@react-navigation/stack';
 
-import type { SearchActivitiesData } from '../api';
 import type { CollectionParamList } from './collectionScreens';
+import type { DiscoveryParamList } from './discoveryScreens';
 import type { HomeParamList } from './homeScreens';
 
-type SearchParamList = {
-  Search:
-    | {
-        filters?: Partial<SearchActivitiesData['query']>;
-        view?: 'list' | 'map';
-        openFilters?: boolean;
-      }
-    | undefined;
-  ActivityDetail: { activityId: string };
-};
-
-export type RootStackParamList = HomeParamList & CollectionParamList & SearchParamList;
+export type RootStackParamList = HomeParamList & CollectionParamList & DiscoveryParamList;
 
 export type RootScreenProps<Name extends keyof RootStackParamList> = StackScreenProps<
   RootStackParamList,

@@ -1,0 +1,60 @@
+import { QueryFallback, QueryView, StaleDataNotice } from '../../components/QueryView';
+import { Screen } from '../../components/Screen';
+import { useActivity, useActivitySessions } from '../../hooks/useActivity';
+import { useOpenedActivityCard } from '../../hooks/useOpenActivity';
+import type { RootScreenProps } from '../../navigation/types';
+import { isNotFoundError } from '../../utils/errorMessages';
+import { ActivityHeading } from './components/ActivityHeading';
+import { ActivityNotFound } from './components/ActivityNotFound';
+import { ActivitySkeleton, SectionSkeleton } from './components/ActivitySkeleton';
+import { ActivityStats } from './components/ActivityStats';
+import { AmenitiesSection } from './components/AmenitiesSection';
+import { ExpandableText } from './components/ExpandableText';
+import { LocationSection } from './components/LocationSection';
+import { PhotoLayout } from './components/PhotoLayout';
+import { PriceBar } from './components/PriceBar';
+import { ProviderRow } from './components/ProviderRow';
+import { ScheduleSection } from './components/ScheduleSection';
+
+export function ActivityDetailScreen({ route }: RootScreenProps<'ActivityDetail'>) {
+  const { activityId } = route.params;
+  const activityQuery = useActivity(activityId);
+  const sessionsQuery = useActivitySessions(activityId);
+  const openedCard = useOpenedActivityCard(activityId);
+  const activity = activityQuery.data;
+  const card = activity ?? openedCard;
+
+  if (isNotFoundError(activityQuery.error)) {
+    return <ActivityNotFound />;
+  }
+  if (!card) {
+    return (
+      <Screen title="Activity" scrollable>
+        <QueryFallback query={activityQuery} skeleton={<ActivitySkeleton />} />
+      </Screen>
+    );
+  }
+  return (
+    <PhotoLayout
+      title={card.title}
+      photoUrls={activity?.photoUrls ?? [card.photoUrl]}
+      footer={<PriceBar activity={card} listingUrl={activity?.url} />}
+      onRefresh={() => Promise.all([activityQuery.refetch(), sessionsQuery.refetch()])}
+    >
+      <ActivityHeading activity={card} />
+      <StaleDataNotice query={activityQuery} />
+      <ProviderRow provider={activity?.provider} isLoading={activityQuery.isLoading} />
+      <ActivityStats activity={card} />
+      <QueryView query={activityQuery} skeleton={<SectionSkeleton />} compact>
+        {(detail) => (
+          <>
+            <ExpandableText text={detail.description} />
+            <AmenitiesSection amenities={detail.amenities} />
+            <ScheduleSection activity={detail} sessionsQuery={sessionsQuery} />
+            <LocationSection activity={detail} />
+          </>
+        )}
+      </QueryView>
+    </PhotoLayout>
+  );
+}

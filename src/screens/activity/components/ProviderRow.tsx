@@ -1,0 +1,52 @@
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
+
+import type { ProviderProfile } from '../../../api';
+import { Avatar } from '../../../components/Avatar';
+import { Icon } from '../../../components/Icon';
+import { ListSkeleton } from '../../../components/Skeleton';
+import { Text } from '../../../components/Text';
+import { Touchable } from '../../../components/Touchable';
+import { spacing } from '../../../theme';
+
+interface ProviderRowProps {
+  provider: ProviderProfile | undefined;
+  isLoading: boolean;
+}
+
+export function ProviderRow({ provider, isLoading }: ProviderRowProps) {
+  const navigation = useNavigation();
+
+  if (!provider) {
+    return isLoading ? <ListSkeleton rowCount={1} /> : null;
+  }
+  const subtitle = provider.verified ? 'Verified provider' : 'See all their activities';
+  return (
+    <Touchable
+      aria-label={`${provider.name}, ${subtitle}`}
+      onPress={() => navigation.navigate('Provider', { providerId: provider.id })}
+      style={styles.row}
+    >
+      <Avatar name={provider.name} size={48} />
+      <View style={styles.texts}>
+        <View style={styles.nameRow}>
+          <Text weight="semibold" numberOfLines={2} style={styles.name}>
+            {provider.name}
+          </Text>
+          {provider.verified && <Icon name="check-decagram" size={18} color="primary" />}
+        </View>
+        <Text variant="caption" color="textMuted">
+          {subtitle}
+        </Text>
+      </View>
+      <Icon name="chevron-right" size={20} color="textSecondary" />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  texts: { flex: 1 },
+  nameRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  name: { flexShrink: 1 },
+});
