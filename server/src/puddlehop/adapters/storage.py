@@ -15,3 +15,6 @@ class FileStorage:
         path = self.get_path(file_name)
         path.parent.mkdir(parents=True, exist_ok=True)
         path.write_bytes(content)
+
+    def delete_file(self, file_name: str) -> None:
+        self.get_path(file_name).unlink(missing_ok=True)

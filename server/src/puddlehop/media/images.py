@@ -11,6 +11,7 @@ from puddlehop.errors import ApiError, InvalidRequestError
 MAX_PHOTO_BYTES = 10 * 1024 * 1024
 MAX_PHOTO_PIXELS = 50_000_000
 JPEG_QUALITY = 80
+BYTE_LIMIT_MESSAGE = f"photo must be under 10 MB ({MAX_PHOTO_BYTES} bytes)"
 
 
 class PhotoSize(StrEnum):
@@ -38,7 +39,7 @@ def encode_photo_sizes(content: bytes) -> dict[PhotoSize, bytes]:
 
 def decode_photo(content: bytes) -> Image.Image:
     if len(content) >= MAX_PHOTO_BYTES:
-        raise PhotoTooLargeError(f"photo must be under {MAX_PHOTO_BYTES} bytes, got {len(content)}")
+        raise PhotoTooLargeError(BYTE_LIMIT_MESSAGE)
     too_many_pixels = PhotoTooLargeError(f"photo must have at most {MAX_PHOTO_PIXELS} pixels")
     try:
         image = Image.open(BytesIO(content), formats=["JPEG"])
