@@ -14,6 +14,7 @@ class DevSettings(Settings, MediaSettings):
     media_directory: Path = SERVER_DIRECTORY / "var" / "media"
     public_url: HttpUrl = HttpUrl("http://localhost:8000")
     jwt_secret: SecretStr = SecretStr("development-only-secret-that-everyone-knows")
+    contact_email: str = "hello@example.com"
     # All interfaces, so that a phone on the same network reaches the server.
     host: str = "0.0.0.0"
     port: int = 8000

@@ -10,19 +10,26 @@ from puddlehop.body_limit import BodyLimitMiddleware
 from puddlehop.curation.router import router as curation_router
 from puddlehop.errors import ErrorResponse, register_error_handlers
 from puddlehop.geo.router import router as geo_router
+from puddlehop.links.router import router as links_router
 from puddlehop.media.router import router as media_router
+from puddlehop.notifications.router import router as notifications_router
 from puddlehop.providers.router import router as providers_router
 from puddlehop.search.router import router as search_router
+from puddlehop.workflows.upload_photo import router as upload_router
 
 ROUTERS = [
     health.router,
     accounts_router,
     geo_router,
     media_router,
+    upload_router,
+    notifications_router,
     providers_router,
     search_router,
     activities_router,
     curation_router,
+    # Last, because it answers every remaining path under /links/.
+    links_router,
 ]
 
 

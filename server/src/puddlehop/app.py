@@ -8,6 +8,7 @@ from puddlehop.adapters import Adapters
 from puddlehop.api import create_api
 from puddlehop.database import create_database_engine, create_session_factory
 from puddlehop.jobs.runner import JobRunner
+from puddlehop.notifications.devices import DatabaseDeviceRegistry
 from puddlehop.settings import Settings
 
 
@@ -15,7 +16,9 @@ def create_app(settings: Settings, adapters: Adapters) -> FastAPI:
     """Connect the API to its database and adapters."""
     engine = create_database_engine(settings.database_url)
     session_factory = create_session_factory(engine)
-    job_runner = JobRunner(session_factory, adapters, settings.public_origin)
+    device_registry = DatabaseDeviceRegistry(session_factory, adapters.clock)
+    push_sender = adapters.create_push_sender(device_registry)
+    job_runner = JobRunner(session_factory, adapters, push_sender, settings.public_origin)
 
     @asynccontextmanager
     async def manage_resources(_app: FastAPI) -> AsyncIterator[None]:

@@ -14,6 +14,8 @@ from pydantic import (
 )
 from pydantic_settings import BaseSettings
 
+from puddlehop.links.settings import LinkSettings
+
 SettingsT = TypeVar("SettingsT", bound=BaseSettings)
 
 
@@ -49,7 +51,7 @@ class SmtpSettings(BaseSettings):
     smtp_ca_file: FilePath | None = None
 
 
-class Settings(DatabaseSettings):
+class Settings(DatabaseSettings, LinkSettings):
     public_url: HttpUrl
     jwt_secret: Annotated[SecretStr, AfterValidator(check_secret_strength)]
 

@@ -4,6 +4,7 @@ from dataclasses import dataclass
 
 from puddlehop.adapters.clock import Clock
 from puddlehop.adapters.email import EmailSender
+from puddlehop.adapters.push import PushSenderFactory
 from puddlehop.adapters.storage import FileStorage
 
 
@@ -11,4 +12,6 @@ from puddlehop.adapters.storage import FileStorage
 class Adapters:
     clock: Clock
     storage: FileStorage
+    # A factory, because a sender reads its device tokens from the app's database.
+    create_push_sender: PushSenderFactory
     email_sender: EmailSender

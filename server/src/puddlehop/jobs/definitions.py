@@ -17,6 +17,7 @@ from pydantic import BaseModel
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from puddlehop.adapters import Adapters
+from puddlehop.adapters.push import PushSender
 from puddlehop.jobs.models import Job
 
 PayloadT = TypeVar("PayloadT", bound=BaseModel)
@@ -34,6 +35,7 @@ class JobContext:
 
     database: AsyncSession
     adapters: Adapters
+    push_sender: PushSender
     public_url: str
 
 

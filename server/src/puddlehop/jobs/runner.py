@@ -9,6 +9,7 @@ from datetime import timedelta
 from sqlalchemy import delete, select, update
 
 from puddlehop.adapters import Adapters
+from puddlehop.adapters.push import PushSender
 from puddlehop.database import SessionFactory
 from puddlehop.jobs.definitions import JOB_DEFINITIONS, JobContext
 from puddlehop.jobs.models import Job
@@ -33,6 +34,7 @@ def compute_retry_delay(attempt_count: int) -> timedelta:
 class JobRunner:
     session_factory: SessionFactory
     adapters: Adapters
+    push_sender: PushSender
     public_url: str
 
     async def poll_forever(self) -> None:
@@ -74,7 +76,7 @@ class JobRunner:
         definition = JOB_DEFINITIONS[job.name]
         try:
             async with self.session_factory() as database:
-                context = JobContext(database, self.adapters, self.public_url)
+                context = JobContext(database, self.adapters, self.push_sender, self.public_url)
                 payload = definition.payload_class.model_validate(job.payload)
                 async with asyncio.timeout(HANDLER_TIMEOUT_SECONDS):
                     await definition.handler(context, payload)
