@@ -8,6 +8,7 @@ from puddlehop.media.images import MAX_PHOTO_BYTES
 from puddlehop.workflows import upload_photo as upload_workflow
 
 MULTIPART_HEADERS = {"Content-Type": "multipart/form-data; boundary=b"}
+FILE_PART_HEADER = b'--b\r\nContent-Disposition: form-data; name="file"; filename="a.jpg"\r\n\r\n'
 MEGABYTE = 1024 * 1024
 
 
@@ -17,7 +18,7 @@ class LargeUpload:
     read_megabytes = 0
 
     async def __aiter__(self):
-        yield b'--b\r\nContent-Disposition: form-data; name="file"; filename="a.jpg"\r\n\r\n'
+        yield FILE_PART_HEADER
         for _ in range(30):
             self.read_megabytes += 1
             yield bytes(MEGABYTE)
@@ -117,3 +118,14 @@ async def test_uploads_are_limited_per_user(family, create_user_client, jpeg, mo
     responses = [await caller.post("/media", files={"file": jpeg}) for caller in callers]
 
     assert [response.status_code for response in responses] == [201, 201, 429, 201]
+
+
+async def test_account_deleted_during_the_transfer_is_refused(database, family, jpeg):
+    async def stream_body():
+        await database.delete(family.user)
+        await database.commit()
+        yield FILE_PART_HEADER + jpeg + b"\r\n--b--\r\n"
+
+    response = await family.post("/media", content=stream_body(), headers=MULTIPART_HEADERS)
+
+    assert response.status_code == 401

@@ -32,9 +32,9 @@ async def store_photo(
     loop = asyncio.get_running_loop()
     jpegs = await loop.run_in_executor(IMAGE_EXECUTOR, encode_photo_sizes, content)
     photo = Photo(id=uuid4(), owner_id=owner_id, unused_since=now, created_at=now)
-    await asyncio.to_thread(write_photo_files, storage, photo.id, jpegs)
     database.add(photo)
     await database.flush()
+    await asyncio.to_thread(write_photo_files, storage, photo.id, jpegs)
     return photo
 
 

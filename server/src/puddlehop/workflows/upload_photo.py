@@ -4,12 +4,13 @@ from datetime import timedelta
 from http import HTTPStatus
 
 from fastapi import APIRouter, Request
+from sqlalchemy.exc import IntegrityError
 from starlette.datastructures import UploadFile
 
 from puddlehop.accounts.dependencies import CurrentUser
 from puddlehop.body_limit import set_body_limit
 from puddlehop.dependencies import AppAdapters, CurrentTime, Database, PublicUrl
-from puddlehop.errors import InvalidFieldError
+from puddlehop.errors import InvalidFieldError, UnauthorizedError
 from puddlehop.media.cleanup import schedule_photo_cleanup
 from puddlehop.media.images import (
     BYTE_LIMIT_MESSAGE,
@@ -53,7 +54,10 @@ async def upload_photo(
     await database.commit()
 
     content = await read_uploaded_file(request)
-    photo = await store_photo(database, adapters.storage, content, now, owner_id=user.id)
+    try:
+        photo = await store_photo(database, adapters.storage, content, now, owner_id=user.id)
+    except IntegrityError:
+        raise UnauthorizedError("account was deleted during the upload") from None
     await schedule_photo_cleanup(database, now)
     return UploadedPhoto(url=build_photo_url(public_url, photo.id, PhotoSize.FULL))
 
