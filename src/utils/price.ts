@@ -1,12 +1,11 @@
 import { getLocales } from 'expo-localization';
 
-/** 100 for USD, 1 for JPY. */
+/**
+ * Of the currencies that the server accepts, only JPY has no minor unit. Intl cannot supply this:
+ * its display digits differ from ISO 4217 for HUF on some phones.
+ */
 export function getMinorUnitsPerUnit(currency: string): number {
-  const { maximumFractionDigits = 2 } = new Intl.NumberFormat('en-US', {
-    style: 'currency',
-    currency,
-  }).resolvedOptions();
-  return 10 ** maximumFractionDigits;
+  return currency === 'JPY' ? 1 : 100;
 }
 
 function formatCurrency(amount: number, options: Intl.NumberFormatOptions): string {
