@@ -3,6 +3,7 @@
 from pathlib import Path
 from typing import Annotated, Literal, TypeVar
 
+import jwt
 from pydantic import (
     AfterValidator,
     EmailStr,
@@ -32,6 +33,20 @@ def check_secret_strength(secret: SecretStr) -> SecretStr:
     return secret
 
 
+def check_ascii(secret: SecretStr) -> SecretStr:
+    if not secret.get_secret_value().isascii():
+        raise ValueError("must contain only ASCII characters")
+    return secret
+
+
+def check_es256_key(key: SecretStr) -> SecretStr:
+    try:
+        jwt.encode({}, jwt.Key.load(key.get_secret_value(), "ES256"), "ES256")
+    except (jwt.InvalidKeyError, ValueError):
+        raise ValueError("must be the contents of the .p8 file from Apple") from None
+    return key
+
+
 class DatabaseSettings(BaseSettings):
     database_url: PostgresDsn
 
@@ -45,10 +60,16 @@ class SmtpSettings(BaseSettings):
     smtp_port: int = 587
     smtp_security: Literal["starttls", "tls"] = "starttls"
     smtp_username: str
-    smtp_password: SecretStr
+    smtp_password: Annotated[SecretStr, AfterValidator(check_ascii)]
     smtp_from: EmailStr
     # Replaces the system's certificate authorities, for a private mail server.
     smtp_ca_file: FilePath | None = None
+
+
+class AppleSettings(BaseSettings):
+    apple_team_id: str
+    apple_key_id: str
+    apple_private_key: Annotated[SecretStr, AfterValidator(check_es256_key)]
 
 
 class Settings(DatabaseSettings, LinkSettings):
@@ -62,6 +83,9 @@ class Settings(DatabaseSettings, LinkSettings):
 
 class ProductionSettings(Settings, MediaSettings, SmtpSettings):
     """Everything that `puddlehop serve` needs, so that one error names each invalid variable."""
+
+    # Enables Sign in with Apple, and with it the rest of `AppleSettings`.
+    apple_key_id: str | None = None
 
 
 def load_settings(settings_class: type[SettingsT]) -> SettingsT:

@@ -1,5 +1,7 @@
 import pytest
 
+from puddlehop.accounts.users import build_public_user
+
 
 async def test_profile_shows_the_callers_account(create_user_client):
     family = await create_user_client(display_name="Nora", email="nora@example.com")
@@ -72,3 +74,11 @@ async def test_profile_takes_two_queries(family, factory, executed_statements):
     await family.get("/me")
 
     assert len(executed_statements) == 2
+
+
+async def test_public_view_of_a_new_user_shows_nothing_of_the_address(factory):
+    user = await factory.create_user(email="nora@example.com", display_name="")
+
+    public_user = build_public_user(user, "http://api.test").model_dump(by_alias=True)
+
+    assert public_user == {"id": user.id, "displayName": "Puddlehop member", "avatarUrl": None}

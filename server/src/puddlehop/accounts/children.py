@@ -10,7 +10,7 @@ from puddlehop.accounts.schemas import ChildInput
 from puddlehop.errors import InvalidFieldError, NotFoundError
 
 MAX_CHILD_COUNT = 20
-# A child who is 17 turns 18 this year at the earliest, and the app's calendar may be a day behind.
+# A 17-year-old was born up to 18 calendar years ago; one more covers time zones at New Year.
 MAX_BIRTH_YEARS_AGO = 19
 MAX_UTC_OFFSET = timedelta(hours=14)
 
@@ -35,8 +35,8 @@ async def add_child(
     await database.execute(
         select(User.id).where(User.id == user_id).with_for_update(key_share=True)
     )
-    child_count = await database.scalar(select(func.count()).where(Child.user_id == user_id))
-    if child_count == MAX_CHILD_COUNT:
+    child_count = await database.scalars(select(func.count()).where(Child.user_id == user_id))
+    if child_count.one() >= MAX_CHILD_COUNT:
         raise ChildLimitError(f"an account has at most {MAX_CHILD_COUNT} children")
     child = Child(user_id=user_id, **child_input.model_dump())
     database.add(child)

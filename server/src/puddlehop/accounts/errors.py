@@ -1,4 +1,10 @@
-from puddlehop.errors import ConflictError, ForbiddenError, InvalidRequestError, UnauthorizedError
+from puddlehop.errors import (
+    ConflictError,
+    ForbiddenError,
+    InvalidRequestError,
+    ServiceUnavailableError,
+    UnauthorizedError,
+)
 
 
 class InvalidRefreshTokenError(UnauthorizedError):
@@ -17,6 +23,10 @@ class ExpiredCodeError(InvalidRequestError):
     """The code is past its lifetime, used, out of attempts or was never requested."""
 
     code = "code_expired"
+
+
+class AppleNotConfiguredError(ServiceUnavailableError):
+    code = "apple_not_configured"
 
 
 class ChildLimitError(ConflictError):

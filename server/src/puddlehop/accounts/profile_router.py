@@ -20,7 +20,7 @@ async def get_profile(user: CurrentUser, database: Database, public_url: PublicU
 async def update_profile(
     body: ProfileChanges, user: CurrentUser, database: Database, public_url: PublicUrl
 ) -> UserProfile:
-    users.apply_profile_changes(user, body)
+    await users.apply_profile_changes(database, user, body)
     return await users.load_profile(database, user, public_url)
 
 

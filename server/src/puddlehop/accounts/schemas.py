@@ -44,6 +44,7 @@ class ProfileChanges(RequestModel):
     """An omitted field keeps its value. Null clears any field but displayName."""
 
     display_name: Name | None = None
+    avatar_url: str | None = Field(None, description="A url from the caller's POST /media")
     due_date: CalendarDate | None = None
     home_lat: Latitude | None = None
     home_lng: Longitude | None = None
@@ -71,6 +72,16 @@ class EmailCodeRequest(RequestModel):
 class EmailCodeVerification(RequestModel):
     email: EmailAddress
     code: SignInCode
+
+
+class AppleNonceResponse(ApiModel):
+    nonce: str
+
+
+class AppleSignInRequest(RequestModel):
+    identity_token: Token
+    authorization_code: Token
+    full_name: str | None = Field(None, description="Apple gives it on the first sign-in only")
 
 
 class RefreshTokenRequest(RequestModel):

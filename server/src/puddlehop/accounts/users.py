@@ -1,6 +1,7 @@
 """Creating users, and the two views of one: the owner's and everyone else's."""
 
 from datetime import datetime
+from uuid import UUID
 
 from sqlalchemy import select
 from sqlalchemy.dialects.postgresql import insert
@@ -15,6 +16,7 @@ from puddlehop.accounts.schemas import (
     SignInResponse,
     UserProfile,
 )
+from puddlehop.media.attachments import resolve_photo_urls
 from puddlehop.media.images import PhotoSize
 from puddlehop.media.service import build_photo_url
 
@@ -73,6 +75,21 @@ async def load_sign_in_response(
     )
 
 
-def apply_profile_changes(user: User, changes: ProfileChanges) -> None:
-    for column, value in changes.model_dump(exclude_unset=True).items():
+async def resolve_avatar_url(
+    database: AsyncSession, user: User, avatar_url: str | None
+) -> UUID | None:
+    if avatar_url is None:
+        return None
+    [photo_id] = await resolve_photo_urls(
+        database, user.id, [avatar_url], [user.avatar_photo_id], field="avatarUrl"
+    )
+    return photo_id
+
+
+async def apply_profile_changes(
+    database: AsyncSession, user: User, changes: ProfileChanges
+) -> None:
+    if "avatar_url" in changes.model_fields_set:
+        user.avatar_photo_id = await resolve_avatar_url(database, user, changes.avatar_url)
+    for column, value in changes.model_dump(exclude_unset=True, exclude={"avatar_url"}).items():
         setattr(user, column, value)

@@ -2,6 +2,7 @@
 
 from dataclasses import dataclass
 
+from puddlehop.adapters.apple import AppleClient
 from puddlehop.adapters.clock import Clock
 from puddlehop.adapters.email import EmailSender
 from puddlehop.adapters.push import PushSenderFactory
@@ -15,3 +16,5 @@ class Adapters:
     # A factory, because a sender reads its device tokens from the app's database.
     create_push_sender: PushSenderFactory
     email_sender: EmailSender
+    # None where Sign in with Apple is not configured.
+    apple_client: AppleClient | None = None

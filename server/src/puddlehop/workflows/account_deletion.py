@@ -1,0 +1,55 @@
+"""Deleting an account.
+
+The user's row is deleted; no placeholder remains. Each foreign key to it declares what follows:
+CASCADE for personal data, SET NULL for what outlives the account (payment records, anonymised
+reviews). Whatever a foreign key cannot do is a function in `DELETION_STEPS`.
+"""
+
+from collections.abc import Awaitable, Callable
+from dataclasses import dataclass
+from datetime import datetime
+
+from sqlalchemy import delete, select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from puddlehop.accounts.apple_sign_in import schedule_token_revocation
+from puddlehop.accounts.models import EmailCode, User
+from puddlehop.media.cleanup import expire_user_photos
+
+
+@dataclass(frozen=True)
+class AccountDeletion:
+    database: AsyncSession
+    user: User
+    now: datetime
+    # False keeps the user's reviews without their author.
+    delete_reviews: bool
+
+
+async def revoke_apple_tokens(deletion: AccountDeletion) -> None:
+    await schedule_token_revocation(deletion.database, deletion.user.id)
+
+
+async def delete_email_code(deletion: AccountDeletion) -> None:
+    await deletion.database.execute(delete(EmailCode).where(EmailCode.email == deletion.user.email))
+
+
+async def delete_photos(deletion: AccountDeletion) -> None:
+    await expire_user_photos(deletion.database, deletion.user.id)
+
+
+# These run in order, in one transaction, while the user still exists. A network call is a job.
+DELETION_STEPS: list[Callable[[AccountDeletion], Awaitable[None]]] = [
+    revoke_apple_tokens,
+    delete_email_code,
+    delete_photos,
+]
+
+
+async def delete_account(deletion: AccountDeletion) -> None:
+    is_user = User.id == deletion.user.id
+    # The lock blocks new references to the user, so that no row appears after its step has run.
+    await deletion.database.execute(select(User.id).where(is_user).with_for_update())
+    for run_step in DELETION_STEPS:
+        await run_step(deletion)
+    await deletion.database.execute(delete(User).where(is_user))

@@ -1,0 +1,35 @@
+"""What deleting an account would affect, for the screen that asks for confirmation."""
+
+from datetime import datetime
+from typing import Any
+from uuid import UUID
+
+from sqlalchemy import Select, func, select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from puddlehop.accounts.models import Child
+from puddlehop.saved.service import select_saved_ids
+from puddlehop.schemas import ApiModel
+
+
+class DeletionPreview(ApiModel):
+    child_count: int
+    saved_activity_count: int
+
+
+def build_affected_row_queries(user_id: UUID, now: datetime) -> dict[str, Select[Any]]:
+    """Return, for each field of `DeletionPreview`, the rows that it counts."""
+    return {
+        "child_count": select(Child.id).where(Child.user_id == user_id),
+        "saved_activity_count": select_saved_ids(user_id),
+    }
+
+
+async def load_deletion_preview(
+    database: AsyncSession, user_id: UUID, now: datetime
+) -> DeletionPreview:
+    counts = [
+        select(func.count()).select_from(query.subquery()).label(field)
+        for field, query in build_affected_row_queries(user_id, now).items()
+    ]
+    return DeletionPreview.model_validate((await database.execute(select(*counts))).one())
