@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { configure } from '@testing-library/react-native';
 
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
 jest.mock('react-native-reanimated', () => ({
@@ -21,3 +22,6 @@ jest.mock(
 );
 
 beforeEach(() => AsyncStorage.clear());
+
+// The default of one second expires while Babel transforms a lazy import on a cold cache.
+configure({ asyncUtilTimeout: 20_000 });
