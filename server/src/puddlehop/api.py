@@ -14,12 +14,16 @@ from puddlehop.links.router import router as links_router
 from puddlehop.media.router import router as media_router
 from puddlehop.notifications.router import router as notifications_router
 from puddlehop.providers.router import router as providers_router
+from puddlehop.saved.router import router as saved_router
 from puddlehop.search.router import router as search_router
+from puddlehop.workflows.account_router import router as account_deletion_router
 from puddlehop.workflows.upload_photo import router as upload_router
 
 ROUTERS = [
     health.router,
     accounts_router,
+    account_deletion_router,
+    saved_router,
     geo_router,
     media_router,
     upload_router,

@@ -7,6 +7,7 @@ from pathlib import Path
 import typer
 import uvicorn
 
+from puddlehop.accounts.commands import grant_editor
 from puddlehop.api import create_api
 from puddlehop.geo.commands import import_postal_codes
 from puddlehop.importing.commands import import_activities
@@ -15,6 +16,7 @@ from puddlehop.migrations import migrate_database
 from puddlehop.settings import DatabaseSettings, load_settings
 
 cli = typer.Typer(no_args_is_help=True, add_completion=False, pretty_exceptions_enable=False)
+cli.command()(grant_editor)
 cli.command()(import_activities)
 cli.command()(import_postal_codes)
 
