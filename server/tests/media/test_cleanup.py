@@ -134,3 +134,12 @@ def test_every_column_that_looks_like_a_photo_reference_is_found():
     }
 
     assert set(list_photo_columns()) == expected_columns, "End its name in photo_id or photo_ids"
+
+
+async def test_account_deletion_removes_the_avatar_at_once(client, database, family, photo_url):
+    [family.user.avatar_photo_id] = await resolve_photo_urls(database, family.user_id, [photo_url])
+    await database.commit()
+
+    await family.delete("/me")
+
+    assert (await client.get(photo_url)).status_code == 404

@@ -1,7 +1,9 @@
 from dataclasses import replace
 from io import BytesIO
+from unittest.mock import AsyncMock
 
 import pytest
+from httpx import ASGITransport, AsyncClient
 from PIL import Image
 
 from puddlehop.media.images import MAX_PHOTO_BYTES
@@ -129,3 +131,14 @@ async def test_account_deleted_during_the_transfer_is_refused(database, family, 
     response = await family.post("/media", content=stream_body(), headers=MULTIPART_HEADERS)
 
     assert response.status_code == 401
+
+
+async def test_disconnection_during_the_transfer_is_not_a_server_error(app, family):
+    async def disconnect_client(scope, _receive, send):
+        await app(scope, AsyncMock(return_value={"type": "http.disconnect"}), send)
+
+    transport = ASGITransport(disconnect_client)
+    async with AsyncClient(transport=transport, auth=family.auth) as client:
+        response = await client.post("http://api.test/media", headers=MULTIPART_HEADERS)
+
+    assert response.status_code == 422

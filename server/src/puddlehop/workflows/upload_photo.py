@@ -6,6 +6,7 @@ from http import HTTPStatus
 from fastapi import APIRouter, Request
 from sqlalchemy.exc import IntegrityError
 from starlette.datastructures import UploadFile
+from starlette.requests import ClientDisconnect
 
 from puddlehop.accounts.dependencies import CurrentUser
 from puddlehop.body_limit import set_body_limit
@@ -65,8 +66,11 @@ async def upload_photo(
 async def read_uploaded_file(request: Request) -> bytes:
     max_body_bytes = MAX_PHOTO_BYTES + MULTIPART_OVERHEAD_BYTES
     set_body_limit(request, max_body_bytes, PhotoTooLargeError(BYTE_LIMIT_MESSAGE))
-    async with request.form(max_files=1) as form:
-        file = form.get("file")
-        if not isinstance(file, UploadFile):
-            raise InvalidFieldError("file", "must be a file in a multipart/form-data body")
-        return await file.read()
+    try:
+        async with request.form(max_files=1) as form:
+            file = form.get("file")
+            if not isinstance(file, UploadFile):
+                raise InvalidFieldError("file", "must be a file in a multipart/form-data body")
+            return await file.read()
+    except ClientDisconnect:
+        raise InvalidFieldError("file", "is incomplete: the client disconnected") from None
