@@ -141,3 +141,10 @@ async def test_stylesheet_is_served(client):
     response = await client.get("/static/site.css")
 
     assert response.headers["content-type"].startswith("text/css")
+
+
+async def test_private_link_only_leads_to_the_app(client):
+    response = await client.get(f"/links/bookings/{UUID(int=1)}")
+
+    assert f'href="puddlehop://links/bookings/{UUID(int=1)}"' in response.text
+    assert get_open_graph(response) == {}

@@ -10,6 +10,9 @@ class LinkKind(StrEnum):
     ACTIVITY = "activities"
     LIST = "lists"
     CAMPAIGN = "campaigns"
+    BOOKING = "bookings"
+    PLAN = "plans"
+    CONVERSATION = "conversations"
 
 
 def build_link_path(kind: LinkKind, target_id: UUID) -> str:

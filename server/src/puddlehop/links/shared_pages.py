@@ -73,3 +73,6 @@ async def render_target(
                 overline="In season",
                 image_url=campaign.image_url,
             )
+        case LinkKind.BOOKING | LinkKind.PLAN | LinkKind.CONVERSATION:
+            # Emails link to these private targets, so the page does not look them up.
+            return renderer.render_page("private_link.html", path=path)

@@ -36,3 +36,15 @@
 </span>
 {% endif %}
 {% endmacro %}
+
+{% macro render_field(name, label, error, attributes) %}
+<div class="field">
+  <label for="{{ name }}">{{ label }}</label>
+  {% if error %}
+  <input id="{{ name }}" name="{{ name }}" required aria-invalid="true" aria-describedby="error"{{ attributes | xmlattr }}>
+  <p id="error" class="error" role="alert">{{ error }}</p>
+  {% else %}
+  <input id="{{ name }}" name="{{ name }}" required{{ attributes | xmlattr }}>
+  {% endif %}
+</div>
+{% endmacro %}
