@@ -17,6 +17,7 @@ from puddlehop.providers.router import router as providers_router
 from puddlehop.saved.router import router as saved_router
 from puddlehop.search.router import router as search_router
 from puddlehop.workflows.account_router import router as account_deletion_router
+from puddlehop.workflows.deletion_pages import router as deletion_pages_router
 from puddlehop.workflows.upload_photo import router as upload_router
 
 ROUTERS = [
@@ -32,6 +33,7 @@ ROUTERS = [
     search_router,
     activities_router,
     curation_router,
+    deletion_pages_router,
     # Last, because it answers every remaining path under /links/.
     links_router,
 ]
