@@ -9,6 +9,8 @@ from puddlehop.importing.numbers import DecimalSeparator, find_decimal_separator
 
 OptionT = TypeVar("OptionT")
 
+EVIDENCE_FIELDS = {"firstDate", "lastDate", "price", "ageMin", "ageMax"}
+
 
 @dataclass(frozen=True)
 class Conventions:

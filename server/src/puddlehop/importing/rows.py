@@ -21,7 +21,7 @@ from puddlehop.activities.fields import (
 from puddlehop.activities.opening_hours import OpeningPeriod
 from puddlehop.activities.prices import Currency
 from puddlehop.geo.coordinates import Latitude, Longitude
-from puddlehop.geo.schemas import MAX_QUERY_LENGTH, CountryCode
+from puddlehop.geo.schemas import CountryCode
 from puddlehop.importing.conventions import Conventions
 from puddlehop.importing.dates import parse_date
 from puddlehop.importing.numbers import Price, parse_degrees, parse_price, parse_whole_number
@@ -29,7 +29,7 @@ from puddlehop.importing.text import convert_to_plain_text, convert_to_single_li
 from puddlehop.importing.times import parse_time, parse_weekdays, parse_weekly_hours
 from puddlehop.schemas import ApiModel
 
-MAX_EXTERNAL_ID_LENGTH = 200
+MAX_CODE_LENGTH = 200
 
 
 @cache
@@ -62,6 +62,11 @@ def add_missing_scheme(url: str) -> str:
     return f"https://{url}" if url.lower().startswith("www.") else url
 
 
+def remove_number_format(code: str) -> str:
+    """Undo an export's conversion of the code "60614" to the number 60614.0."""
+    return re.sub(r"^(\d+)[.,]0+$", r"\1", code)
+
+
 def get_conventions(info: ValidationInfo) -> Conventions:
     return info.context or Conventions()
 
@@ -78,6 +83,7 @@ def parse_dates_cell(text: str, info: ValidationInfo) -> set[date]:
     return {parse_date_cell(each, info) for each in split_list(text)}
 
 
+CodeCell = Annotated[str, Field(max_length=MAX_CODE_LENGTH), BeforeValidator(remove_number_format)]
 WholeNumberCell = Annotated[int | None, BeforeValidator(parse_whole_number)]
 DateCell = Annotated[date | None, BeforeValidator(parse_date_cell)]
 TimeCell = Annotated[time | None, BeforeValidator(parse_time)]
@@ -86,7 +92,7 @@ TimeCell = Annotated[time | None, BeforeValidator(parse_time)]
 class ImportRow(ApiModel):
     """Validated from the non-empty cells by field name, with `Conventions` as the context."""
 
-    external_id: str | None = Field(None, max_length=MAX_EXTERNAL_ID_LENGTH)
+    external_id: CodeCell | None = None
     title: Annotated[Title, BeforeValidator(convert_to_single_line)]
     description: Annotated[Description, BeforeValidator(convert_to_plain_text)] = ""
     category: Annotated[Category, BeforeValidator(partial(parse_member, Category))]
@@ -109,7 +115,7 @@ class ImportRow(ApiModel):
     address: Annotated[Address, BeforeValidator(convert_to_single_line)] = ""
     lat: Annotated[Latitude | None, BeforeValidator(parse_degrees)] = None
     lng: Annotated[Longitude | None, BeforeValidator(parse_degrees)] = None
-    postal_code: str | None = Field(None, max_length=MAX_QUERY_LENGTH)
+    postal_code: CodeCell | None = None
     country: CountryCode | None = None
     time_zone: TimeZoneName | None = None
 

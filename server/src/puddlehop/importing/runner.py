@@ -1,10 +1,14 @@
 """One run of the importer, in one transaction, with its progress on standard error."""
 
+import asyncio
+from collections.abc import AsyncGenerator
+from contextlib import aclosing
 from dataclasses import dataclass
 from datetime import datetime
 
 from rich.console import Console
 from rich.progress import MofNCompleteColumn, Progress
+from sqlalchemy import text
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from puddlehop.adapters.storage import FileStorage
@@ -68,6 +72,23 @@ async def create_target(
     return ImportTarget(provider_id, photo.id)
 
 
+async def prefetch_batches(
+    database: AsyncSession, source: ImportSource, now: datetime
+) -> AsyncGenerator[Batch]:
+    """Yield each batch while the next one is being read on a second connection."""
+    async with AsyncSession(database.bind) as lookup_database:
+        # Compiling the nearest-city query takes three times as long as running it.
+        await lookup_database.execute(text("SET LOCAL jit = off"))
+        batches = read_batches(lookup_database, source, now)
+        batch = await anext(batches, None)
+        while batch:
+            next_batch = asyncio.ensure_future(anext(batches, None))
+            try:
+                yield batch
+            finally:
+                batch = await next_batch
+
+
 async def run_import(
     database: AsyncSession, request: ImportRequest, now: datetime
 ) -> ImportSummary:
@@ -78,13 +99,14 @@ async def run_import(
     summary, target = ImportSummary(), None
     with Progress(*Progress.get_default_columns(), MofNCompleteColumn(), console=console) as bar:
         task_id = bar.add_task("Rows", total=request.source.row_count)
-        async for batch in read_batches(database, request.source, now):
-            if request.storage and batch.listings:
-                # Deferred, so that a file without a valid row leaves no provider behind.
-                target = target or await create_target(database, request, request.storage, now)
-                await store_listings(database, target, batch.listings, now)
-            if rejections := sorted(batch.rejections.items()):
-                console.print("\n".join(f"line {line}: {cause}" for line, cause in rejections))
-            summary.add_batch(batch, stored_ids)
-            bar.advance(task_id, len(batch.listings) + len(batch.rejections))
+        async with aclosing(prefetch_batches(database, request.source, now)) as batches:
+            async for batch in batches:
+                if request.storage and batch.listings:
+                    # Deferred, so that a file without a valid row leaves no provider behind.
+                    target = target or await create_target(database, request, request.storage, now)
+                    await store_listings(database, target, batch.listings, now)
+                if rejections := sorted(batch.rejections.items()):
+                    console.print("\n".join(f"line {line}: {cause}" for line, cause in rejections))
+                summary.add_batch(batch, stored_ids)
+                bar.advance(task_id, len(batch.listings) + len(batch.rejections))
     return summary

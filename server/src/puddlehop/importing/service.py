@@ -1,5 +1,6 @@
 """The import of a table's records, a batch at a time."""
 
+import asyncio
 from collections.abc import AsyncIterator, Sequence
 from dataclasses import dataclass
 from datetime import datetime
@@ -10,14 +11,16 @@ from typing import NamedTuple
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from puddlehop.errors import InvalidFieldError
-from puddlehop.importing.conventions import Conventions, infer_conventions
+from puddlehop.geo.coordinates import Coordinates
+from puddlehop.geo.models import City
+from puddlehop.importing.conventions import EVIDENCE_FIELDS, Conventions, infer_conventions
 from puddlehop.importing.errors import UnusableInputError, describe_error
 from puddlehop.importing.identifiers import ExternalIdRegistry
 from puddlehop.importing.listings import Listing, build_listing
 from puddlehop.importing.mapping import FieldMapping
 from puddlehop.importing.rows import ImportRow
 from puddlehop.importing.table import Record, Table, read_table
-from puddlehop.importing.venues import find_venues
+from puddlehop.importing.venues import Venue, find_venues
 
 BATCH_ROW_COUNT = 2000
 
@@ -28,6 +31,14 @@ class ImportSource:
     mapping: FieldMapping
     conventions: Conventions
     row_count: int
+
+
+class ParsedRecords(NamedTuple):
+    """Each dictionary is keyed by line number."""
+
+    rows: dict[int, ImportRow]
+    external_ids: dict[int, str]
+    rejections: dict[int, str]
 
 
 class Batch(NamedTuple):
@@ -43,7 +54,8 @@ def open_source(
     row_count = sum(1 for _ in table.read_data_records())
     if row_count == 0:
         raise UnusableInputError(f"{path.name} has no rows below its header")
-    rows = (mapping.build_values(table.columns, each.cells) for each in table.read_data_records())
+    columns = {field: table.columns[field] for field in EVIDENCE_FIELDS & table.columns.keys()}
+    rows = (mapping.build_values(columns, each.cells) for each in table.read_data_records())
     return ImportSource(table, mapping, infer_conventions(rows, stated_conventions), row_count)
 
 
@@ -52,35 +64,42 @@ async def read_batches(
 ) -> AsyncIterator[Batch]:
     """Yield every record of `source` as a listing or a rejection. Writes nothing."""
     registry = ExternalIdRegistry()
+    city_cache: dict[Coordinates, City] = {}
     records = source.table.read_data_records()
     while batch_records := list(islice(records, BATCH_ROW_COUNT)):
-        rows, external_ids, rejections = parse_records(source, batch_records, registry)
-        venues, venue_rejections = await find_venues(database, rows)
-        listings = []
-        for line, venue in venues.items():
-            try:
-                listings.append(
-                    build_listing(external_ids[line], rows[line], venue, source.conventions, now)
-                )
-            except (ValueError, InvalidFieldError) as error:
-                rejections[line] = describe_error(error)
-        yield Batch(listings, rejections | venue_rejections)
+        # In a thread, so that the event loop can meanwhile write the previous batch.
+        parsed = await asyncio.to_thread(parse_records, source, batch_records, registry)
+        venues, venue_rejections = await find_venues(database, parsed.rows, city_cache)
+        batch = await asyncio.to_thread(build_batch, parsed, venues, source.conventions, now)
+        yield Batch(batch.listings, parsed.rejections | venue_rejections | batch.rejections)
 
 
 def parse_records(
     source: ImportSource, records: Sequence[Record], registry: ExternalIdRegistry
-) -> tuple[dict[int, ImportRow], dict[int, str], dict[int, str]]:
-    """Return the valid rows, their external ids and the rejections, each by line number."""
-    rows, external_ids, rejections = {}, {}, {}
+) -> ParsedRecords:
+    parsed = ParsedRecords({}, {}, {})
     for line_number, cells, syntax_error in records:
         if syntax_error:
-            rejections[line_number] = syntax_error
+            parsed.rejections[line_number] = syntax_error
             continue
         values = source.mapping.build_values(source.table.columns, cells)
         try:
             row = ImportRow.model_validate(values, context=source.conventions)
-            external_ids[line_number] = registry.assign_id(row, values, line_number)
-            rows[line_number] = row
+            parsed.external_ids[line_number] = registry.assign_id(row, values, line_number)
+            parsed.rows[line_number] = row
         except ValueError as error:
-            rejections[line_number] = describe_error(error)
-    return rows, external_ids, rejections
+            parsed.rejections[line_number] = describe_error(error)
+    return parsed
+
+
+def build_batch(
+    parsed: ParsedRecords, venues: dict[int, Venue], conventions: Conventions, now: datetime
+) -> Batch:
+    batch = Batch([], {})
+    for line_number, venue in venues.items():
+        external_id, row = parsed.external_ids[line_number], parsed.rows[line_number]
+        try:
+            batch.listings.append(build_listing(external_id, row, venue, conventions, now))
+        except (ValueError, InvalidFieldError) as error:
+            batch.rejections[line_number] = describe_error(error)
+    return batch

@@ -7,6 +7,7 @@ from typing import NamedTuple
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from puddlehop.geo.coordinates import Coordinates, compute_distance_km
+from puddlehop.geo.models import City
 from puddlehop.geo.nearest import find_nearest_cities
 from puddlehop.geo.service import resolve_postal_codes
 from puddlehop.importing.rows import ImportRow
@@ -40,11 +41,15 @@ async def find_positions(
 
 
 async def find_venues(
-    database: AsyncSession, rows_by_line: Mapping[int, ImportRow]
+    database: AsyncSession,
+    rows_by_line: Mapping[int, ImportRow],
+    city_cache: dict[Coordinates, City],
 ) -> tuple[dict[int, Venue], dict[int, str]]:
     """Return the venues by line number, and the cause for each line that has none."""
     positions = await find_positions(database, rows_by_line)
-    cities = await find_nearest_cities(database, list(positions.values()))
+    new_positions = [position for position in positions.values() if position not in city_cache]
+    new_cities = await find_nearest_cities(database, new_positions)
+    city_cache.update(zip(new_positions, new_cities, strict=True))
     venues = {}
     problems = {
         line_number: f"postalCode {row.postal_code!r} is unknown; give lat and lng"
@@ -53,8 +58,8 @@ async def find_venues(
         for line_number, row in rows_by_line.items()
         if line_number not in positions
     }
-    for (line_number, position), city in zip(positions.items(), cities, strict=True):
-        time_zone = rows_by_line[line_number].time_zone
+    for line_number, position in positions.items():
+        city, time_zone = city_cache[position], rows_by_line[line_number].time_zone
         distance_km = compute_distance_km(position, Coordinates(city.lat, city.lng))
         if time_zone or distance_km <= MAX_CITY_DISTANCE_KM:
             venues[line_number] = Venue(position, time_zone or city.time_zone, city.country_code)
