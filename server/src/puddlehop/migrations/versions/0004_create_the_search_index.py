@@ -11,14 +11,18 @@ down_revision = "0003"
 
 # Functions that the tables and the search statements call.
 VALUE_FUNCTIONS = [
+    # Testing for the normal form is many times faster than converting to it, and so is replacing
+    # punctuation than splitting on a pattern.
     """
     CREATE FUNCTION split_search_words(source text) RETURNS text[]
     LANGUAGE sql STABLE PARALLEL SAFE
     RETURN ARRAY(
         SELECT left(word, 40)
-        FROM regexp_split_to_table(
-            replace(lower(unaccent(normalize(source, NFKC))), '''', ''), '[^[:alnum:]]+'
-        ) AS word
+        FROM lower(unaccent(
+                CASE WHEN source IS NFKC NORMALIZED THEN source ELSE normalize(source, NFKC) END
+            )) AS folded,
+            regexp_replace(replace(folded, '''', ''), '[^[:alnum:] ]+', ' ', 'g') AS spaced,
+            unnest(string_to_array(spaced, ' ')) AS word
         WHERE word <> ''
     )
     """,
