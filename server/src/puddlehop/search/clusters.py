@@ -35,6 +35,8 @@ MAX_COLUMN_COUNT = 7
 # About 30 m: pins this close overlap at any useful zoom level.
 VENUE_SPAN_DEGREES = 0.0003
 SAMPLE_ID_COUNT = 10
+# A date filter reads the sessions of each activity, so its clusters stop counting sooner.
+MAX_DATED_CLUSTER_COUNT = 50
 
 
 class Grid(NamedTuple):
@@ -54,15 +56,16 @@ async def list_clusters(
     grid = choose_grid(viewport_boxes)
     boxes = [box for part in viewport_boxes if (box := intersect_boxes(part, criteria.box))]
 
+    max_count = MAX_DATED_CLUSTER_COUNT if criteria.date_range else MAX_CLUSTER_COUNT
     parameters = build_parameters(criteria) | grid._asdict()
     if uses_word_index(frozenset(parameters)):
         # The word index has already read every match, so a limit would save nothing.
         parameters |= build_box_parameters(boxes) | {"box_limit": None}
     else:
         cells = [cell for box in boxes for cell in split_into_cells(box, grid)]
-        parameters |= build_box_parameters(cells) | {"box_limit": MAX_CLUSTER_COUNT + 1}
+        parameters |= build_box_parameters(cells) | {"box_limit": max_count + 1}
     rows = await database.execute(build_cluster_query(frozenset(parameters)), parameters)
-    return [build_cluster(row, grid, criteria.box) for row in rows]
+    return [build_cluster(row, grid, criteria.box, max_count) for row in rows]
 
 
 def split_at_antimeridian(viewport: MapBounds) -> list[Box]:
@@ -125,9 +128,11 @@ def build_cluster_query(names: ParameterNames) -> Select[*tuple[Any, ...]]:
     )
 
 
-def build_cluster(row: Row[*tuple[Any, ...]], grid: Grid, search_box: Box) -> ActivityCluster:
+def build_cluster(
+    row: Row[*tuple[Any, ...]], grid: Grid, search_box: Box, max_count: int
+) -> ActivityCluster:
     bounds = Box(row.south, row.north, row.west, row.east)
-    is_capped = row.match_count > MAX_CLUSTER_COUNT
+    is_capped = row.match_count > max_count
     if is_capped:
         # The matches that were not read may be anywhere in the cell.
         bounds = intersect_boxes(search_box, get_cell_box(grid, row.row, row.column)) or bounds
@@ -136,7 +141,7 @@ def build_cluster(row: Row[*tuple[Any, ...]], grid: Grid, search_box: Box) -> Ac
     pin = ActivityPin(id=row.activity_ids[0], price_cents=row.price_cents, currency=row.currency)
     return ActivityCluster(
         key=f"{row.row}:{row.column}",
-        count=min(row.match_count, MAX_CLUSTER_COUNT),
+        count=min(row.match_count, max_count),
         is_capped=is_capped,
         lat=row.lat,
         lng=row.lng,

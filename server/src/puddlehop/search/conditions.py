@@ -7,6 +7,7 @@ of the parameters, and each is built once, which saves more time than running it
 from typing import Any
 
 from sqlalchemy import (
+    ColumnCollection,
     ColumnElement,
     Double,
     FromClause,
@@ -57,16 +58,6 @@ WORD_INDEX_CONDITIONS: Conditions = {
     "index_words_query": entry.words.bool_op("@@")(cast(bindparam("index_words_query"), TSQUERY)),
     "index_cells": entry.cells.overlap(bindparam("index_cells", type_=ARRAY(Integer))),
 }
-# These cost an index lookup for each entry, so they run last, on as few entries as possible.
-looked_up_entries = search_entries.alias("looked_up_entries")
-LOOKUP_CONDITIONS: Conditions = {
-    "words_query": build_text_condition(looked_up_entries.c.words, "words_query"),
-    "first_date": build_date_condition(looked_up_entries),
-}
-
-
-def filter_conditions(conditions: Conditions, names: ParameterNames) -> list[ColumnElement[bool]]:
-    return [condition for name, condition in conditions.items() if name in names]
 
 
 def uses_word_index(names: ParameterNames) -> bool:
@@ -75,9 +66,17 @@ def uses_word_index(names: ParameterNames) -> bool:
 
 def select_candidates(names: ParameterNames, boxes: FromClause) -> Select[*tuple[Any, ...]]:
     """Select the entries in one row of `boxes` that pass all but the lookup conditions."""
+    conditions = COVERED_CONDITIONS | WORD_INDEX_CONDITIONS
     query = select(
-        entry.id, entry.lat_band, entry.lat, entry.lng, entry.price_cents, entry.currency
-    ).where(*filter_conditions(COVERED_CONDITIONS | WORD_INDEX_CONDITIONS, names))
+        entry.id,
+        entry.lat_band,
+        entry.lat,
+        entry.lng,
+        entry.price_cents,
+        entry.currency,
+        entry.time_zone,
+        entry.closing_times,
+    ).where(*(condition for name, condition in conditions.items() if name in names))
     # MATERIALIZED reads the word index once for all boxes.
     source = query.cte().prefix_with("MATERIALIZED") if uses_word_index(names) else query.subquery()
     # OFFSET 0 stops the planner from copying the distance expression into each of its uses.
@@ -94,17 +93,23 @@ def select_candidates(names: ParameterNames, boxes: FromClause) -> Select[*tuple
 
 
 def build_lookup_conditions(
-    names: ParameterNames, entry_id: ColumnElement[Any]
+    names: ParameterNames, candidate: ColumnCollection[str, Any]
 ) -> list[ColumnElement[bool]]:
-    conditions = filter_conditions(LOOKUP_CONDITIONS, names)
-    if not conditions:
-        return []
-    # OFFSET 0 keeps this a lookup by id, where the planner might choose a join over all entries.
-    lookup = select(looked_up_entries.c.id).where(looked_up_entries.c.id == entry_id, *conditions)
-    return [lookup.correlate_except(looked_up_entries).offset(0).exists()]
+    """Build the conditions that cost an index lookup for each candidate, and so run last."""
+    conditions: list[ColumnElement[bool]] = []
+    if "words_query" in names:
+        full_entry = search_entries.alias()
+        has_words = select(build_text_condition(full_entry.c.words, "words_query")).where(
+            full_entry.c.id == candidate.id
+        )
+        # A scalar subquery stays a lookup by id; EXISTS might become a join over all entries.
+        conditions.append(has_words.correlate_except(full_entry).scalar_subquery().is_(True))
+    if "first_date" in names:
+        conditions.append(build_date_condition(candidate))
+    return conditions
 
 
 def select_matches(names: ParameterNames, boxes: FromClause) -> Select[*tuple[Any, ...]]:
     """Select the entries in one row of `boxes` that pass every condition, in no order."""
     candidates = select_candidates(names, boxes)
-    return candidates.where(*build_lookup_conditions(names, candidates.selected_columns.id))
+    return candidates.where(*build_lookup_conditions(names, candidates.selected_columns))

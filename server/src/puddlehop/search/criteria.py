@@ -73,8 +73,7 @@ def build_parameters(criteria: SearchCriteria, tier: Tier | None = None) -> dict
     """Return the parameters that select the matches of `tier`, or of all tiers."""
     parameters = build_filter_parameters(criteria.filters)
     if criteria.date_range:
-        first_date, last_date = criteria.date_range
-        parameters |= {"now": criteria.now, "first_date": first_date, "last_date": last_date}
+        parameters |= criteria.date_range.build_parameters(criteria.now)
     if criteria.text:
         parameters |= build_text_parameters(criteria.text, criteria.box, tier)
     return parameters

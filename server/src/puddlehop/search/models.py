@@ -65,6 +65,8 @@ search_entries = Table(
             "participants",
             "amenities",
             "title_words",
+            "time_zone",
+            "closing_times",
         ],
     ),
     Index("ix_search_entries_words", "title_words", "words", "cells", postgresql_using="gin"),

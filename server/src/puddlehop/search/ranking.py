@@ -119,10 +119,10 @@ def build_ranking_query(names: ParameterNames) -> Select[*tuple[Any, ...]]:
     rings = build_box_table("first_step", "last_step")
     limit = bindparam("limit", type_=Integer)
     candidates = select_candidates(names, rings)
-    entry_id = candidates.selected_columns.id
-    step = cast(func.floor(candidates.selected_columns.distance_km * STEPS_PER_KM), Integer)
-    tie_break = func.uuid_hash_extended(entry_id, bindparam("seed", type_=BigInteger))
-    sort_key = (step.label("step"), tie_break.label("tie_break"), entry_id)
+    candidate = candidates.selected_columns
+    step = cast(func.floor(candidate.distance_km * STEPS_PER_KM), Integer)
+    tie_break = func.uuid_hash_extended(candidate.id, bindparam("seed", type_=BigInteger))
+    sort_key = (step.label("step"), tie_break.label("tie_break"), candidate.id)
     after_key = (
         bindparam("after_step", type_=Integer),
         bindparam("after_tie_break", type_=BigInteger),
@@ -130,18 +130,19 @@ def build_ranking_query(names: ParameterNames) -> Select[*tuple[Any, ...]]:
     )
     # OFFSET 0 sorts before the lookups, which then stop as soon as the page is full.
     ordered = (
-        candidates.with_only_columns(*sort_key)
+        candidates.with_only_columns(*sort_key, candidate.time_zone, candidate.closing_times)
         .where(step.between(rings.c.first_step, rings.c.last_step))
-        .where(tuple_(step, tie_break, entry_id) > tuple_(*after_key))
+        .where(tuple_(step, tie_break, candidate.id) > tuple_(*after_key))
         .order_by(*sort_key)
         .correlate(rings)
         .offset(0)
         .lateral()
     )
+    ordered_key = (ordered.c.step, ordered.c.tie_break, ordered.c.id)
     matches = (
-        select(ordered)
-        .where(*build_lookup_conditions(names, ordered.c.id))
-        .order_by(*ordered.c)
+        select(*ordered_key)
+        .where(*build_lookup_conditions(names, ordered.c))
+        .order_by(*ordered_key)
         .limit(limit)
         .lateral()
     )

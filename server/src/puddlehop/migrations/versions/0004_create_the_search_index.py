@@ -218,14 +218,14 @@ def create_entries_table() -> None:
         sa.Column("participants", postgresql.ARRAY(sa.Text()), nullable=False),
         sa.Column("amenities", postgresql.ARRAY(sa.Text()), nullable=False),
         sa.Column("title_words", postgresql.TSVECTOR(), nullable=False),
+        sa.Column("time_zone", sa.Text(), nullable=False),
+        sa.Column("closing_times", postgresql.ARRAY(sa.Time())),
     ]
     op.create_table(
         "search_entries",
         sa.Column("lng", sa.Double(), nullable=False),
         sa.Column("lat_band", sa.Integer(), nullable=False),
         *covered_columns,
-        sa.Column("time_zone", sa.Text(), nullable=False),
-        sa.Column("closing_times", postgresql.ARRAY(sa.Time())),
         sa.Column("cells", postgresql.ARRAY(sa.Integer()), nullable=False),
         sa.Column("words", postgresql.TSVECTOR(), nullable=False),
         sa.ForeignKeyConstraint(
