@@ -1,4 +1,5 @@
-import { QueryFallback, QueryView, StaleDataNotice } from '../../components/QueryView';
+import { QueryNotice } from '../../components/QueryNotice';
+import { QueryFallback, StaleDataNotice } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
 import { useActivity, useActivitySessions } from '../../hooks/useActivity';
 import { useOpenedActivityCard } from '../../hooks/useOpenActivity';
@@ -45,16 +46,20 @@ export function ActivityDetailScreen({ route }: RootScreenProps<'ActivityDetail'
       <StaleDataNotice query={activityQuery} />
       <ProviderRow provider={activity?.provider} isLoading={activityQuery.isLoading} />
       <ActivityStats activity={card} />
-      <QueryView query={activityQuery} skeleton={<SectionSkeleton />} compact>
-        {(detail) => (
-          <>
-            <ExpandableText text={detail.description} />
-            <AmenitiesSection amenities={detail.amenities} />
-            <ScheduleSection activity={detail} sessionsQuery={sessionsQuery} />
-            <LocationSection activity={detail} />
-          </>
-        )}
-      </QueryView>
+      {activity ? (
+        <>
+          <ExpandableText text={activity.description} />
+          <AmenitiesSection amenities={activity.amenities} />
+          <ScheduleSection activity={activity} sessionsQuery={sessionsQuery} />
+          <LocationSection activity={activity} />
+        </>
+      ) : (
+        <QueryNotice
+          query={activityQuery}
+          offlineMessage="The full details will load when you’re connected again."
+        />
+      )}
+      {activityQuery.isLoading && <SectionSkeleton />}
     </PhotoLayout>
   );
 }

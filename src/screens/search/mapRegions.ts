@@ -6,6 +6,7 @@ const FRAMED_RESULT_COUNT = 10;
 const MIN_FRAME_RADIUS_KM = 1;
 const FRAME_MARGIN = 1.2;
 const CLUSTER_MARGIN = 1.8;
+const MIN_SPAN_DEGREES = 0.002;
 
 /** A region around `center` that shows the first results, or undefined if there are none. */
 export function getResultsRegion(
@@ -34,7 +35,12 @@ export function getClusterRegion(
   };
 }
 
+/** `currentRegion` moved south or north until `marker` is a third of the way from its top. */
+export function getSelectionRegion(marker: Coordinate, currentRegion: MapRegion): MapRegion {
+  return { ...currentRegion, lat: marker.lat - currentRegion.latDelta / 6 };
+}
+
 function getZoomedSpan(clusterSpan: number, currentSpan: number): number {
   // The lower limit keeps the span above zero when the activities share a latitude or longitude.
-  return Math.min(Math.max(clusterSpan * CLUSTER_MARGIN, currentSpan / 16), currentSpan / 2);
+  return Math.min(Math.max(clusterSpan * CLUSTER_MARGIN, MIN_SPAN_DEGREES), currentSpan / 2);
 }

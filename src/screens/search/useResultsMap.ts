@@ -4,7 +4,7 @@ import type { ActivityCluster } from '../../api';
 import { type SearchCriteria, useActivityClusters } from '../../hooks/useSearch';
 import { getRegionBounds, getRegionForRadius } from '../../services/map/region';
 import type { MapRegion, MapViewHandle } from '../../services/map/types';
-import { getClusterRegion, getResultsRegion } from './mapRegions';
+import { getClusterRegion, getResultsRegion, getSelectionRegion } from './mapRegions';
 import type { SearchState } from './useSearchState';
 
 interface Selection {
@@ -38,6 +38,10 @@ export function useResultsMap({ area, criteria, firstPage }: SearchState) {
   function openCluster(cluster: ActivityCluster) {
     if (cluster.activity || cluster.isSingleVenue) {
       setSelection({ criteria, activityIds: cluster.activityIds });
+      // The cards cover the lower half of the map.
+      if (cluster.lat < region.lat) {
+        mapRef.current?.animateToRegion(getSelectionRegion(cluster, region));
+      }
     } else {
       setSelection(undefined);
       mapRef.current?.animateToRegion(getClusterRegion(cluster, region));

@@ -9,7 +9,7 @@ interface ExpandableTextProps {
   text: string;
 }
 
-const COLLAPSED_LINE_COUNT = 4;
+const COLLAPSED_LINE_COUNT = 3;
 const MAX_SHORT_TEXT_LENGTH = 220;
 
 /** Collapses a long text behind a More button. Renders nothing for an empty one. */

@@ -61,6 +61,10 @@ const useStyles = createStyles(({ colors }) => ({
     paddingBottom: spacing.sm,
     pointerEvents: 'box-none',
   },
-  background: { backgroundColor: colors.background },
+  background: {
+    borderBottomWidth: 1,
+    borderBottomColor: colors.divider,
+    backgroundColor: colors.background,
+  },
   title: { flex: 1 },
 }));

@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { IconButton } from '../../../components/IconButton';
+import { QueryNotice } from '../../../components/QueryNotice';
 import { useServices } from '../../../contexts/ServicesContext';
 import { createStyles, radii, spacing } from '../../../theme';
 import { joinDetails } from '../../../utils/text';
@@ -11,7 +12,6 @@ import { formatCappedNumber } from '../filterLabels';
 import { useResultsMap } from '../useResultsMap';
 import type { SearchState } from '../useSearchState';
 import { buildCenterMarker, buildClusterMarker } from './mapMarkers';
-import { MapNotice } from './MapNotice';
 import { NoResults } from './NoResults';
 import { SelectedActivities } from './SelectedActivities';
 
@@ -46,7 +46,10 @@ export function ResultsMap({ search, onShowList }: ResultsMapProps) {
         style={StyleSheet.absoluteFill}
       />
       <View style={[styles.overlay, { paddingBottom: insets.bottom + spacing.md }]}>
-        <MapNotice query={clustersQuery} />
+        <QueryNotice
+          query={clustersQuery}
+          offlineMessage="The map will update when you’re connected again."
+        />
         <View style={styles.controls}>
           <Button
             compact

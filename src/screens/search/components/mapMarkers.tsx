@@ -91,7 +91,7 @@ function CenterDot() {
   );
 }
 
-const useStyles = createStyles(({ colors, shadow }) => ({
+const useStyles = createStyles(({ colors, scheme, shadow }) => ({
   touchArea: {
     minWidth: sizes.touchTarget,
     minHeight: sizes.touchTarget,
@@ -104,7 +104,7 @@ const useStyles = createStyles(({ colors, shadow }) => ({
     paddingHorizontal: spacing.md,
     paddingVertical: 5,
     borderWidth: 1,
-    borderColor: colors.chipBorder,
+    borderColor: scheme === 'dark' ? colors.inputBorder : colors.chipBorder,
     borderRadius: radii.pill,
     backgroundColor: colors.raised,
     boxShadow: shadow,

@@ -1,0 +1,82 @@
+import type { Page } from '@playwright/test';
+
+import { test } from '../support/screenshots';
+
+const RESULT_COUNT = /^\d+\+? activit(y|ies)$/;
+const SEARCH_REQUESTS = /\/activities(\/count|\/clusters)?\?/;
+
+async function openSearch(page: Page, buttonName: string) {
+  await page.goto('/');
+  await page.getByRole('button', { name: buttonName, exact: true }).first().click();
+}
+
+test('results', async ({ capture, page }) => {
+  await openSearch(page, 'Search activities');
+  await page.getByRole('searchbox').fill('musuem');
+  await page.getByText('Showing results for').waitFor();
+  await capture('corrected-text');
+
+  await page.getByRole('searchbox').fill('museum '.repeat(30));
+  await page.getByText(RESULT_COUNT).waitFor();
+  await capture('text-too-long');
+});
+
+test('filters', async ({ capture, page }) => {
+  await openSearch(page, 'Filters');
+  const sheet = page.getByRole('dialog');
+  for (const name of ['This weekend', 'Up to $30', 'Add an age']) {
+    await sheet.getByRole('button', { name }).click();
+  }
+  await sheet.getByText('Filters').scrollIntoViewIfNeeded();
+  await capture('age-picker');
+
+  await sheet.getByRole('button', { name: 'Age 2', exact: true }).click();
+  await sheet.getByRole('button', { name: /^Show \d/ }).waitFor();
+  await capture('filters');
+
+  await sheet.getByRole('button', { name: 'Food' }).scrollIntoViewIfNeeded();
+  await capture('filters-scrolled');
+
+  await sheet.getByRole('button', { name: /^Show / }).click();
+  await page.getByText(RESULT_COUNT).waitFor();
+  await capture('results');
+});
+
+test('no results', async ({ capture, page }) => {
+  await openSearch(page, 'Free');
+  await page.getByRole('searchbox').fill('Submarine rides');
+  await page.getByText('No activities match').waitFor();
+  await capture('empty');
+
+  await page.context().setOffline(true);
+  await page.getByText('You’re offline').last().waitFor();
+  await capture('empty-offline');
+});
+
+test('loading', async ({ capture, page }) => {
+  await page.route(SEARCH_REQUESTS, () => {});
+  await openSearch(page, 'Today');
+  await capture('loading');
+});
+
+test('an unreachable server', async ({ capture, page }) => {
+  await page.route(/when=today/, (route) => route.abort());
+  await openSearch(page, 'Today');
+  await page.getByText('That didn’t load').waitFor();
+  await capture('error');
+});
+
+test('map', async ({ capture, page }) => {
+  await openSearch(page, 'Map');
+  const pin = page.getByRole('button', { name: /^Activity, \$/ }).first();
+  await pin.waitFor();
+  await capture('map');
+
+  await pin.dispatchEvent('click');
+  await page.waitForLoadState('networkidle');
+  await capture('map-selected');
+
+  await page.getByRole('searchbox').fill('Submarine rides');
+  await page.getByText('No activities match').waitFor();
+  await capture('map-empty');
+});
