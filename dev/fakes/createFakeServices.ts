@@ -7,6 +7,7 @@ export function createFakeServices(overrides: Partial<Services> = {}): Services 
     apiUrl: 'http://api.test',
     MapView: FakeMapView,
     DatePicker: FakeDatePicker,
+    createJpegPart: async (uri) => new Blob([uri]),
     ...overrides,
   };
 }

@@ -9,4 +9,5 @@ registerApp({
   apiUrl: window.puddlehopApiUrl ?? getDevApiUrl(window.location.hostname),
   MapView: SchematicMapView,
   DatePicker: BrowserDatePicker,
+  createJpegPart: async (uri) => (await fetch(uri)).blob(),
 });

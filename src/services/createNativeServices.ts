@@ -1,7 +1,8 @@
 import { NativeDatePicker } from './datePicker/NativeDatePicker';
 import { GoogleMapView } from './map/NativeMapView';
+import { createJpegPart } from './photos/createJpegPart';
 import type { Services } from './types';
 
 export function createNativeServices(apiUrl: string): Services {
-  return { apiUrl, MapView: GoogleMapView, DatePicker: NativeDatePicker };
+  return { apiUrl, MapView: GoogleMapView, DatePicker: NativeDatePicker, createJpegPart };
 }

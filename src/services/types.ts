@@ -8,4 +8,6 @@ export interface Services {
   apiUrl: string;
   MapView: ComponentType<MapViewProps>;
   DatePicker: ComponentType<DatePickerProps>;
+  /** Makes the multipart form part for the local JPEG at `uri`. */
+  createJpegPart: (uri: string) => Promise<Blob>;
 }

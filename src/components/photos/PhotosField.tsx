@@ -1,0 +1,132 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useIsOnline } from '../../hooks/useIsOnline';
+import { type PhotoUploadStatus, usePhotoUploads } from '../../hooks/usePhotoUploads';
+import { spacing } from '../../theme';
+import { Field } from '../Field';
+import { Text } from '../Text';
+import { Touchable } from '../Touchable';
+import { PhotoOrderSheet } from './PhotoOrderSheet';
+import { PhotoSourceSheet } from './PhotoSourceSheet';
+import { AddPhotoTile, CoverBadge, PhotoTile } from './PhotoTiles';
+import { UploadOverlay } from './UploadOverlay';
+
+interface PhotosFieldProps {
+  label?: string;
+  /** The uploaded photos' URLs, in order. */
+  value: string[];
+  maxCount: number;
+  /** Marks the first photo as the cover. */
+  hasCover?: boolean;
+  hint?: string;
+  error?: string;
+  onChange: (urls: string[]) => void;
+  onStatusChange: (status: PhotoUploadStatus) => void;
+}
+
+export function PhotosField({
+  label = 'Photos',
+  value,
+  maxCount,
+  hasCover = false,
+  hint,
+  error,
+  onChange,
+  onStatusChange,
+}: PhotosFieldProps) {
+  const isOnline = useIsOnline();
+  const [isChoosingSource, setIsChoosingSource] = useState(false);
+  const [selectedIndex, setSelectedIndex] = useState<number | null>(null);
+  // A finished upload keeps showing its local file, instead of downloading it again.
+  const [localUris, setLocalUris] = useState<Record<string, string>>({});
+  const { uploads, addUploads, retryUpload, removeUpload } = usePhotoUploads({
+    onStatusChange,
+    onUploaded(url, localUri) {
+      setLocalUris((current) => ({ ...current, [url]: localUri }));
+      onChange([...value, url]);
+    },
+  });
+  const photoCount = value.length + uploads.length;
+
+  function movePhoto(sourceIndex: number, targetIndex: number) {
+    const urls = [...value];
+    urls.splice(targetIndex, 0, ...urls.splice(sourceIndex, 1));
+    onChange(urls);
+    setSelectedIndex(null);
+  }
+
+  return (
+    <Field
+      hint={isOnline ? hint : 'You can add photos when you’re back online.'}
+      error={uploads.find((upload) => upload.errorMessage)?.errorMessage ?? error}
+    >
+      <View style={styles.header}>
+        <Text role="heading" variant="subheading" style={styles.label}>
+          {label}
+        </Text>
+        <Text variant="label" color="textMuted">
+          {photoCount} of {maxCount}
+        </Text>
+      </View>
+      <View style={styles.tiles}>
+        {value.map((url, photoIndex) => (
+          <PhotoTile
+            key={url}
+            uri={localUris[url] ?? url}
+            name={`photo ${photoIndex + 1}`}
+            onRemove={() => onChange(value.filter((otherUrl) => otherUrl !== url))}
+          >
+            {hasCover && photoIndex === 0 && <CoverBadge />}
+            {value.length > 1 && (
+              <Touchable
+                aria-label={`Move photo ${photoIndex + 1}`}
+                onPress={() => setSelectedIndex(photoIndex)}
+                style={StyleSheet.absoluteFill}
+              />
+            )}
+          </PhotoTile>
+        ))}
+        {uploads.map((upload, uploadIndex) => {
+          const name = `photo ${value.length + uploadIndex + 1}`;
+          return (
+            <PhotoTile
+              key={upload.id}
+              uri={upload.localUri}
+              name={name}
+              onRemove={() => removeUpload(upload.id)}
+            >
+              <UploadOverlay upload={upload} name={name} onRetry={() => retryUpload(upload)} />
+            </PhotoTile>
+          );
+        })}
+        {photoCount < maxCount && (
+          <AddPhotoTile disabled={!isOnline} onPress={() => setIsChoosingSource(true)} />
+        )}
+      </View>
+      {isChoosingSource && (
+        <PhotoSourceSheet
+          title="Add photos"
+          maxCount={maxCount - photoCount}
+          onPick={addUploads}
+          onClose={() => setIsChoosingSource(false)}
+        />
+      )}
+      {selectedIndex !== null && (
+        <PhotoOrderSheet
+          photoIndex={selectedIndex}
+          photoCount={value.length}
+          hasCover={hasCover}
+          onMove={(targetIndex) => movePhoto(selectedIndex, targetIndex)}
+          onClose={() => setSelectedIndex(null)}
+        />
+      )}
+    </Field>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  label: { flex: 1 },
+  tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+});
