@@ -1,4 +1,4 @@
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Button } from '../../../components/Button';
@@ -69,8 +69,10 @@ export function ResultsMap({ search, onShowList }: ResultsMapProps) {
           />
         )}
         {resultCount?.count === 0 && (
-          <Card>
-            <NoResults search={search} compact />
+          <Card style={styles.emptyCard}>
+            <ScrollView keyboardShouldPersistTaps="handled">
+              <NoResults search={search} compact />
+            </ScrollView>
           </Card>
         )}
       </View>
@@ -92,5 +94,6 @@ const useStyles = createStyles(({ shadow }) => ({
     justifyContent: 'space-between',
     pointerEvents: 'box-none',
   },
+  emptyCard: { flexShrink: 1 },
   listButton: { borderWidth: 0, borderRadius: radii.pill, boxShadow: shadow },
 }));
