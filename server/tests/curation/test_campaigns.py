@@ -61,3 +61,12 @@ async def test_ended_campaign_is_not_found(client, factory):
     response = await client.get(f"/campaigns/{campaign.id}")
 
     assert response.json()["code"] == "campaign_not_found"
+
+
+async def test_link_without_a_position_opens_on_the_last_evening(client, factory, clock):
+    campaign = await factory.create_campaign(ends_on=date(2027, 1, 11))
+
+    clock.advance_to(datetime(2027, 1, 12, 2, 0, tzinfo=UTC))
+    response = await client.get(f"/campaigns/{campaign.id}")
+
+    assert response.status_code == 200

@@ -28,7 +28,9 @@ async def test_list_is_hidden_outside_its_window(client, factory, window):
     best_of_list = await factory.create_best_of_list(activity_ids=[activity.id], **window)
 
     assert await list_home_lists(client) == []
-    assert (await client.get(f"/lists/{best_of_list.id}")).status_code == 404
+    assert (
+        await client.get(f"/lists/{best_of_list.id}", params=CHICAGO._asdict())
+    ).status_code == 404
 
 
 async def test_list_without_published_activities_is_not_on_home(client, factory):

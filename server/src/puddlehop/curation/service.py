@@ -1,4 +1,4 @@
-from datetime import date, datetime
+from datetime import date, datetime, timedelta
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
@@ -17,6 +17,8 @@ from puddlehop.media.images import PhotoSize
 from puddlehop.media.service import build_photo_url
 
 HOME_LIST_CARD_COUNT = 6
+MIN_UTC_OFFSET = timedelta(hours=-12)
+MAX_UTC_OFFSET = timedelta(hours=14)
 
 
 class ListNotFoundError(NotFoundError):
@@ -27,10 +29,20 @@ class CampaignNotFoundError(NotFoundError):
     code = "campaign_not_found"
 
 
-async def get_local_date(database: AsyncSession, center: Coordinates | None, now: datetime) -> date:
-    """Return today's date at `center`, or in UTC when the request names no position."""
-    time_zone = await get_time_zone(database, center) if center else "UTC"
-    return now.astimezone(ZoneInfo(time_zone)).date()
+async def get_local_date(database: AsyncSession, center: Coordinates, now: datetime) -> date:
+    return now.astimezone(ZoneInfo(await get_time_zone(database, center))).date()
+
+
+async def is_within_window(
+    database: AsyncSession, starts_on: date | None, ends_on: date | None, context: CardContext
+) -> bool:
+    """Judge by the date at the search centre; without one, by the date anywhere on Earth."""
+    if context.center:
+        earliest_date = latest_date = await get_local_date(database, context.center, context.now)
+    else:
+        earliest_date = (context.now + MIN_UTC_OFFSET).date()
+        latest_date = (context.now + MAX_UTC_OFFSET).date()
+    return (starts_on or date.min) <= latest_date and earliest_date <= (ends_on or date.max)
 
 
 async def list_active_campaigns(
@@ -54,10 +66,11 @@ async def list_active_campaigns(
 async def get_campaign(
     database: AsyncSession, campaign_id: UUID, context: CardContext
 ) -> CampaignDetail:
-    today = await get_local_date(database, context.center, context.now)
     campaign = await database.get(Campaign, campaign_id)
-    if campaign is None or not campaign.starts_on <= today <= campaign.ends_on:
-        raise CampaignNotFoundError(f"campaign_id={campaign_id} is not running on {today}")
+    if campaign is None or not await is_within_window(
+        database, campaign.starts_on, campaign.ends_on, context
+    ):
+        raise CampaignNotFoundError(f"campaign_id={campaign_id} does not exist or is not running")
     cards = await load_activity_cards(database, campaign.activity_ids, context)
     return CampaignDetail(
         **dict(build_banner(campaign, len(cards), context.public_url)),
@@ -101,12 +114,11 @@ async def list_regional_lists(
 async def get_best_of_list(
     database: AsyncSession, list_id: UUID, context: CardContext
 ) -> BestOfListDetail:
-    today = await get_local_date(database, context.center, context.now)
     best_of_list = await database.get(BestOfList, list_id)
-    if best_of_list is None or not (
-        (best_of_list.starts_on or today) <= today <= (best_of_list.ends_on or today)
+    if best_of_list is None or not await is_within_window(
+        database, best_of_list.starts_on, best_of_list.ends_on, context
     ):
-        raise ListNotFoundError(f"list_id={list_id} is not shown on {today}")
+        raise ListNotFoundError(f"list_id={list_id} does not exist or is outside its window")
     [detail] = await build_list_details(database, [best_of_list], context)
     return detail
 
