@@ -11,7 +11,8 @@ from sqlalchemy import Date, Row, Uuid, any_, bindparam, case, cast, func, selec
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from puddlehop.activities.enums import ActivityStatus
+from puddlehop.activities.ages import MAX_AGE_MONTHS
+from puddlehop.activities.enums import ActivityStatus, Category
 from puddlehop.activities.models import Activity, ActivitySession
 from puddlehop.activities.opening_hours import OpeningPeriod, find_next_opening
 from puddlehop.activities.schemas import ActivityCard, Availability, AvailabilityKind
@@ -49,7 +50,7 @@ NEXT_SESSION = (
     .lateral()
 )
 # Built once: constructing this statement costs about as much as running it.
-CARD_QUERY = (
+ANY_STATUS_CARD_QUERY = (
     select(
         Activity.id,
         Activity.title,
@@ -74,7 +75,25 @@ CARD_QUERY = (
     )
     .outerjoin(NEXT_SESSION, true())
     .where(Activity.id == any_(bindparam("activity_ids", type_=ARRAY(Uuid))))
-    .where(Activity.status == ActivityStatus.PUBLISHED)
+)
+CARD_QUERY = ANY_STATUS_CARD_QUERY.where(Activity.status == ActivityStatus.PUBLISHED)
+# What the preview of a draft shows in place of the columns that are still null.
+PREVIEW_DEFAULTS = {
+    "category": Category.PLAYGROUPS,
+    "age_min_months": 0,
+    "age_max_months": MAX_AGE_MONTHS,
+    "lat": 0.0,
+    "lng": 0.0,
+    "time_zone": "UTC",
+}
+PREVIEW_CARD_QUERY = ANY_STATUS_CARD_QUERY.with_only_columns(
+    *(
+        func.coalesce(column, PREVIEW_DEFAULTS[name]).label(name)
+        if name in PREVIEW_DEFAULTS
+        else column
+        for name, column in ANY_STATUS_CARD_QUERY.selected_columns.items()
+    ),
+    maintain_column_froms=True,
 )
 
 
@@ -92,13 +111,29 @@ async def load_activity_cards(
     return [cards[activity_id] for activity_id in activity_ids if activity_id in cards]
 
 
+async def load_preview_card(
+    database: AsyncSession, activity_id: UUID, context: CardContext
+) -> ActivityCard | None:
+    """Return the card of an activity in any status, with `PREVIEW_DEFAULTS` for what it lacks."""
+    rows = await database.execute(
+        PREVIEW_CARD_QUERY,
+        {"activity_ids": [activity_id], "now": context.now, "from_date": context.from_date},
+    )
+    row = rows.first()
+    return build_card(row, context) if row else None
+
+
+def build_cover_url(public_url: str, photo_id: UUID | None) -> str | None:
+    return build_photo_url(public_url, photo_id, PhotoSize.CARD) if photo_id else None
+
+
 def build_card(row: Row[*tuple[Any, ...]], context: CardContext) -> ActivityCard:
     position = Coordinates(row.lat, row.lng)
     return ActivityCard(
         **row._asdict(),
         age_min=row.age_min_months // 12,
         age_max=row.age_max_months // 12,
-        photo_url=build_photo_url(context.public_url, row.photo_id, PhotoSize.CARD),
+        photo_url=build_cover_url(context.public_url, row.photo_id) or "",
         distance_km=compute_distance_km(context.center, position) if context.center else None,
         availability=build_availability(row, context),
     )

@@ -2,7 +2,7 @@ from datetime import datetime
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
-from sqlalchemy import CheckConstraint, ForeignKey, Index, UniqueConstraint, Uuid
+from sqlalchemy import CheckConstraint, ForeignKey, Index, UniqueConstraint, Uuid, false
 from sqlalchemy.dialects.postgresql import ARRAY, JSONB
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
@@ -32,6 +32,8 @@ class Activity(Base):
     # The row's id in the file that it was imported from.
     external_id: Mapped[str | None]
     status: Mapped[ActivityStatus] = mapped_column(default=ActivityStatus.DRAFT)
+    # Set on leaving the published status. Bookings and reviews may then refer to the activity.
+    was_published: Mapped[bool] = mapped_column(default=False, server_default=false())
     title: Mapped[str] = mapped_column(default="")
     description: Mapped[str] = mapped_column(default="")
     category: Mapped[Category | None]
@@ -43,6 +45,7 @@ class Activity(Base):
     # In the minor unit of `currency`.
     price_cents: Mapped[int] = mapped_column(default=0)
     currency: Mapped[str] = mapped_column(default="USD")
+    ticket_covers: Mapped[str] = mapped_column(default="", server_default="")
     setting: Mapped[Setting] = mapped_column(default=Setting.INDOOR)
     amenities: Mapped[list[Amenity]] = mapped_column(ARRAY(build_enum_type(Amenity)), default=list)
     lat: Mapped[float | None]
@@ -65,6 +68,12 @@ class Activity(Base):
         """The time zone of the venue; UTC for a draft that has no position yet."""
         return ZoneInfo(self.time_zone or "UTC")
 
+    @property
+    def is_bookable(self) -> bool:
+        """Whether its sessions take bookings. `provider` must be loaded."""
+        is_published = self.status is ActivityStatus.PUBLISHED
+        return is_published and self.provider.owner_id is not None and not self.opening_hours
+
 
 class ActivitySession(Base):
     __tablename__ = "activity_sessions"
@@ -76,8 +85,11 @@ class ActivitySession(Base):
 
     id: Mapped[PrimaryKey]
     activity_id: Mapped[UUID] = mapped_column(ForeignKey("activities.id", ondelete="CASCADE"))
+    # Shared by the sessions that one weekly schedule created.
+    series_id: Mapped[UUID | None]
     starts_at: Mapped[datetime]
     ends_at: Mapped[datetime]
     capacity: Mapped[int]
     booked: Mapped[int] = mapped_column(default=0)
+    # Also set when the provider removes the session, because bookings may refer to the row.
     cancelled_at: Mapped[datetime | None]

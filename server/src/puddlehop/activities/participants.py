@@ -9,7 +9,7 @@ PARTICIPANT_AGES = {
 ALL_AGES = MonthRange(0, MAX_AGE_MONTHS)
 
 
-def derive_participants(category: Category, ages: MonthRange) -> list[Participant]:
+def derive_participants(category: Category | None, ages: MonthRange) -> list[Participant]:
     """Return the participants of a listing that names none."""
     if category is Category.PREGNANCY:
         return [Participant.PREGNANCY]

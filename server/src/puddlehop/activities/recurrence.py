@@ -2,25 +2,16 @@
 
 from datetime import UTC, date, datetime, time, timedelta
 from itertools import islice
-from typing import Annotated, NamedTuple, Self
+from typing import NamedTuple, Self
 from zoneinfo import ZoneInfo
 
-from pydantic import AfterValidator, Field, model_validator
+from pydantic import Field, model_validator
 
-from puddlehop.activities.opening_hours import Weekday
+from puddlehop.activities.opening_hours import VenueTime, Weekday
 from puddlehop.errors import InvalidFieldError
 from puddlehop.schemas import CalendarDate, RequestModel
 
 MAX_OCCURRENCE_COUNT = 400
-
-
-def reject_utc_offset(value: time) -> time:
-    if value.tzinfo is not None:
-        raise ValueError(f"must be a venue time without a UTC offset, got {value}")
-    return value
-
-
-VenueTime = Annotated[time, AfterValidator(reject_utc_offset)]
 
 
 class WeeklySchedule(RequestModel):
@@ -59,17 +50,21 @@ def expand_weekly_schedule(schedule: WeeklySchedule, venue_zone: ZoneInfo) -> li
         raise InvalidFieldError(
             "lastDate", f"gives more than the limit of {MAX_OCCURRENCE_COUNT} sessions"
         )
-    return [build_occurrence(schedule, day, venue_zone) for day in days]
+    return [
+        build_occurrence(day, schedule.start_time, schedule.end_time, venue_zone) for day in days
+    ]
 
 
-def build_occurrence(schedule: WeeklySchedule, day: date, venue_zone: ZoneInfo) -> Occurrence:
+def build_occurrence(
+    day: date, start_time: time, end_time: time, venue_zone: ZoneInfo
+) -> Occurrence:
     """Resolve venue times as RFC 5545 does.
 
     A time that the clocks skip moves forward by the gap; a time that they repeat is the first one.
     """
-    venue_start = datetime.combine(day, schedule.start_time, venue_zone)
-    venue_end = datetime.combine(day, schedule.end_time, venue_zone)
-    if schedule.end_time < schedule.start_time:
+    venue_start = datetime.combine(day, start_time, venue_zone)
+    venue_end = datetime.combine(day, end_time, venue_zone)
+    if end_time < start_time:
         venue_end += timedelta(days=1)
     starts_at, ends_at = venue_start.astimezone(UTC), venue_end.astimezone(UTC)
     if ends_at <= starts_at:

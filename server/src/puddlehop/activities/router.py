@@ -2,6 +2,7 @@ from uuid import UUID
 
 from fastapi import APIRouter
 
+from puddlehop.accounts.dependencies import OptionalUser
 from puddlehop.activities import service
 from puddlehop.activities.dependencies import RequestCardContext
 from puddlehop.activities.schemas import ActivityCard, ActivityDetail, SessionSummary
@@ -14,16 +15,21 @@ router = APIRouter(tags=["activities"])
 
 @router.get("/activities/{activity_id}")
 async def get_activity(
-    activity_id: UUID, database: Database, context: RequestCardContext
+    activity_id: UUID, viewer: OptionalUser, database: Database, context: RequestCardContext
 ) -> ActivityDetail:
-    return await service.get_activity_detail(database, activity_id, context)
+    """The owner of an unpublished activity gets a preview, with defaults for what it lacks."""
+    return await service.get_activity_detail(database, activity_id, context, viewer)
 
 
 @router.get("/activities/{activity_id}/sessions")
 async def list_activity_sessions(
-    activity_id: UUID, database: Database, now: CurrentTime, cursor: str | None = None
+    activity_id: UUID,
+    viewer: OptionalUser,
+    database: Database,
+    now: CurrentTime,
+    cursor: str | None = None,
 ) -> Page[SessionSummary]:
-    activity = await service.get_published_activity(database, activity_id)
+    activity = await service.get_visible_activity(database, activity_id, viewer)
     return await list_upcoming_sessions(database, activity, cursor, now)
 
 

@@ -52,7 +52,9 @@ class ActivityDetail(ActivityCard):
     status: ActivityStatus
     provider_id: UUID
     provider: ProviderProfile
+    is_bookable: bool = Field(description="Published, not a drop-in, and its provider has an owner")
     description: str
+    ticket_covers: str = Field(description="Such as 'One child and one adult'; may be empty")
     address: str
     time_zone: str
     url: str | None

@@ -1,0 +1,72 @@
+"""Sessions as their provider sees them."""
+
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, Select, select, tuple_
+
+from puddlehop.activities.cards import build_cover_url
+from puddlehop.activities.enums import ActivityStatus
+from puddlehop.activities.models import Activity, ActivitySession
+from puddlehop.activities.sessions import build_session_summary
+from puddlehop.pagination import PAGE_SIZE, Page, TimePosition, decode_cursor, split_page
+from puddlehop.publishing.context import ViewContext
+from puddlehop.publishing.session_schemas import ManagedSession, SessionPeriod
+
+SessionQuery = Select[ActivitySession, Activity]
+
+
+def build_managed_session(
+    context: ViewContext, session: ActivitySession, activity: Activity
+) -> ManagedSession:
+    return ManagedSession(
+        **dict(build_session_summary(session, activity.venue_zone)),
+        series_id=session.series_id,
+        activity_title=activity.title,
+        photo_url=build_cover_url(context.public_url, next(iter(activity.photo_ids), None)),
+        time_zone=activity.venue_zone.key,
+        is_editable=session.starts_at > context.now,
+    )
+
+
+def select_sessions(*conditions: ColumnElement[bool]) -> SessionQuery:
+    """Select the sessions that are not cancelled, each with its activity."""
+    return (
+        select(ActivitySession, Activity)
+        .join(Activity, Activity.id == ActivitySession.activity_id)
+        .where(ActivitySession.cancelled_at.is_(None), *conditions)
+    )
+
+
+def select_provider_sessions(provider_id: UUID, period: SessionPeriod) -> SessionQuery:
+    """Leave out the sessions that families cannot see, or never could."""
+    is_offered = Activity.status == ActivityStatus.PUBLISHED
+    if period is SessionPeriod.PAST:
+        is_offered |= Activity.was_published
+    return select_sessions(Activity.provider_id == provider_id, is_offered)
+
+
+async def load_sessions(context: ViewContext, query: SessionQuery) -> list[ManagedSession]:
+    rows = await context.database.execute(query)
+    return [build_managed_session(context, session, activity) for session, activity in rows]
+
+
+async def list_sessions(
+    context: ViewContext, query: SessionQuery, period: SessionPeriod, cursor: str | None
+) -> Page[ManagedSession]:
+    """Page `query`, nearest to the present first. A session is upcoming until it ends."""
+    is_upcoming = period is SessionPeriod.UPCOMING
+    sort_columns = (ActivitySession.starts_at, ActivitySession.id)
+    if is_upcoming:
+        query = query.where(ActivitySession.ends_at > context.now).order_by(*sort_columns)
+    else:
+        query = query.where(ActivitySession.ends_at <= context.now)
+        query = query.order_by(*(column.desc() for column in sort_columns))
+    if cursor:
+        position = decode_cursor(cursor, TimePosition)
+        sort_key, cursor_key = tuple_(*sort_columns), (position.time, position.id)
+        query = query.where(sort_key > cursor_key if is_upcoming else sort_key < cursor_key)
+    items, next_cursor = split_page(
+        await load_sessions(context, query.limit(PAGE_SIZE + 1)),
+        lambda session: TimePosition(time=session.starts_at, id=session.id),
+    )
+    return Page(items=list(items), next_cursor=next_cursor)
