@@ -1,10 +1,12 @@
 import { ApiError } from '../../services/httpClient';
 import { commonErrorMessages } from './common';
 import { discoveryErrorMessages } from './discovery';
+import { photoErrorMessages } from './photos';
 
 const errorMessages: Record<string, string> = {
   ...commonErrorMessages,
   ...discoveryErrorMessages,
+  ...photoErrorMessages,
 };
 
 const DEFAULT_MESSAGE = 'Something went wrong. Please try again.';
