@@ -20,6 +20,7 @@ from dev.fakes import Fakes
 from dev.fakes.clock import FakeClock
 from dev.settings import DevSettings
 from puddlehop.accounts.auth_sessions import authenticate_access_token, start_auth_session
+from puddlehop.accounts.models import Role
 from puddlehop.accounts.tokens import TokenSigner
 from puddlehop.migrations import migrate_database
 
@@ -138,6 +139,24 @@ def create_user_client(app, settings, factory, database, clock):
 async def family(create_user_client):
     """An API client that is signed in as a family user."""
     return await create_user_client()
+
+
+@pytest.fixture
+def create_provider_client(create_user_client, factory):
+    """Sign in the owner of a new provider with the given columns; see its `provider_id`."""
+
+    async def create_provider_client(**columns):
+        client = await create_user_client(role=Role.PROVIDER)
+        client.provider_id = (await factory.create_provider(owner_id=client.user_id, **columns)).id
+        return client
+
+    return create_provider_client
+
+
+@pytest.fixture
+async def provider(create_provider_client):
+    """An API client that is signed in as a provider. Activities of `provider_id` are bookable."""
+    return await create_provider_client()
 
 
 @pytest.fixture

@@ -2,10 +2,11 @@
 
 from fastapi import APIRouter
 
-from dev.routes import accounts, listings, notifications, state
+from dev.routes import accounts, listings, notifications, providers, state
 
 router = APIRouter(prefix="/dev", tags=["dev"])
 router.include_router(state.router)
 router.include_router(accounts.router)
 router.include_router(listings.router)
 router.include_router(notifications.router)
+router.include_router(providers.router)

@@ -6,12 +6,14 @@ from dev.factories import Factory
 from dev.seed.accounts import seed_accounts
 from dev.seed.curation import seed_curation
 from dev.seed.listings import seed_listings
+from dev.seed.providers import seed_providers
 from dev.seed.saved import seed_saved_activities
 from puddlehop.activities.models import Activity
 
 SEED_STEPS = [
     seed_accounts,
     seed_listings,
+    seed_providers,
     seed_saved_activities,
     seed_curation,
 ]

@@ -14,6 +14,7 @@ from puddlehop.links.router import router as links_router
 from puddlehop.media.router import router as media_router
 from puddlehop.notifications.router import router as notifications_router
 from puddlehop.providers.router import router as providers_router
+from puddlehop.publishing.router import router as publishing_router
 from puddlehop.saved.router import router as saved_router
 from puddlehop.search.router import router as search_router
 from puddlehop.workflows.account_router import router as account_deletion_router
@@ -32,6 +33,7 @@ ROUTERS = [
     providers_router,
     search_router,
     activities_router,
+    publishing_router,
     curation_router,
     deletion_pages_router,
     # Last, because it answers every remaining path under /links/.

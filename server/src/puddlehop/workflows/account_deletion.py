@@ -15,6 +15,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from puddlehop.accounts.apple_sign_in import schedule_token_revocation
 from puddlehop.accounts.models import EmailCode, User
 from puddlehop.media.cleanup import expire_user_photos
+from puddlehop.publishing.closure import close_provider
 
 
 @dataclass(frozen=True)
@@ -34,6 +35,10 @@ async def delete_email_code(deletion: AccountDeletion) -> None:
     await deletion.database.execute(delete(EmailCode).where(EmailCode.email == deletion.user.email))
 
 
+async def close_own_provider(deletion: AccountDeletion) -> None:
+    await close_provider(deletion.database, deletion.user.id)
+
+
 async def delete_photos(deletion: AccountDeletion) -> None:
     await expire_user_photos(deletion.database, deletion.user.id)
 
@@ -42,6 +47,7 @@ async def delete_photos(deletion: AccountDeletion) -> None:
 DELETION_STEPS: list[Callable[[AccountDeletion], Awaitable[None]]] = [
     revoke_apple_tokens,
     delete_email_code,
+    close_own_provider,
     delete_photos,
 ]
 

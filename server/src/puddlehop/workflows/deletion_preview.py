@@ -8,6 +8,9 @@ from sqlalchemy import Select, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from puddlehop.accounts.models import Child
+from puddlehop.activities.enums import ActivityStatus
+from puddlehop.activities.models import Activity
+from puddlehop.providers.models import Provider
 from puddlehop.saved.service import select_saved_ids
 from puddlehop.schemas import ApiModel
 
@@ -15,6 +18,7 @@ from puddlehop.schemas import ApiModel
 class DeletionPreview(ApiModel):
     child_count: int
     saved_activity_count: int
+    published_activity_count: int
 
 
 def build_affected_row_queries(user_id: UUID, now: datetime) -> dict[str, Select[Any]]:
@@ -22,6 +26,9 @@ def build_affected_row_queries(user_id: UUID, now: datetime) -> dict[str, Select
     return {
         "child_count": select(Child.id).where(Child.user_id == user_id),
         "saved_activity_count": select_saved_ids(user_id),
+        "published_activity_count": select(Activity.id)
+        .join(Provider)
+        .where(Provider.owner_id == user_id, Activity.status == ActivityStatus.PUBLISHED),
     }
 
 
