@@ -15,6 +15,9 @@ import { buildCenterMarker, buildClusterMarker } from './mapMarkers';
 import { NoResults } from './NoResults';
 import { SelectedActivities } from './SelectedActivities';
 
+// Google's terms require its logo, in the map's bottom corner, to stay visible.
+const MAP_LOGO_HEIGHT = 32;
+
 interface ResultsMapProps {
   search: SearchState;
   onShowList: () => void;
@@ -45,7 +48,7 @@ export function ResultsMap({ search, onShowList }: ResultsMapProps) {
         }}
         style={StyleSheet.absoluteFill}
       />
-      <View style={[styles.overlay, { paddingBottom: insets.bottom + spacing.md }]}>
+      <View style={[styles.overlay, { paddingBottom: insets.bottom + MAP_LOGO_HEIGHT }]}>
         <QueryNotice
           query={clustersQuery}
           offlineMessage="The map will update when you’re connected again."
