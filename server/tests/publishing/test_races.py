@@ -1,0 +1,58 @@
+"""A provider's request against a booking that is in progress on another connection."""
+
+import asyncio
+
+import pytest
+from sqlalchemy import text
+
+from puddlehop.activities.enums import ActivityStatus
+from puddlehop.activities.service import ActivityNotBookableError, lock_bookable_activity
+
+IS_BLOCKING_ANOTHER_CONNECTION = text("""
+    SELECT EXISTS (
+        SELECT FROM pg_locks WHERE NOT granted AND pg_backend_pid() = ANY(pg_blocking_pids(pid))
+    )
+""")
+
+
+async def commit_once_blocking(database, request):
+    """Start `request`, commit when it waits for this transaction's locks, and return its result."""
+    task = asyncio.create_task(request)
+    while not task.done() and not await database.scalar(IS_BLOCKING_ANOTHER_CONNECTION):
+        pass
+    await database.commit()
+    return await task
+
+
+@pytest.mark.parametrize(
+    ("method", "path_template", "expected_code"),
+    [
+        ("PATCH", "/sessions/{session.id}", "capacity_below_booked"),
+        ("DELETE", "/sessions/{session.id}", "session_has_bookings"),
+        ("POST", "/activities/{session.activity_id}/unpublish", "activity_has_bookings"),
+        ("POST", "/activities/{session.activity_id}/archive", "activity_has_bookings"),
+    ],
+)
+async def test_request_sees_a_concurrent_booking(
+    provider, activity, factory, database, method, path_template, expected_code
+):
+    session = await factory.create_session(activity.id)
+    await lock_bookable_activity(database, activity.id)
+    session.booked = 5
+    await database.flush()
+
+    request = provider.request(method, path_template.format(session=session), json={"capacity": 4})
+    response = await commit_once_blocking(database, request)
+
+    assert response.json()["code"] == expected_code
+
+
+async def test_booking_sees_a_concurrent_withdrawal(app, activity, database):
+    activity.status = ActivityStatus.DRAFT
+    await database.flush()
+
+    async with app.state.session_factory() as booking_database:
+        booking = lock_bookable_activity(booking_database, activity.id)
+
+        with pytest.raises(ActivityNotBookableError):
+            await commit_once_blocking(database, booking)
