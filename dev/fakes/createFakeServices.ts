@@ -1,10 +1,13 @@
 import type { Services } from '../../src/services/types';
+import { createFakeTokenStore } from './createFakeTokenStore';
 import { FakeDatePicker } from './FakeDatePicker';
 import { FakeMapView } from './FakeMapView';
 
 export function createFakeServices(overrides: Partial<Services> = {}): Services {
   return {
     apiUrl: 'http://api.test',
+    tokenStore: createFakeTokenStore(),
+    appleSignIn: null,
     MapView: FakeMapView,
     DatePicker: FakeDatePicker,
     createJpegPart: async (uri) => new Blob([uri]),

@@ -2,11 +2,14 @@ import { registerApp } from '../../src/registerApp';
 import { getDevApiUrl } from '../getDevApiUrl';
 import { adaptBrowser } from './adaptBrowser';
 import { BrowserDatePicker } from './BrowserDatePicker';
+import { browserTokenStore } from './browserTokenStore';
 import { SchematicMapView } from './map/SchematicMapView';
 
 adaptBrowser();
 registerApp({
   apiUrl: window.puddlehopApiUrl ?? getDevApiUrl(window.location.hostname),
+  tokenStore: browserTokenStore,
+  appleSignIn: null,
   MapView: SchematicMapView,
   DatePicker: BrowserDatePicker,
   createJpegPart: async (uri) => (await fetch(uri)).blob(),

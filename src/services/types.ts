@@ -1,11 +1,16 @@
 import type { ComponentType } from 'react';
 
+import type { AppleSignIn } from './appleSignIn/types';
+import type { TokenStore } from './auth/tokenStore';
 import type { DatePickerProps } from './datePicker/types';
 import type { MapViewProps } from './map/types';
 
 /** What an entry point hands to the app: the capabilities that need a stand-in off the phone. */
 export interface Services {
   apiUrl: string;
+  tokenStore: TokenStore;
+  /** Null where the platform has no Sign in with Apple. */
+  appleSignIn: AppleSignIn | null;
   MapView: ComponentType<MapViewProps>;
   DatePicker: ComponentType<DatePickerProps>;
   /** Makes the multipart form part for the local JPEG at `uri`. */
