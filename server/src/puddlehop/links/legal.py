@@ -26,6 +26,7 @@ class LegalSection(ApiModel):
 class LegalDocument(ApiModel):
     title: str
     updated_on: date
+    contact_email: str
     sections: list[LegalSection]
 
 
@@ -35,9 +36,8 @@ router = APIRouter(tags=["legal"])
 @cache
 def load_legal_document(name: LegalDocumentName, contact_email: str) -> LegalDocument:
     source = files("puddlehop.links").joinpath(f"documents/{name}.toml").read_text("utf-8")
-    return LegalDocument.model_validate(
-        tomllib.loads(source.replace("{contact_email}", contact_email))
-    )
+    content = tomllib.loads(source.replace("{contact_email}", contact_email))
+    return LegalDocument.model_validate(content | {"contact_email": contact_email})
 
 
 @router.get("/legal/{document}")
