@@ -109,7 +109,9 @@ async def load_dashboard(context: ViewContext, provider: Provider) -> ProviderDa
         .where(ActivitySession.starts_at > context.now - MAX_DAY_DURATION)
         .order_by(ActivitySession.starts_at, ActivitySession.id)
     )
-    today_sessions = sessions.where(session_date == today).limit(MAX_TODAY_SESSION_COUNT)
+    today_sessions = sessions.where(
+        ActivitySession.starts_at < context.now + MAX_DAY_DURATION, session_date == today
+    ).limit(MAX_TODAY_SESSION_COUNT)
     next_sessions = sessions.where(session_date > today).limit(NEXT_SESSION_COUNT)
 
     counts = await count_activities(context.database, provider.id)
