@@ -1,16 +1,46 @@
 import type { ExpoConfig } from 'expo/config';
 
+type Plugins = NonNullable<ExpoConfig['plugins']>;
+
 const APPLICATION_ID = 'com.puddlehop.app';
 const RELEASE_VARIABLE_NAMES = [
   'EXPO_PUBLIC_API_URL',
   'GOOGLE_MAPS_ANDROID_API_KEY',
   'GOOGLE_MAPS_IOS_API_KEY',
+  'GOOGLE_SERVICES_JSON',
+  'GOOGLE_SERVICE_INFO_PLIST',
 ];
 
 const missingVariableNames = RELEASE_VARIABLE_NAMES.filter((name) => !process.env[name]);
 if (process.env.EAS_BUILD_PROFILE === 'production' && missingVariableNames.length > 0) {
   throw new Error(`A production build requires ${missingVariableNames.join(', ')}`);
 }
+
+// The API server also serves the pages and the association files of https links.
+const apiUrl = process.env.EXPO_PUBLIC_API_URL;
+const linkHosts = apiUrl?.startsWith('https://') ? [new URL(apiUrl).hostname] : [];
+
+// The Firebase plugins fail without their files. react-native.config.js has the same condition.
+const firebasePlugins: Plugins =
+  process.env.GOOGLE_SERVICES_JSON && process.env.GOOGLE_SERVICE_INFO_PLIST
+    ? [
+        // Google's map binary is static, which rules out Firebase's default of dynamic frameworks.
+        [
+          'expo-build-properties',
+          { ios: { useFrameworks: 'static', forceStaticLinking: ['RNFBApp', 'RNFBCrashlytics'] } },
+        ],
+        ['@react-native-firebase/app', { ios: { disableSPM: true } }],
+        '@react-native-firebase/crashlytics',
+      ]
+    : [];
+
+// The union of the dependencies' PrivacyInfo.xcprivacy files; Apple misses some in static pods.
+const privacyReasons = {
+  DiskSpace: ['85F4.1', 'E174.1'],
+  FileTimestamp: ['0A2A.1', '3B52.1', 'C617.1'],
+  SystemBootTime: ['35F9.1'],
+  UserDefaults: ['1C8F.1', 'CA92.1'],
+};
 
 const config: ExpoConfig = {
   name: 'Puddlehop',
@@ -24,17 +54,35 @@ const config: ExpoConfig = {
   ios: {
     bundleIdentifier: APPLICATION_ID,
     config: { usesNonExemptEncryption: false },
+    usesAppleSignIn: true,
+    associatedDomains: linkHosts.map((host) => `applinks:${host}`),
+    googleServicesFile: process.env.GOOGLE_SERVICE_INFO_PLIST,
+    privacyManifests: {
+      NSPrivacyAccessedAPITypes: Object.entries(privacyReasons).map(([category, reasons]) => ({
+        NSPrivacyAccessedAPIType: `NSPrivacyAccessedAPICategory${category}`,
+        NSPrivacyAccessedAPITypeReasons: reasons,
+      })),
+    },
   },
   android: {
     package: APPLICATION_ID,
+    googleServicesFile: process.env.GOOGLE_SERVICES_JSON,
+    // A backup would copy the offline cache, with the profile in it, without its sign-in.
+    allowBackup: false,
+    intentFilters: linkHosts.map((host) => ({
+      action: 'VIEW',
+      autoVerify: true,
+      category: ['BROWSABLE', 'DEFAULT'],
+      data: [{ scheme: 'https', host, pathPrefix: '/links/' }],
+    })),
     adaptiveIcon: {
       foregroundImage: './assets/brand/adaptive-icon.png',
       monochromeImage: './assets/brand/monochrome-icon.png',
       backgroundColor: '#4F46E5',
     },
+    // WRITE_EXTERNAL_STORAGE stays: the camera requires it on Android 9 and earlier.
     blockedPermissions: [
       'android.permission.READ_EXTERNAL_STORAGE',
-      'android.permission.WRITE_EXTERNAL_STORAGE',
       'android.permission.SYSTEM_ALERT_WINDOW',
       'android.permission.READ_CALENDAR',
       'android.permission.WRITE_CALENDAR',
@@ -43,6 +91,8 @@ const config: ExpoConfig = {
   },
   // Expo applies the permission plugins of installed modules with broad defaults unless listed here.
   plugins: [
+    ...firebasePlugins,
+    'expo-apple-authentication',
     [
       'expo-calendar',
       {
@@ -76,6 +126,11 @@ const config: ExpoConfig = {
         motionUsagePermission: false,
       },
     ],
+    [
+      'expo-notifications',
+      { icon: './assets/brand/monochrome-icon.png', color: '#4F46E5', defaultChannel: 'default' },
+    ],
+    ['expo-secure-store', { faceIDPermission: false }],
     [
       'expo-splash-screen',
       {

@@ -1,4 +1,5 @@
 import { registerApp } from './src/registerApp';
+import { createCrashReporter } from './src/services/createCrashReporter';
 import { createNativeServices } from './src/services/createNativeServices';
 
 const apiUrl = process.env.EXPO_PUBLIC_API_URL;
@@ -6,4 +7,4 @@ if (!apiUrl) {
   throw new Error('EXPO_PUBLIC_API_URL must be set to the API address when the app is built');
 }
 
-registerApp(createNativeServices(apiUrl));
+registerApp({ reportError: createCrashReporter(), ...createNativeServices(apiUrl) });

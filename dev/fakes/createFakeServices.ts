@@ -1,4 +1,5 @@
 import type { Services } from '../../src/services/types';
+import { createFakePush } from './createFakePush';
 import { createFakeTokenStore } from './createFakeTokenStore';
 import { FakeDatePicker } from './FakeDatePicker';
 import { FakeMapView } from './FakeMapView';
@@ -11,6 +12,10 @@ export function createFakeServices(overrides: Partial<Services> = {}): Services 
     MapView: FakeMapView,
     DatePicker: FakeDatePicker,
     createJpegPart: async (uri) => new Blob([uri]),
+    push: createFakePush(),
+    subscribeToLinks: () => () => undefined,
+    shareLink: async () => undefined,
+    reportError: console.error,
     ...overrides,
   };
 }

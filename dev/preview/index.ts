@@ -2,6 +2,7 @@ import { registerApp } from '../../src/registerApp';
 import { getDevApiUrl } from '../getDevApiUrl';
 import { adaptBrowser } from './adaptBrowser';
 import { BrowserDatePicker } from './BrowserDatePicker';
+import { createBrowserPush, shareInBrowser, subscribeToBrowserLinks } from './browserDevice';
 import { browserTokenStore } from './browserTokenStore';
 import { SchematicMapView } from './map/SchematicMapView';
 
@@ -13,4 +14,9 @@ registerApp({
   MapView: SchematicMapView,
   DatePicker: BrowserDatePicker,
   createJpegPart: async (uri) => (await fetch(uri)).blob(),
+  push: createBrowserPush(),
+  subscribeToLinks: subscribeToBrowserLinks,
+  shareLink: shareInBrowser,
+  // As an uncaught error, it also fails an end-to-end test.
+  reportError: (error) => window.reportError(error),
 });

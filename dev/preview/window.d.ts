@@ -1,8 +1,14 @@
+import type { PushPermission } from '../../src/services/push/types';
+
 declare global {
   interface Window {
     /** Set by the end-to-end harness, whose workers share one build but not one API server. */
     puddlehopApiUrl?: string;
+    /** The notification permission at launch; `undetermined` by default. */
+    puddlehopPushPermission?: PushPermission;
+    /** Opens a link in the running app. */
+    puddlehopOpenUrl?: (url: string) => void;
+    /** Taps a notification whose `data.path` is `path`. */
+    puddlehopTapNotification?: (path: string) => void;
   }
 }
-
-export {};

@@ -3,9 +3,13 @@ import { secureTokenStore } from './auth/secureTokenStore';
 import { NativeDatePicker } from './datePicker/NativeDatePicker';
 import { GoogleMapView } from './map/NativeMapView';
 import { createJpegPart } from './photos/createJpegPart';
+import { createNativePush } from './push/createNativePush';
+import { shareLink } from './shareLink';
+import { subscribeToLinks } from './subscribeToLinks';
 import type { Services } from './types';
 
-export function createNativeServices(apiUrl: string): Services {
+/** Leaves `reportError` to the entry point, because only a release build contains Crashlytics. */
+export function createNativeServices(apiUrl: string): Omit<Services, 'reportError'> {
   return {
     apiUrl,
     tokenStore: secureTokenStore,
@@ -13,5 +17,8 @@ export function createNativeServices(apiUrl: string): Services {
     MapView: GoogleMapView,
     DatePicker: NativeDatePicker,
     createJpegPart,
+    push: createNativePush(),
+    subscribeToLinks,
+    shareLink,
   };
 }

@@ -4,6 +4,8 @@ import type { AppleSignIn } from './appleSignIn/types';
 import type { TokenStore } from './auth/tokenStore';
 import type { DatePickerProps } from './datePicker/types';
 import type { MapViewProps } from './map/types';
+import type { PushService } from './push/types';
+import type { SharedLink } from './shareLink';
 
 /** What an entry point hands to the app: the capabilities that need a stand-in off the phone. */
 export interface Services {
@@ -15,4 +17,9 @@ export interface Services {
   DatePicker: ComponentType<DatePickerProps>;
   /** Makes the multipart form part for the local JPEG at `uri`. */
   createJpegPart: (uri: string) => Promise<Blob>;
+  push: PushService;
+  /** Reports the launch URL and each later one, once. Returns the unsubscribe function. */
+  subscribeToLinks: (listener: (url: string) => void) => () => void;
+  shareLink: (link: SharedLink) => Promise<void>;
+  reportError: (error: Error) => void;
 }
