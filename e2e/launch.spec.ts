@@ -1,3 +1,4 @@
+import { browseAsGuest } from './support/accounts';
 import { expect, test } from './support/fixtures';
 import { CHICAGO } from './support/locations';
 
@@ -16,6 +17,7 @@ test.describe('a fresh install with location allowed', () => {
 
   test("opens Home at the device's position", async ({ page }) => {
     await page.goto('/');
+    await browseAsGuest(page);
 
     await page.getByRole('button', { name: 'Use my location' }).click();
 
@@ -28,6 +30,7 @@ test.describe('a fresh install with location denied', () => {
 
   test('explains how to allow it', async ({ page }) => {
     await page.goto('/');
+    await browseAsGuest(page);
 
     await page.getByRole('button', { name: 'Use my location' }).click();
 

@@ -1,3 +1,4 @@
+import { browseAsGuest } from './support/accounts';
 import { expect, test } from './support/fixtures';
 import { CHICAGO } from './support/locations';
 
@@ -6,6 +7,7 @@ test.describe('fresh install', () => {
 
   test('acceptance check 1: empty app, manual location', async ({ page }) => {
     await page.goto('/');
+    await browseAsGuest(page);
     await page.getByRole('button', { name: 'Use my location' }).click();
     await page.getByText('Location is off').waitFor();
 
@@ -22,6 +24,7 @@ test.describe('fresh install', () => {
     test('Home centres on the phone and stays there after a restart', async ({ api, page }) => {
       await api.post('/dev/activities', { data: [{ title: 'Story Time' }] });
       await page.goto('/');
+      await browseAsGuest(page);
       await page.getByRole('button', { name: 'Use my location' }).click();
       await page.getByText('Story Time').waitFor();
 

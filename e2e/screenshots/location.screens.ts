@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 
+import { browseAsGuest } from '../support/accounts';
 import { test } from '../support/screenshots';
 
 const getField = (page: Page) => page.getByRole('textbox', { name: 'ZIP code or city' });
@@ -13,6 +14,7 @@ test.describe('fresh install', () => {
 
   test('first launch', async ({ capture, page }) => {
     await page.goto('/');
+    await browseAsGuest(page);
     await page.getByText('Find fun close to home').waitFor();
     await capture('first-launch');
 

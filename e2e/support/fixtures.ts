@@ -9,6 +9,7 @@ import { writeFile } from 'node:fs/promises';
 
 import type { SearchLocation } from '../../src/contexts/SearchLocationContext';
 import type { Coordinate } from '../../src/services/map/types';
+import { signInPage, type TestUser, type UserOptions } from './accounts';
 import { startApiServer, type ApiServer } from './apiServer';
 import { CHICAGO, createStorageState } from './locations';
 import { startPreviewServer, type RunningServer } from './previewServer';
@@ -25,6 +26,8 @@ interface TestFixtures {
   api: APIRequestContext;
   /** Opens a blank page on another device, which has its own storage. */
   openSecondDevice: () => Promise<Page>;
+  /** Call before `goto`: the page, by default the first device's, then launches signed in. */
+  signIn: (options?: UserOptions, targetPage?: Page) => Promise<TestUser>;
   preparePage: (page: Page) => Promise<Page>;
   apiState: void;
 }
@@ -111,6 +114,9 @@ export const test = baseTest.extend<TestFixtures, WorkerFixtures>({
   },
 
   page: async ({ page, preparePage }, provide) => provide(await preparePage(page)),
+
+  signIn: ({ api, page }, provide) =>
+    provide((options = {}, targetPage = page) => signInPage(api, targetPage, options)),
 
   openSecondDevice: async ({ browser, preparePage }, provide) => {
     const contexts: BrowserContext[] = [];

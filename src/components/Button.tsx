@@ -7,7 +7,7 @@ import { Touchable } from './Touchable';
 
 type ButtonVariant = 'primary' | 'secondary' | 'tinted' | 'danger' | 'link';
 
-interface ButtonProps {
+export interface ButtonProps {
   label: string;
   onPress: () => void;
   variant?: ButtonVariant;

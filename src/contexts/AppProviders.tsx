@@ -6,8 +6,10 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { ToastProvider } from '../components/Toast';
 import type { Services } from '../services/types';
+import { AuthProvider } from './AuthContext';
 import { SearchLocationProvider } from './SearchLocationContext';
 import { ServicesProvider } from './ServicesContext';
+import { SignInFlowProvider } from './SignInFlowContext';
 import { ThemeProvider } from './ThemeContext';
 
 interface AppProvidersProps extends PropsWithChildren {
@@ -25,7 +27,11 @@ export function AppProviders({ services, queryClient, children }: AppProvidersPr
             <QueryClientProvider client={queryClient}>
               <ThemeProvider>
                 <SearchLocationProvider>
-                  <ToastProvider>{children}</ToastProvider>
+                  <ToastProvider>
+                    <AuthProvider>
+                      <SignInFlowProvider>{children}</SignInFlowProvider>
+                    </AuthProvider>
+                  </ToastProvider>
                 </SearchLocationProvider>
               </ThemeProvider>
             </QueryClientProvider>

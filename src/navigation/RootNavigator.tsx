@@ -2,33 +2,52 @@ import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { NavigationContainer } from '@react-navigation/native';
 import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
+import { useState } from 'react';
 
+import { useAuth } from '../contexts/AuthContext';
 import { useOptionalSearchLocation } from '../contexts/SearchLocationContext';
 import { useTheme } from '../theme';
+import { informationScreens, signInScreens } from './accountScreens';
 import { collectionScreens } from './collectionScreens';
 import { activityScreens, searchScreen } from './discoveryScreens';
-import { firstLaunchScreens, homeScreens } from './homeScreens';
+import { locationEntryScreen, locationPickerScreen } from './homeScreens';
+import { SignInNavigation } from './SignInNavigation';
 import { Stack } from './Stack';
+import { TabNavigator } from './TabNavigator';
 import { useNavigationTheme } from './useNavigationTheme';
 
 export function RootNavigator() {
   const { scheme, isPreferenceLoaded } = useTheme();
   const navigationTheme = useNavigationTheme();
   const { location, isLoaded } = useOptionalSearchLocation();
+  const { isSignedIn } = useAuth();
+  const [isReady, setIsReady] = useState(false);
+
+  function handleReady() {
+    setIsReady(true);
+    SplashScreen.hide();
+  }
 
   if (!isLoaded || !isPreferenceLoaded) {
     return null;
   }
   return (
-    <NavigationContainer theme={navigationTheme} onReady={SplashScreen.hide}>
+    <NavigationContainer theme={navigationTheme} onReady={handleReady}>
       <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />
       <BottomSheetModalProvider>
-        <Stack.Navigator screenOptions={{ headerShown: false, cardStyle: { flex: 1 } }}>
-          {location ? homeScreens : firstLaunchScreens}
+        <Stack.Navigator
+          initialRouteName={location || isSignedIn ? 'Tabs' : 'Welcome'}
+          screenOptions={{ headerShown: false, cardStyle: { flex: 1 } }}
+        >
+          <Stack.Screen name="Tabs" component={TabNavigator} />
+          {location ? locationPickerScreen : locationEntryScreen}
+          {!isSignedIn && signInScreens}
+          {informationScreens}
           {location && searchScreen}
           {activityScreens}
           {collectionScreens}
         </Stack.Navigator>
+        {isReady && <SignInNavigation />}
       </BottomSheetModalProvider>
     </NavigationContainer>
   );

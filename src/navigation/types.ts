@@ -1,10 +1,14 @@
 import type { StackScreenProps } from '@react-navigation/stack';
 
+import type { AccountParamList } from './accountScreens';
 import type { CollectionParamList } from './collectionScreens';
 import type { DiscoveryParamList } from './discoveryScreens';
 import type { HomeParamList } from './homeScreens';
 
-export type RootStackParamList = HomeParamList & CollectionParamList & DiscoveryParamList;
+export type RootStackParamList = HomeParamList &
+  AccountParamList &
+  CollectionParamList &
+  DiscoveryParamList;
 
 export type RootScreenProps<Name extends keyof RootStackParamList> = StackScreenProps<
   RootStackParamList,

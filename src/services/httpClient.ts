@@ -1,4 +1,10 @@
-import { AxiosError, isAxiosError, isCancel } from 'axios';
+import {
+  AxiosError,
+  CanceledError,
+  type InternalAxiosRequestConfig,
+  isAxiosError,
+  isCancel,
+} from 'axios';
 import { z } from 'zod';
 
 import { client } from '../api/client.gen';
@@ -46,9 +52,66 @@ function convertToApiError({ code, message, response }: AxiosError): ApiError {
   return new ApiError({ code: 'unexpected_response', message, ...body, status: response.status });
 }
 
-client.instance.interceptors.response.use(undefined, (error: unknown) => {
-  throw isAxiosError(error) && !isCancel(error) ? convertToApiError(error) : error;
-});
+export interface AccessTokenSource {
+  readonly accessToken: string;
+  refresh: (rejectedToken: string) => Promise<void>;
+}
+
+declare module 'axios' {
+  interface AxiosRequestConfig {
+    /** Marks the repetition of a request after a token refresh. */
+    isRetry?: boolean;
+  }
+}
+
+let currentSource: AccessTokenSource | null = null;
+const credentialsByRequest = new WeakMap<
+  InternalAxiosRequestConfig,
+  { source: AccessTokenSource; accessToken: string }
+>();
+
+/** Sets whose token requests carry; null is a guest. */
+export function setAccessTokenSource(source: AccessTokenSource | null): void {
+  currentSource = source;
+}
+
+function addAccessToken(request: InternalAxiosRequestConfig): InternalAxiosRequestConfig {
+  if (currentSource && !request.url?.includes('/auth/')) {
+    const { accessToken } = currentSource;
+    credentialsByRequest.set(request, { source: currentSource, accessToken });
+    request.headers.Authorization = `Bearer ${accessToken}`;
+  }
+  return request;
+}
+
+/** Keeps one user's request from being answered or repeated after that user has signed out. */
+function cancelIfSignedOut(request: InternalAxiosRequestConfig): void {
+  const source = credentialsByRequest.get(request)?.source;
+  if (source && source !== currentSource) {
+    throw new CanceledError('The session of this request has ended');
+  }
+}
+
+async function handleFailure(error: unknown): Promise<unknown> {
+  if (!isAxiosError(error) || isCancel(error)) {
+    throw error;
+  }
+  const { config: request, response }: AxiosError = error;
+  const credentials = request && credentialsByRequest.get(request);
+  if (response?.status !== 401 || !credentials || request.isRetry) {
+    throw convertToApiError(error);
+  }
+  cancelIfSignedOut(request);
+  await credentials.source.refresh(credentials.accessToken);
+  cancelIfSignedOut(request);
+  return client.instance.request({ ...request, isRetry: true });
+}
+
+client.instance.interceptors.request.use(addAccessToken);
+client.instance.interceptors.response.use((response) => {
+  cancelIfSignedOut(response.config);
+  return response;
+}, handleFailure);
 
 export function configureHttpClient(apiUrl: string): void {
   client.setConfig({ baseURL: apiUrl.replace(/\/+$/, ''), timeout: REQUEST_TIMEOUT_MS });

@@ -5,7 +5,7 @@ import { ApiError } from './httpClient';
 const MAX_RETRY_COUNT = 2;
 const STALE_TIME_MS = 30_000;
 
-function shouldRetry(failureCount: number, error: unknown): boolean {
+export function shouldRetry(failureCount: number, error: unknown): boolean {
   const status = (error instanceof ApiError && error.status) || 0;
   const isRefused = status >= 400 && status < 500;
   return !isRefused && failureCount < MAX_RETRY_COUNT;

@@ -4,6 +4,9 @@ import { renderAsync } from '@testing-library/react-native';
 import type { PropsWithChildren, ReactElement } from 'react';
 
 import { createFakeServices } from '../../dev/fakes/createFakeServices';
+import { createFakeTokenStore } from '../../dev/fakes/createFakeTokenStore';
+import type { UserProfile } from '../api';
+import { getProfileQueryKey, listSavedActivityIdsQueryKey } from '../api/@tanstack/react-query.gen';
 import { AppProviders } from '../contexts/AppProviders';
 import {
   DEFAULT_RADIUS_KM,
@@ -19,6 +22,9 @@ export interface RenderOptions {
   /** The saved search location; null is a fresh install. */
   location?: SearchLocation | null;
   services?: Partial<Services>;
+  /** Starts signed in, with this profile and `savedActivityIds` cached. The default is a guest. */
+  user?: UserProfile;
+  savedActivityIds?: string[];
 }
 
 function AfterStorageLoads({ children }: PropsWithChildren) {
@@ -28,7 +34,7 @@ function AfterStorageLoads({ children }: PropsWithChildren) {
 /** Renders `element` inside the app's contexts, with fake services and no request retries. */
 export async function renderWithProviders(
   element: ReactElement,
-  { location = CHICAGO, services }: RenderOptions = {},
+  { location = CHICAGO, services, user, savedActivityIds = [] }: RenderOptions = {},
 ) {
   const storedState = { location, radiusKm: DEFAULT_RADIUS_KM, recentLocations: [] };
   await AsyncStorage.setItem(SEARCH_LOCATION_STORAGE_KEY, JSON.stringify(storedState));
@@ -39,10 +45,20 @@ export async function renderWithProviders(
     },
   });
 
+  const tokenStore = createFakeTokenStore();
+  if (user) {
+    await tokenStore.save({ userId: user.id, accessToken: 'access-1', refreshToken: 'refresh-1' });
+    queryClient.setQueryData(getProfileQueryKey(), user);
+    queryClient.setQueryData(listSavedActivityIdsQueryKey(), { activityIds: savedActivityIds });
+  }
+
   await renderAsync(
-    <AppProviders services={createFakeServices(services)} queryClient={queryClient}>
+    <AppProviders
+      services={createFakeServices({ tokenStore, ...services })}
+      queryClient={queryClient}
+    >
       <AfterStorageLoads>{element}</AfterStorageLoads>
     </AppProviders>,
   );
-  return { queryClient };
+  return { queryClient, tokenStore };
 }

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 
 import { BrandHero } from '../../components/BrandHero';
@@ -5,10 +6,10 @@ import { Button } from '../../components/Button';
 import { Text } from '../../components/Text';
 import { useOptionalSearchLocation } from '../../contexts/SearchLocationContext';
 import { useLocateDevice } from '../../hooks/useDeviceLocation';
-import type { RootScreenProps } from '../../navigation/types';
 import { spacing } from '../../theme';
 
-export function FirstLaunchScreen({ navigation }: RootScreenProps<'FirstLaunch'>) {
+export function FirstLaunchScreen() {
+  const navigation = useNavigation();
   const { setLocation } = useOptionalSearchLocation();
   const { locate, isLocating } = useLocateDevice(setLocation);
 

@@ -1,10 +1,12 @@
 import { ApiError } from '../../services/httpClient';
+import { accountErrorMessages } from './accounts';
 import { commonErrorMessages } from './common';
 import { discoveryErrorMessages } from './discovery';
 import { photoErrorMessages } from './photos';
 
 const errorMessages: Record<string, string> = {
   ...commonErrorMessages,
+  ...accountErrorMessages,
   ...discoveryErrorMessages,
   ...photoErrorMessages,
 };

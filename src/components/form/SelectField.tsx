@@ -1,0 +1,55 @@
+import { useState } from 'react';
+
+import { Chip, ChipGroup } from '../Chip';
+import { Sheet } from '../Sheet';
+import { PickerField } from './PickerField';
+
+interface SelectFieldProps<Value> {
+  label: string;
+  options: readonly { value: Value; label: string }[];
+  value: Value | null;
+  placeholder?: string;
+  hint?: string;
+  error?: string;
+  onChange: (value: Value) => void;
+  onClear?: () => void;
+}
+
+/** One choice among short options, made in a sheet. */
+export function SelectField<Value>({
+  options,
+  value,
+  placeholder = 'Choose',
+  onChange,
+  ...fieldProps
+}: SelectFieldProps<Value>) {
+  const [isOpen, setIsOpen] = useState(false);
+
+  function selectValue(selectedValue: Value) {
+    setIsOpen(false);
+    onChange(selectedValue);
+  }
+
+  return (
+    <>
+      <PickerField
+        text={options.find((option) => option.value === value)?.label}
+        placeholder={placeholder}
+        onPress={() => setIsOpen(true)}
+        {...fieldProps}
+      />
+      <Sheet visible={isOpen} title={fieldProps.label} onClose={() => setIsOpen(false)}>
+        <ChipGroup>
+          {options.map((option) => (
+            <Chip
+              key={option.label}
+              label={option.label}
+              selected={option.value === value}
+              onPress={() => selectValue(option.value)}
+            />
+          ))}
+        </ChipGroup>
+      </Sheet>
+    </>
+  );
+}

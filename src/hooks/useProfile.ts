@@ -1,0 +1,62 @@
+import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+
+import {
+  addChild,
+  type ChildInput,
+  deleteAccount,
+  type ProfileChanges,
+  removeChild,
+  updateChild,
+  updateProfile,
+} from '../api';
+import { getDeletionPreviewOptions, getProfileQueryKey } from '../api/@tanstack/react-query.gen';
+import { useAuth } from '../contexts/AuthContext';
+
+function useRefetchProfile(): () => Promise<void> {
+  const queryClient = useQueryClient();
+
+  return () => queryClient.invalidateQueries({ queryKey: getProfileQueryKey() });
+}
+
+export function useUpdateProfile() {
+  const queryClient = useQueryClient();
+
+  return useMutation({
+    mutationFn: (body: ProfileChanges) => updateProfile({ body, throwOnError: true }),
+    onSuccess: ({ data }) => queryClient.setQueryData(getProfileQueryKey(), data),
+  });
+}
+
+/** Adds a child, or replaces the one with `childId`. */
+export function useSaveChild(childId?: string) {
+  return useMutation({
+    mutationFn: async (body: ChildInput) => {
+      await (childId
+        ? updateChild({ path: { child_id: childId }, body, throwOnError: true })
+        : addChild({ body, throwOnError: true }));
+    },
+    onSuccess: useRefetchProfile(),
+  });
+}
+
+export function useRemoveChild() {
+  return useMutation({
+    mutationFn: (childId: string) =>
+      removeChild({ path: { child_id: childId }, throwOnError: true }),
+    onSuccess: useRefetchProfile(),
+  });
+}
+
+/** Never cached: the user must confirm the current consequences. */
+export function useDeletionPreview() {
+  return useQuery({ ...getDeletionPreviewOptions(), gcTime: 0 });
+}
+
+export function useDeleteAccount() {
+  const { signOut } = useAuth();
+
+  return useMutation({
+    mutationFn: () => deleteAccount({ throwOnError: true }),
+    onSuccess: signOut,
+  });
+}

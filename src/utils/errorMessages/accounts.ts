@@ -1,0 +1,15 @@
+export const accountErrorMessages = {
+  unauthorized: 'Please sign in to do that.',
+  forbidden: 'Your account can’t do that.',
+  invalid_refresh_token: 'You’ve been signed out. Please sign in again.',
+  account_suspended: 'This account is suspended. You’ll find our contact details under About.',
+  code_incorrect: 'That code isn’t right. Check the latest email and try again.',
+  code_expired: 'That code no longer works. Ask for a new one.',
+  too_many_codes: 'That’s a lot of codes in a short time. Please try again in an hour.',
+  too_many_sign_in_attempts: 'Too many sign-in attempts. Please try again in an hour.',
+  email_not_sent: 'We couldn’t send the email. Check the address and try again.',
+  apple_not_configured: 'Sign in with Apple isn’t available. Please use your email.',
+  apple_unavailable: 'We can’t reach Apple right now. Try again, or use your email.',
+  invalid_apple_credential: 'Apple couldn’t confirm it’s you. Try again, or use your email.',
+  too_many_children: 'You can add up to 20 children.',
+};
