@@ -13,6 +13,7 @@ from sqlalchemy import (
     bindparam,
     cast,
     func,
+    or_,
     select,
 )
 from sqlalchemy.ext.asyncio import AsyncSession
@@ -84,4 +85,4 @@ def build_date_condition(entry: ColumnCollection[str, Any]) -> ColumnElement[boo
     open_days = select(day_offset).where(day.op("+")(closing_time) > venue_now)
 
     is_open = entry.closing_times.is_not(None) & open_days.correlate(entry.id.table).exists()
-    return is_open | sessions.correlate(entry.id.table).exists()
+    return or_(is_open, sessions.correlate(entry.id.table).exists())
