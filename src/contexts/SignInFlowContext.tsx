@@ -10,6 +10,8 @@ const signInFlowSchema = z.object({
   /** The root route to open after sign-in. */
   target: z.object({ name: z.string(), params: z.looseObject({}).optional() }).optional(),
   activityIdToSave: z.string().optional(),
+  /** Apple supplies the name, so an empty one cannot identify this new account. */
+  isFirstAppleSignIn: z.boolean().optional(),
 });
 
 export type SignInFlow = z.infer<typeof signInFlowSchema>;

@@ -10,6 +10,7 @@ import {
   updateProfile,
 } from '../api';
 import { getDeletionPreviewOptions, getProfileQueryKey } from '../api/@tanstack/react-query.gen';
+import { useShowToast } from '../components/Toast';
 import { useAuth } from '../contexts/AuthContext';
 
 function useRefetchProfile(): () => Promise<void> {
@@ -54,9 +55,13 @@ export function useDeletionPreview() {
 
 export function useDeleteAccount() {
   const { signOut } = useAuth();
+  const showToast = useShowToast();
 
   return useMutation({
     mutationFn: () => deleteAccount({ throwOnError: true }),
-    onSuccess: signOut,
+    onSuccess: async () => {
+      await signOut();
+      showToast('Your account has been deleted.');
+    },
   });
 }

@@ -25,12 +25,14 @@ export function useVerifyEmailCode(email: string) {
 
 export function useAppleSignIn(appleSignIn: AppleSignIn) {
   const { signIn } = useAuth();
+  const { updateFlow } = useSignInFlow();
 
   return useMutation({
     mutationFn: async () => {
       const { nonce } = (await createAppleNonce({ throwOnError: true })).data;
       const body = await appleSignIn.requestCredential(nonce);
       if (body) {
+        updateFlow({ isFirstAppleSignIn: Boolean(body.fullName) });
         await signIn((await signInWithApple({ body, throwOnError: true })).data);
       }
     },

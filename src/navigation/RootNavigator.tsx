@@ -7,7 +7,7 @@ import { useState } from 'react';
 import { useAuth } from '../contexts/AuthContext';
 import { useOptionalSearchLocation } from '../contexts/SearchLocationContext';
 import { useTheme } from '../theme';
-import { informationScreens, signInScreens } from './accountScreens';
+import { informationScreens, profileScreens, signInScreens } from './accountScreens';
 import { collectionScreens } from './collectionScreens';
 import { activityScreens, searchScreen } from './discoveryScreens';
 import { locationEntryScreen, locationPickerScreen } from './homeScreens';
@@ -41,7 +41,7 @@ export function RootNavigator() {
         >
           <Stack.Screen name="Tabs" component={TabNavigator} />
           {location ? locationPickerScreen : locationEntryScreen}
-          {!isSignedIn && signInScreens}
+          {isSignedIn ? profileScreens : signInScreens}
           {informationScreens}
           {location && searchScreen}
           {activityScreens}

@@ -3,6 +3,7 @@ import { useEffect, useEffectEvent, useRef } from 'react';
 
 import { useAuth } from '../contexts/AuthContext';
 import { useSignInFlow } from '../contexts/SignInFlowContext';
+import { useCurrentUser } from '../hooks/useCurrentUser';
 import { useSetActivitySaved } from '../hooks/useSavedActivities';
 
 const MAX_RESUME_AGE_MS = 60 * 60 * 1000;
@@ -12,6 +13,7 @@ export function SignInNavigation() {
   const navigation = useNavigation();
   const { isSignedIn } = useAuth();
   const { flow, setFlow } = useSignInFlow();
+  const user = useCurrentUser().data;
   const setActivitySaved = useSetActivitySaved();
   const wasSignedInRef = useRef<boolean>(undefined);
 
@@ -32,6 +34,11 @@ export function SignInNavigation() {
     if (flow?.target) {
       const { name, params } = flow.target;
       navigation.dispatch(CommonActions.navigate(name, params, { pop: true }));
+    }
+    const isNewAccount = flow && (flow.isFirstAppleSignIn || user?.displayName === '');
+    if (isNewAccount && flow.role !== 'provider') {
+      // Above the target, so that finishing or skipping the set-up reveals it.
+      navigation.navigate('FamilySetup');
     }
   });
 

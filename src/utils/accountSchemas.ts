@@ -23,10 +23,10 @@ export const emailFormSchema = z.object({
 
 export const nameFormSchema = z.object({ displayName: createNameSchema('Enter your name.') });
 
+export const profileFormSchema = nameFormSchema.extend({ avatarUrl: z.string().nullable() });
+
 export const childFormSchema = z.object({
   nickname: createNameSchema('Enter a name or nickname.'),
   birthYear: z.number('Choose a year.'),
   birthMonth: z.number().nullable(),
 });
-
-export const dueDateFormSchema = z.object({ dueDate: z.string().nullable() });

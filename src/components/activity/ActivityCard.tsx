@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { ActivityCard as Activity } from '../../api';
 import { useOpenActivity } from '../../hooks/useOpenActivity';
-import { radii, spacing } from '../../theme';
+import { radii, sizes, spacing } from '../../theme';
 import { joinDetails } from '../../utils/text';
 import { Card } from '../Card';
 import { Photo } from '../Photo';
@@ -13,12 +13,13 @@ import { Text } from '../Text';
 import { Touchable } from '../Touchable';
 import { AmenityIcons } from './AmenityIcons';
 import { describeActivity } from './describeActivity';
+import { SaveButton } from './SaveButton';
 
 interface ActivityCardProps {
   activity: Activity;
   /** Over the photo's top left corner. */
   badge?: ReactNode;
-  /** A control over the photo's top right corner. */
+  /** A control over the photo's top right corner; by default the heart. */
   action?: ReactNode;
 }
 
@@ -59,7 +60,9 @@ export function ActivityCard({ activity, badge, action }: ActivityCardProps) {
       </Touchable>
       {/* Siblings of the Touchable: a screen reader cannot reach a control nested in another. */}
       <View style={styles.badge}>{badge}</View>
-      <View style={styles.action}>{action}</View>
+      <View style={styles.action}>
+        {action ?? <SaveButton activity={activity} size={sizes.chip} />}
+      </View>
     </Card>
   );
 }

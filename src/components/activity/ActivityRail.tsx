@@ -10,6 +10,7 @@ import { Skeleton, SkeletonGroup } from '../Skeleton';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
 import { describeActivity } from './describeActivity';
+import { SaveButton } from './SaveButton';
 
 const CARD_WIDTH = 156;
 const PHOTO_HEIGHT = 112;
@@ -47,6 +48,9 @@ export function ActivityRailCard({ activity }: { activity: ActivityCard }) {
           <Rating average={activity.ratingAvg} count={activity.ratingCount} compact />
         </View>
       </Touchable>
+      <View style={styles.saveButton}>
+        <SaveButton activity={activity} size={32} />
+      </View>
     </View>
   );
 }
@@ -71,6 +75,7 @@ const styles = StyleSheet.create({
   card: { width: CARD_WIDTH },
   photo: { height: PHOTO_HEIGHT, marginBottom: spacing.sm },
   facts: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  saveButton: { position: 'absolute', top: spacing.sm, right: spacing.sm },
   summary: { flex: 1 },
   skeleton: { flexDirection: 'row', overflow: 'hidden' },
   skeletonCard: { gap: spacing.sm },

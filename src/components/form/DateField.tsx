@@ -14,6 +14,7 @@ interface DateFieldProps {
   maxDate?: string;
   hint?: string;
   error?: string;
+  disabled?: boolean;
   onChange: (value: string) => void;
   onClear?: () => void;
 }

@@ -15,6 +15,7 @@ interface PickerFieldProps {
   icon?: IconName;
   hint?: string;
   error?: string;
+  disabled?: boolean;
   onPress: () => void;
   /** Adds a clear button while there is a value. */
   onClear?: () => void;
@@ -28,6 +29,7 @@ export function PickerField({
   icon,
   hint,
   error,
+  disabled,
   onPress,
   onClear,
 }: PickerFieldProps) {
@@ -39,6 +41,7 @@ export function PickerField({
       <View style={[styles.box, Boolean(error) && styles.invalid]}>
         <Touchable
           aria-label={`${label}, ${text ?? placeholder}`}
+          disabled={disabled}
           onPress={onPress}
           style={styles.button}
         >
@@ -53,6 +56,7 @@ export function PickerField({
             icon="close"
             label={`Clear ${label.toLowerCase()}`}
             variant="plain"
+            disabled={disabled}
             onPress={onClear}
             style={styles.clearButton}
           />

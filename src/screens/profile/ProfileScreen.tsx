@@ -1,26 +1,70 @@
+import { useNavigation } from '@react-navigation/native';
+
 import { GuestState } from '../../components/GuestState';
 import { ListGroup } from '../../components/ListGroup';
+import { ListRow } from '../../components/ListRow';
+import { QueryView, StaleDataNotice } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
+import { SectionHeader } from '../../components/SectionHeader';
 import { useAuth } from '../../contexts/AuthContext';
+import { useCurrentUser } from '../../hooks/useCurrentUser';
+import { AccountGroup } from './components/AccountGroup';
+import { ActivitiesGroup } from './components/ActivitiesGroup';
 import { AppearanceRow } from './components/AppearanceRow';
-import { SignOutRow } from './components/SignOutRow';
+import { FamilyCard } from './components/FamilyCard';
+import { InformationGroup } from './components/InformationGroup';
+import { ProfileHeader, ProfileSkeleton } from './components/ProfileHeader';
 
 export function ProfileScreen() {
-  const { isSignedIn } = useAuth();
+  return useAuth().isSignedIn ? <UserProfile /> : <GuestProfile />;
+}
+
+function UserProfile() {
+  const navigation = useNavigation();
+  const userQuery = useCurrentUser();
 
   return (
-    <Screen title="Profile" largeTitle scrollable>
-      {!isSignedIn && (
-        <GuestState
-          compact
-          title="Make it yours"
-          message="Save your favorites and keep your family’s details in one place. It’s free."
+    <Screen scrollable onRefresh={userQuery.refetch}>
+      <QueryView query={userQuery} compact skeleton={<ProfileSkeleton />}>
+        {(user) => (
+          <>
+            <ProfileHeader user={user} />
+            <StaleDataNotice query={userQuery} />
+            <SectionHeader
+              title="My family"
+              action={{ label: 'Add a child', onPress: () => navigation.navigate('ChildEditor') }}
+            />
+            <FamilyCard user={user} />
+          </>
+        )}
+      </QueryView>
+      <ActivitiesGroup />
+      <ListGroup title="Preferences">
+        <ListRow
+          icon="bell-outline"
+          title="Notifications"
+          onPress={() => navigation.navigate('NotificationSettings')}
         />
-      )}
-      <ListGroup>
         <AppearanceRow />
-        {isSignedIn && <SignOutRow />}
       </ListGroup>
+      <InformationGroup />
+      <AccountGroup email={userQuery.data?.email} />
+    </Screen>
+  );
+}
+
+function GuestProfile() {
+  return (
+    <Screen title="Profile" subtitle="Browsing as a guest" largeTitle scrollable>
+      <GuestState
+        compact
+        title="Make it yours"
+        message="Save your favorites and keep your family’s details in one place. It’s free."
+      />
+      <ListGroup title="Preferences">
+        <AppearanceRow />
+      </ListGroup>
+      <InformationGroup />
     </Screen>
   );
 }

@@ -11,5 +11,6 @@ export const accountErrorMessages = {
   apple_not_configured: 'Sign in with Apple isn’t available. Please use your email.',
   apple_unavailable: 'We can’t reach Apple right now. Try again, or use your email.',
   invalid_apple_credential: 'Apple couldn’t confirm it’s you. Try again, or use your email.',
+  too_many_saved_activities: 'Your saved list is full. Remove a few to make room.',
   too_many_children: 'You can add up to 20 children.',
 };

@@ -5,11 +5,15 @@ import { LargeTitle } from '../../../components/LargeTitle';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import { useSearchLocation } from '../../../contexts/SearchLocationContext';
+import { useCurrentUser } from '../../../hooks/useCurrentUser';
 import { createStyles, radii, sizes, spacing } from '../../../theme';
 import { getGreeting } from '../../../utils/dates';
 
 export function Greeting() {
-  return <LargeTitle overline={getGreeting()} title="Let’s go play" actions={<LocationChip />} />;
+  const firstName = useCurrentUser().data?.displayName.split(' ')[0];
+  const greeting = firstName ? `${getGreeting()}, ${firstName}` : getGreeting();
+
+  return <LargeTitle overline={greeting} title="Let’s go play" actions={<LocationChip />} />;
 }
 
 function LocationChip() {

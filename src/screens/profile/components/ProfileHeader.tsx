@@ -1,0 +1,69 @@
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
+
+import type { UserProfile } from '../../../api';
+import { Avatar } from '../../../components/Avatar';
+import { IconButton } from '../../../components/IconButton';
+import { IconCircle } from '../../../components/IconCircle';
+import { Skeleton, SkeletonGroup } from '../../../components/Skeleton';
+import { Text } from '../../../components/Text';
+import { useOptionalSearchLocation } from '../../../contexts/SearchLocationContext';
+import { radii, spacing } from '../../../theme';
+
+interface ProfileHeaderProps {
+  user: UserProfile;
+}
+
+const AVATAR_SIZE = 64;
+const MAX_LARGE_NAME_LENGTH = 16;
+
+export function ProfileHeader({ user: { displayName, avatarUrl } }: ProfileHeaderProps) {
+  const navigation = useNavigation();
+  const { location } = useOptionalSearchLocation();
+
+  return (
+    <View style={styles.row}>
+      {displayName || avatarUrl ? (
+        <Avatar name={displayName} photoUrl={avatarUrl} size={AVATAR_SIZE} />
+      ) : (
+        <IconCircle icon="account-outline" tone="info" size={AVATAR_SIZE} />
+      )}
+      <View style={styles.titles}>
+        <Text variant="label" color="textSecondary" numberOfLines={1}>
+          {location?.label}
+        </Text>
+        <Text
+          role="heading"
+          variant={displayName.length > MAX_LARGE_NAME_LENGTH ? 'heading' : 'title'}
+          numberOfLines={2}
+          maxFontSizeMultiplier={1.5}
+        >
+          {displayName || 'Your profile'}
+        </Text>
+      </View>
+      <IconButton
+        icon="pencil-outline"
+        label="Edit profile"
+        onPress={() => navigation.navigate('ProfileEditor')}
+      />
+    </View>
+  );
+}
+
+export function ProfileSkeleton() {
+  return (
+    <SkeletonGroup>
+      <View style={styles.row}>
+        <Skeleton width={AVATAR_SIZE} height={AVATAR_SIZE} radius={radii.pill} />
+        <Skeleton width="50%" height={28} />
+      </View>
+      <Skeleton width="30%" height={24} />
+      <Skeleton height={124} radius={radii.card} />
+    </SkeletonGroup>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg, marginBottom: spacing.xs },
+  titles: { flex: 1 },
+});

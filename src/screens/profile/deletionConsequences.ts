@@ -1,0 +1,43 @@
+import type { DeletionPreview } from '../../api';
+import type { IconName } from '../../components/Icon';
+import { formatCount } from '../../utils/text';
+
+interface Consequence {
+  icon: IconName;
+  title: string;
+  subtitle: string;
+}
+
+type DescribeCount = (count: number) => Consequence;
+
+const describeCount = {
+  childCount: (count) => ({
+    icon: 'human-child',
+    title: `Details of ${formatCount(count, 'child', 'children')}`,
+    subtitle: 'Names and birth dates are deleted',
+  }),
+  savedActivityCount: (count) => ({
+    icon: 'heart-outline',
+    title: formatCount(count, 'saved activity', 'saved activities'),
+    subtitle: 'Your list is deleted',
+  }),
+  publishedActivityCount: (count) => ({
+    icon: 'storefront-outline',
+    title: formatCount(count, 'published activity', 'published activities'),
+    subtitle: 'No longer listed for families',
+  }),
+} satisfies Partial<Record<keyof DeletionPreview, DescribeCount>>;
+
+const profileConsequence: Consequence = {
+  icon: 'account-outline',
+  title: 'Your profile',
+  subtitle: 'Your name, email and photos are deleted',
+};
+
+export function listConsequences(preview: DeletionPreview): Consequence[] {
+  const countNames = Object.keys(describeCount) as (keyof typeof describeCount)[];
+  const countedConsequences = countNames
+    .filter((name) => preview[name] > 0)
+    .map((name) => describeCount[name](preview[name]));
+  return [profileConsequence, ...countedConsequences];
+}
