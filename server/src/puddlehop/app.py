@@ -9,6 +9,7 @@ from puddlehop.api import create_api
 from puddlehop.database import create_database_engine, create_session_factory
 from puddlehop.jobs.runner import JobRunner
 from puddlehop.notifications.devices import DatabaseDeviceRegistry
+from puddlehop.realtime.hub import Hub
 from puddlehop.settings import Settings
 
 
@@ -19,13 +20,18 @@ def create_app(settings: Settings, adapters: Adapters) -> FastAPI:
     device_registry = DatabaseDeviceRegistry(session_factory, adapters.clock)
     push_sender = adapters.create_push_sender(device_registry)
     job_runner = JobRunner(session_factory, adapters, push_sender, settings.public_origin)
+    hub = Hub(engine, adapters.clock)
 
     @asynccontextmanager
     async def manage_resources(_app: FastAPI) -> AsyncIterator[None]:
-        polling_task = asyncio.create_task(job_runner.poll_forever())
+        tasks = [
+            asyncio.create_task(job_runner.poll_forever()),
+            asyncio.create_task(hub.listen_forever()),
+        ]
         yield
-        polling_task.cancel()
-        await asyncio.wait([polling_task])
+        for task in tasks:
+            task.cancel()
+        await asyncio.wait(tasks)
         await engine.dispose()
 
     app = create_api()
@@ -35,4 +41,5 @@ def create_app(settings: Settings, adapters: Adapters) -> FastAPI:
     app.state.engine = engine
     app.state.session_factory = session_factory
     app.state.job_runner = job_runner
+    app.state.hub = hub
     return app

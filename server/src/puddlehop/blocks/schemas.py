@@ -1,0 +1,7 @@
+from uuid import UUID
+
+from puddlehop.schemas import RequestModel
+
+
+class NewBlock(RequestModel):
+    user_id: UUID

@@ -1,0 +1,53 @@
+"""Starting a conversation."""
+
+from collections.abc import Collection
+from datetime import datetime, timedelta
+from uuid import UUID
+
+from sqlalchemy import select
+from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from puddlehop.accounts.models import User
+from puddlehop.blocks.service import get_other_user
+from puddlehop.messaging.conditions import build_reachable_condition
+from puddlehop.messaging.errors import RecipientUnavailableError
+from puddlehop.messaging.models import Conversation
+from puddlehop.rate_limits.service import RateLimit
+
+NEW_CONVERSATION_LIMIT = RateLimit(
+    "starting conversations", 20, timedelta(days=1), "too_many_conversations"
+)
+
+
+def build_pair_columns(user_id: UUID, other_user_id: UUID) -> dict[str, UUID]:
+    first_user_id, second_user_id = sorted([user_id, other_user_id])
+    return {"first_user_id": first_user_id, "second_user_id": second_user_id}
+
+
+async def create_missing_conversations(
+    database: AsyncSession, user_id: UUID, other_user_ids: Collection[UUID]
+) -> int:
+    """Give `user_id` a conversation with each of `other_user_ids`, and return how many are new."""
+    created_ids = await database.scalars(
+        insert(Conversation).on_conflict_do_nothing().returning(Conversation.id),
+        [build_pair_columns(user_id, other_user_id) for other_user_id in sorted(other_user_ids)],
+    )
+    return len(created_ids.all())
+
+
+async def start_conversation(
+    database: AsyncSession, user_id: UUID, other_user_id: UUID, now: datetime
+) -> UUID:
+    """Return the id of the two users' conversation, which is created if they have none."""
+    await get_other_user(database, user_id, other_user_id)
+    if not await database.scalar(
+        select(build_reachable_condition(user_id)).where(User.id == other_user_id)
+    ):
+        raise RecipientUnavailableError
+    if await create_missing_conversations(database, user_id, [other_user_id]):
+        await NEW_CONVERSATION_LIMIT.consume(database, user_id, now)
+    conversation_ids = await database.scalars(
+        select(Conversation.id).filter_by(**build_pair_columns(user_id, other_user_id))
+    )
+    return conversation_ids.one()
