@@ -1,3 +1,4 @@
+import { SaveButton } from '../../components/activity/SaveButton';
 import { QueryNotice } from '../../components/QueryNotice';
 import { QueryFallback, StaleDataNotice } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
@@ -39,6 +40,7 @@ export function ActivityDetailScreen({ route }: RootScreenProps<'ActivityDetail'
     <PhotoLayout
       title={card.title}
       photoUrls={activity?.photoUrls ?? [card.photoUrl]}
+      actions={<SaveButton activity={card} />}
       footer={<PriceBar activity={card} listingUrl={activity?.url} />}
       onRefresh={() => Promise.all([activityQuery.refetch(), sessionsQuery.refetch()])}
     >

@@ -1,5 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -12,12 +13,13 @@ interface FloatingHeaderProps {
   title: string;
   /** Shows the background and `title`; otherwise only the buttons float over the photo. */
   isOpaque: boolean;
+  actions: ReactNode;
 }
 
 export const FLOATING_HEADER_HEIGHT = sizes.touchTarget + 2 * spacing.sm;
 const FADE_DURATION_MS = 150;
 
-export function FloatingHeader({ title, isOpaque }: FloatingHeaderProps) {
+export function FloatingHeader({ title, isOpaque, actions }: FloatingHeaderProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
@@ -43,6 +45,7 @@ export function FloatingHeader({ title, isOpaque }: FloatingHeaderProps) {
           {title}
         </Text>
       )}
+      <View style={styles.actions}>{actions}</View>
     </View>
   );
 }
@@ -67,4 +70,5 @@ const useStyles = createStyles(({ colors }) => ({
     backgroundColor: colors.background,
   },
   title: { flex: 1 },
+  actions: { flexDirection: 'row', gap: spacing.sm, marginLeft: 'auto' },
 }));

@@ -10,6 +10,8 @@ import { PhotoPager } from './PhotoPager';
 interface PhotoLayoutProps extends PropsWithChildren {
   title: string;
   photoUrls: string[];
+  /** Round buttons at the right of the header. */
+  actions: ReactNode;
   footer: ReactNode;
   onRefresh: () => Promise<unknown>;
 }
@@ -18,7 +20,14 @@ const PHOTO_ASPECT_RATIO = 1.2;
 const MAX_PHOTO_HEIGHT = 420;
 
 /** Edge-to-edge photos under a floating header, the children on a panel, and a pinned footer. */
-export function PhotoLayout({ title, photoUrls, footer, onRefresh, children }: PhotoLayoutProps) {
+export function PhotoLayout({
+  title,
+  photoUrls,
+  actions,
+  footer,
+  onRefresh,
+  children,
+}: PhotoLayoutProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { width } = useWindowDimensions();
@@ -29,7 +38,7 @@ export function PhotoLayout({ title, photoUrls, footer, onRefresh, children }: P
 
   return (
     <View style={styles.screen}>
-      <FloatingHeader title={title} isOpaque={isHeaderOpaque} />
+      <FloatingHeader title={title} isOpaque={isHeaderOpaque} actions={actions} />
       <ScrollView
         refreshControl={refreshControl}
         scrollEventThrottle={16}
