@@ -15,6 +15,7 @@ from dev.seed import seed_database
 from dev.settings import DevSettings
 from puddlehop.database import open_database
 from puddlehop.migrations import migrate_database
+from puddlehop.realtime.limits import UVICORN_SOCKET_OPTIONS
 from puddlehop.settings import load_settings
 
 
@@ -33,7 +34,8 @@ def main() -> None:
     settings = load_settings(DevSettings)
     fakes = Fakes(clock=FakeClock())
     asyncio.run(prepare_database(settings, fakes))
-    uvicorn.run(create_dev_app(settings, fakes), host=settings.host, port=settings.port)
+    app = create_dev_app(settings, fakes)
+    uvicorn.run(app, host=settings.host, port=settings.port, **UVICORN_SOCKET_OPTIONS)
 
 
 if __name__ == "__main__":

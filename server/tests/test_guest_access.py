@@ -32,6 +32,7 @@ PUBLIC_ROUTES = {
     "GET /lists/{list_id}",
     "GET /campaigns/{campaign_id}",
     "GET /legal/{document}",
+    "GET /plans/invite-preview",
 }
 OPERATIONS = {
     f"{method.upper()} {path}": operation

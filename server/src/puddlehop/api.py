@@ -6,15 +6,20 @@ from pydantic.alias_generators import to_camel
 from puddlehop import health
 from puddlehop.accounts.router import router as accounts_router
 from puddlehop.activities.router import router as activities_router
+from puddlehop.blocks.router import router as blocks_router
 from puddlehop.body_limit import BodyLimitMiddleware
 from puddlehop.curation.router import router as curation_router
 from puddlehop.errors import ErrorResponse, register_error_handlers
 from puddlehop.geo.router import router as geo_router
 from puddlehop.links.router import router as links_router
 from puddlehop.media.router import router as media_router
+from puddlehop.messaging.router import router as messaging_router
 from puddlehop.notifications.router import router as notifications_router
+from puddlehop.plans.router import router as plans_router
 from puddlehop.providers.router import router as providers_router
 from puddlehop.publishing.router import router as publishing_router
+from puddlehop.realtime.router import frame_documentation
+from puddlehop.realtime.router import router as realtime_router
 from puddlehop.saved.router import router as saved_router
 from puddlehop.search.router import router as search_router
 from puddlehop.workflows.account_router import router as account_deletion_router
@@ -35,6 +40,10 @@ ROUTERS = [
     activities_router,
     publishing_router,
     curation_router,
+    blocks_router,
+    messaging_router,
+    plans_router,
+    realtime_router,
     deletion_pages_router,
     # Last, because it answers every remaining path under /links/.
     links_router,
@@ -47,6 +56,7 @@ def create_api() -> FastAPI:
         title="Puddlehop API",
         version="1.0.0",
         responses={"4XX": {"model": ErrorResponse}},
+        webhooks=frame_documentation,
         generate_unique_id_function=lambda route: to_camel(route.name),
     )
     api.add_middleware(BodyLimitMiddleware)

@@ -13,6 +13,7 @@ from puddlehop.geo.commands import import_postal_codes
 from puddlehop.importing.commands import import_activities
 from puddlehop.main import create_production_app
 from puddlehop.migrations import migrate_database
+from puddlehop.realtime.limits import UVICORN_SOCKET_OPTIONS
 from puddlehop.settings import DatabaseSettings, load_settings
 
 cli = typer.Typer(no_args_is_help=True, add_completion=False, pretty_exceptions_enable=False)
@@ -34,6 +35,7 @@ def serve(host: str = "127.0.0.1", port: int = 8000, workers: int = 1) -> None:
         workers=workers,
         # Query strings hold users' coordinates.
         access_log=False,
+        **UVICORN_SOCKET_OPTIONS,
     )
 
 
