@@ -6,6 +6,8 @@ from puddlehop.adapters import Adapters
 from puddlehop.adapters.apple import AppleClient
 from puddlehop.adapters.clock import Clock, SystemClock
 from puddlehop.adapters.email import SmtpEmailSender
+from puddlehop.adapters.paypal.client import PayPalClient
+from puddlehop.adapters.paypal.settings import PayPalSettings
 from puddlehop.adapters.push import PushSettings
 from puddlehop.adapters.storage import FileStorage
 from puddlehop.app import create_app
@@ -26,6 +28,7 @@ def create_production_app() -> FastAPI:
         storage=FileStorage(settings.media_directory),
         create_push_sender=load_settings(PushSettings).push_sender,
         email_sender=SmtpEmailSender(settings),
+        paypal_client=PayPalClient(load_settings(PayPalSettings), clock),
         apple_client=create_apple_client(settings, clock),
     )
     return create_app(settings, adapters)

@@ -5,6 +5,7 @@ from dataclasses import dataclass
 from puddlehop.adapters.apple import AppleClient
 from puddlehop.adapters.clock import Clock
 from puddlehop.adapters.email import EmailSender
+from puddlehop.adapters.paypal.client import PayPalClient
 from puddlehop.adapters.push import PushSenderFactory
 from puddlehop.adapters.storage import FileStorage
 
@@ -16,5 +17,6 @@ class Adapters:
     # A factory, because a sender reads its device tokens from the app's database.
     create_push_sender: PushSenderFactory
     email_sender: EmailSender
+    paypal_client: PayPalClient
     # None where Sign in with Apple is not configured.
     apple_client: AppleClient | None = None

@@ -29,6 +29,10 @@ DEFAULT_MAX_ATTEMPTS = 20
 HAS_DUE_JOB = "has_due_job"
 
 
+class RetryLaterError(Exception):
+    """Raised by a handler that waits for something; it is retried like a failure, without a log."""
+
+
 @dataclass(frozen=True)
 class JobContext:
     """`database` is committed after the handler; the handler commits it before a network call."""

@@ -11,7 +11,7 @@ from sqlalchemy import delete, select, update
 from puddlehop.adapters import Adapters
 from puddlehop.adapters.push import PushSender
 from puddlehop.database import SessionFactory
-from puddlehop.jobs.definitions import JOB_DEFINITIONS, JobContext
+from puddlehop.jobs.definitions import JOB_DEFINITIONS, JobContext, RetryLaterError
 from puddlehop.jobs.models import Job
 
 BATCH_SIZE = 20
@@ -82,6 +82,8 @@ class JobRunner:
                     await definition.handler(context, payload)
                 await database.execute(delete(Job).where(Job.id == job.id))
                 await database.commit()
+        except RetryLaterError:
+            await self.record_failure(job, definition.max_attempts)
         except Exception:
             logger.exception("Job %s id=%d failed attempt %d", job.name, job.id, job.attempt_count)
             await self.record_failure(job, definition.max_attempts)

@@ -1,0 +1,59 @@
+"""Whether a session can be booked, and on what terms."""
+
+from datetime import datetime, timedelta
+from uuid import UUID
+
+from sqlalchemy import func, select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from puddlehop.activities.models import Activity, ActivitySession
+from puddlehop.activities.service import lock_bookable_activity
+from puddlehop.bookings.enums import BookingStatus
+from puddlehop.bookings.errors import SessionNotBookableError
+from puddlehop.bookings.models import MAX_QTY, Booking
+from puddlehop.bookings.schemas import BookingQuote, TicketOption
+from puddlehop.errors import NotFoundError
+
+HOLD_DURATION = timedelta(minutes=15)
+
+
+async def lock_bookable_session(
+    database: AsyncSession, session_id: UUID, now: datetime
+) -> tuple[ActivitySession, Activity]:
+    """Take the shared lock on the session's activity. The session's own row stays unlocked."""
+    session = await database.get(ActivitySession, session_id)
+    if session is None:
+        raise NotFoundError(f"session_id={session_id} does not exist")
+    activity = await lock_bookable_activity(database, session.activity_id)
+    if session.cancelled_at is not None or session.starts_at <= now:
+        raise SessionNotBookableError(f"session_id={session_id} is cancelled or has started")
+    return session, activity
+
+
+def compute_total_cents(activity: Activity, qty: int) -> int:
+    return activity.price_cents * qty
+
+
+async def build_quote(
+    database: AsyncSession, user_id: UUID, session_id: UUID, now: datetime
+) -> BookingQuote:
+    session, activity = await lock_bookable_session(database, session_id, now)
+    # A new hold replaces the caller's own, so those seats are available to the caller.
+    own_seat_count = await database.scalar(
+        select(func.sum(Booking.qty)).where(
+            Booking.user_id == user_id,
+            Booking.session_id == session_id,
+            Booking.status == BookingStatus.PENDING,
+        )
+    )
+    max_qty = min(MAX_QTY, session.capacity - session.booked + (own_seat_count or 0))
+    return BookingQuote(
+        price_cents=activity.price_cents,
+        currency=activity.currency,
+        options=[
+            TicketOption(qty=qty, total_cents=compute_total_cents(activity, qty))
+            for qty in range(1, max_qty + 1)
+        ],
+        cancellable_until=session.starts_at.astimezone(activity.venue_zone),
+        hold_minutes=HOLD_DURATION // timedelta(minutes=1),
+    )

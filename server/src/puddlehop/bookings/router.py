@@ -1,0 +1,9 @@
+from fastapi import APIRouter
+
+from puddlehop.bookings import failed_refunds, family_router, return_page, webhooks
+
+router = APIRouter()
+router.include_router(family_router.router)
+router.include_router(failed_refunds.router)
+router.include_router(return_page.router)
+router.include_router(webhooks.router)
