@@ -33,7 +33,7 @@ export class ErrorBoundary extends Component<ErrorBoundaryProps, { hasFailed: bo
         <EmptyState
           image={stateImages.error}
           title="Oops, we slipped"
-          message="Something went wrong and this screen had to close. Everything you saved is safe."
+          message="Something went wrong, but everything you saved is safe."
         >
           <Button
             label="Back to Puddlehop"

@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { QueryClient } from '@tanstack/react-query';
 
+import { createFakeTokenStore } from '../../dev/fakes/createFakeTokenStore';
 import { getActivityQueryKey, getProfileQueryKey } from '../api/@tanstack/react-query.gen';
 import { ApiError } from './httpClient';
 import { clearQueryCache, OFFLINE_CACHE_STORAGE_KEY, startOfflineCache } from './offlineCache';
@@ -9,8 +10,10 @@ import { getOperationKey, NEARBY_KEY_SUFFIX } from './offlineQueries';
 const DAY_MS = 24 * 60 * 60 * 1000;
 const profileKey = getProfileQueryKey();
 const profile = { displayName: 'Nora' };
+const tokenStore = createFakeTokenStore();
 
 jest.useFakeTimers();
+beforeEach(() => tokenStore.save({ userId: 'nora', accessToken: 'a', refreshToken: 'r' }));
 afterEach(flushWrites);
 
 function flushWrites() {
@@ -19,7 +22,7 @@ function flushWrites() {
 
 async function launchClient() {
   const queryClient = new QueryClient();
-  await startOfflineCache(queryClient).restorePromise;
+  await startOfflineCache(queryClient, tokenStore).restorePromise;
   return queryClient;
 }
 
@@ -106,6 +109,14 @@ test.each([
   await AsyncStorage.setItem(OFFLINE_CACHE_STORAGE_KEY, alterJson(json ?? ''));
 
   expect((await launchClient()).getQueryData(profileKey)).toBeUndefined();
+});
+
+test('a cache that holds a profile is discarded when there are no tokens', async () => {
+  (await launchClient()).setQueryData(profileKey, profile);
+
+  await tokenStore.clear();
+
+  expect((await relaunchClient()).getQueryData(profileKey)).toBeUndefined();
 });
 
 test('a throttled write does not bring cleared data back', async () => {

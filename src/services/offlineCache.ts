@@ -10,7 +10,9 @@ import {
 import { type PersistedClient, persistQueryClient } from '@tanstack/react-query-persist-client';
 import Constants from 'expo-constants';
 
+import { getProfileQueryKey } from '../api/@tanstack/react-query.gen';
 import { isNotFoundError } from '../utils/errorMessages';
+import type { TokenStore } from './auth/tokenStore';
 import { OFFLINE_QUERIES, type OfflineQuery } from './offlineQueries';
 
 type StoredQuery = DehydratedState['queries'][number];
@@ -54,8 +56,15 @@ function serializeCache({ clientState, ...metadata }: PersistedClient): string {
   return JSON.stringify({ ...metadata, clientState: { queries, mutations: [] } });
 }
 
+/** A phone restored from a backup has the previous phone's cache, but not its tokens. */
+async function clearWithoutSignIn(queryClient: QueryClient, tokenStore: TokenStore): Promise<void> {
+  if (queryClient.getQueryData(getProfileQueryKey()) && !(await tokenStore.load())) {
+    await clearQueryCache(queryClient);
+  }
+}
+
 /** Restores OFFLINE_QUERIES from storage, and saves them after each change until `stop`. */
-export function startOfflineCache(queryClient: QueryClient) {
+export function startOfflineCache(queryClient: QueryClient, tokenStore: TokenStore) {
   for (const { queryKey } of OFFLINE_QUERIES) {
     // A query that is garbage-collected also leaves storage at the next save.
     queryClient.setQueryDefaults(queryKey, { gcTime: Infinity });
@@ -67,8 +76,13 @@ export function startOfflineCache(queryClient: QueryClient) {
     buster: `${Constants.expoConfig?.version}/${CACHE_VERSION}`,
     dehydrateOptions: { shouldDehydrateQuery: hasReadableData },
   });
-  // The persister discards an unreadable cache, and the app then starts empty.
-  return { stop, restorePromise: restorePromise.catch(() => undefined) };
+  return {
+    stop,
+    restorePromise: restorePromise
+      .then(() => clearWithoutSignIn(queryClient, tokenStore))
+      // With an unreadable cache or token store, the app starts empty.
+      .catch(() => queryClient.clear()),
+  };
 }
 
 /** Removes all server data from memory and from storage, for a sign-out. */
