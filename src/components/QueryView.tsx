@@ -5,6 +5,7 @@ import { useIsOnline } from '../hooks/useIsOnline';
 import { refreshNetworkState } from '../services/connectivity';
 import { stateImages } from '../theme';
 import { getErrorMessage, isNotFoundError } from '../utils/errorMessages';
+import { formatUpdateTime } from '../utils/updateTime';
 import { Button } from './Button';
 import { EmptyState } from './EmptyState';
 import { ErrorState } from './ErrorState';
@@ -14,7 +15,7 @@ import { OfflineNotice } from './OfflineNotice';
 /** The part of a plain or infinite query result that decides which state to show. */
 export interface QueryState<Data = unknown> extends Pick<
   UseQueryResult<Data, unknown>,
-  'data' | 'error' | 'isRefetchError'
+  'data' | 'dataUpdatedAt' | 'error' | 'isRefetchError'
 > {
   refetch: () => Promise<unknown>;
 }
@@ -87,15 +88,18 @@ export function StaleDataNotice({
   if (query.data === undefined) {
     return null;
   }
+  const updateTime = formatUpdateTime(query.dataUpdatedAt);
   if (isOnline && query.isRefetchError) {
     return (
       <Notice
         tone="warning"
         title="Couldn’t refresh"
-        message={getErrorMessage(query.error)}
+        message={`${getErrorMessage(query.error)} ${updateTime}`}
         action={{ label: 'Retry', onPress: query.refetch }}
       />
     );
   }
-  return <OfflineNotice message={offlineMessage} />;
+  return (
+    <OfflineNotice message={offlineMessage ? `${offlineMessage} ${updateTime}` : updateTime} />
+  );
 }

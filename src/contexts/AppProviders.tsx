@@ -7,6 +7,8 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { ToastProvider } from '../components/Toast';
 import type { Services } from '../services/types';
 import { AuthProvider } from './AuthContext';
+import { NotificationOfferProvider } from './NotificationOfferContext';
+import { PushRegistration } from './PushRegistration';
 import { SearchLocationProvider } from './SearchLocationContext';
 import { ServicesProvider } from './ServicesContext';
 import { SignInFlowProvider } from './SignInFlowContext';
@@ -29,7 +31,10 @@ export function AppProviders({ services, queryClient, children }: AppProvidersPr
                 <SearchLocationProvider>
                   <ToastProvider>
                     <AuthProvider>
-                      <SignInFlowProvider>{children}</SignInFlowProvider>
+                      <PushRegistration />
+                      <SignInFlowProvider>
+                        <NotificationOfferProvider>{children}</NotificationOfferProvider>
+                      </SignInFlowProvider>
                     </AuthProvider>
                   </ToastProvider>
                 </SearchLocationProvider>

@@ -16,6 +16,7 @@ import { AuthSession } from '../services/auth/AuthSession';
 import { revokeRefreshToken } from '../services/auth/revokeRefreshToken';
 import type { StoredTokens } from '../services/auth/tokenStore';
 import { setAccessTokenSource } from '../services/httpClient';
+import { clearQueryCache } from '../services/offlineCache';
 import { useServices } from './ServicesContext';
 
 type SignOutCleanup = () => unknown;
@@ -43,9 +44,11 @@ function useSession(cleanups: Set<SignOutCleanup>) {
   const endSession = useCallback(
     async (endedSession: AuthSession) => {
       setAccessTokenSource(null);
-      queryClient.clear();
       // Tokens go last, so that a phone closed midway is never a guest holding private data.
-      await Promise.allSettled([...cleanups].map(async (cleanup) => cleanup()));
+      await Promise.allSettled([
+        clearQueryCache(queryClient),
+        ...[...cleanups].map(async (cleanup) => cleanup()),
+      ]);
       await endedSession.end();
       setSession(null);
     },

@@ -6,6 +6,7 @@ import {
   searchActivitiesInfiniteQueryKey,
 } from '../api/@tanstack/react-query.gen';
 import { useSearchLocation } from '../contexts/SearchLocationContext';
+import { NEARBY_KEY_SUFFIX } from '../services/offlineQueries';
 import { usePagedQuery } from './usePagedQuery';
 
 export function useNearbyActivities() {
@@ -13,7 +14,7 @@ export function useNearbyActivities() {
   const query = { lat: location.lat, lng: location.lng, radiusKm };
 
   return usePagedQuery({
-    queryKey: searchActivitiesInfiniteQueryKey({ query }),
+    queryKey: [...searchActivitiesInfiniteQueryKey({ query }), NEARBY_KEY_SUFFIX],
     fetchPage: (cursor, signal) =>
       searchActivities({ query: { ...query, cursor }, signal, throwOnError: true }),
   });

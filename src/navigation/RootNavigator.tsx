@@ -9,8 +9,10 @@ import { useOptionalSearchLocation } from '../contexts/SearchLocationContext';
 import { useTheme } from '../theme';
 import { informationScreens, profileScreens, signInScreens } from './accountScreens';
 import { collectionScreens } from './collectionScreens';
+import { deviceScreens } from './deviceScreens';
 import { activityScreens, searchScreen } from './discoveryScreens';
 import { locationEntryScreen, locationPickerScreen } from './homeScreens';
+import { LinkNavigation } from './LinkNavigation';
 import { SignInNavigation } from './SignInNavigation';
 import { Stack } from './Stack';
 import { TabNavigator } from './TabNavigator';
@@ -46,8 +48,10 @@ export function RootNavigator() {
           {location && searchScreen}
           {activityScreens}
           {collectionScreens}
+          {deviceScreens}
         </Stack.Navigator>
         {isReady && <SignInNavigation />}
+        {isReady && <LinkNavigation />}
       </BottomSheetModalProvider>
     </NavigationContainer>
   );

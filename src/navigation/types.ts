@@ -2,12 +2,14 @@ import type { StackScreenProps } from '@react-navigation/stack';
 
 import type { AccountParamList } from './accountScreens';
 import type { CollectionParamList } from './collectionScreens';
+import type { DeviceParamList } from './deviceScreens';
 import type { DiscoveryParamList } from './discoveryScreens';
 import type { HomeParamList } from './homeScreens';
 
 export type RootStackParamList = HomeParamList &
   AccountParamList &
   CollectionParamList &
+  DeviceParamList &
   DiscoveryParamList;
 
 export type RootScreenProps<Name extends keyof RootStackParamList> = StackScreenProps<

@@ -2,6 +2,7 @@ import { SaveButton } from '../../components/activity/SaveButton';
 import { QueryNotice } from '../../components/QueryNotice';
 import { QueryFallback, StaleDataNotice } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
+import { ShareButton } from '../../components/ShareButton';
 import { useActivity, useActivitySessions } from '../../hooks/useActivity';
 import { useOpenedActivityCard } from '../../hooks/useOpenActivity';
 import type { RootScreenProps } from '../../navigation/types';
@@ -40,7 +41,12 @@ export function ActivityDetailScreen({ route }: RootScreenProps<'ActivityDetail'
     <PhotoLayout
       title={card.title}
       photoUrls={activity?.photoUrls ?? [card.photoUrl]}
-      actions={<SaveButton activity={card} />}
+      actions={
+        <>
+          <ShareButton kind="activities" targetId={card.id} title={card.title} />
+          <SaveButton activity={card} />
+        </>
+      }
       footer={<PriceBar activity={card} listingUrl={activity?.url} />}
       onRefresh={() => Promise.all([activityQuery.refetch(), sessionsQuery.refetch()])}
     >

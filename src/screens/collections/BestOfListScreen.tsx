@@ -1,5 +1,6 @@
 import { LargeTitle } from '../../components/LargeTitle';
 import { Screen } from '../../components/Screen';
+import { ShareButton } from '../../components/ShareButton';
 import { useBestOfList } from '../../hooks/useCuration';
 import type { RootScreenProps } from '../../navigation/types';
 import { formatCount } from '../../utils/text';
@@ -9,7 +10,14 @@ export function BestOfListScreen({ route }: RootScreenProps<'BestOfList'>) {
   const listQuery = useBestOfList(route.params.listId);
 
   return (
-    <Screen title="Editors’ picks">
+    <Screen
+      title="Editors’ picks"
+      actions={
+        listQuery.isSuccess && (
+          <ShareButton kind="lists" targetId={listQuery.data.id} title={listQuery.data.title} />
+        )
+      }
+    >
       <CollectionList
         query={listQuery}
         removedTitle="This list is no longer available"

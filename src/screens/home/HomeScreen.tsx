@@ -11,6 +11,7 @@ import { useHighlights } from '../../hooks/useCuration';
 import { useFollowDevice } from '../../hooks/useDeviceLocation';
 import { useNearbyActivities } from '../../hooks/useNearbyActivities';
 import { createStyles, spacing } from '../../theme';
+import { OfflineShortcut } from '../recent/OfflineShortcut';
 import { Greeting } from './components/Greeting';
 import { Highlights } from './components/Highlights';
 import { HomeSearchBar } from './components/HomeSearchBar';
@@ -59,6 +60,7 @@ function HomeFeed() {
               <HomeSearchBar />
             </View>
             <StaleDataNotice query={activitiesQuery} />
+            <OfflineShortcut />
             {showsShortcuts && <QuickFilters />}
             <Highlights query={highlightsQuery} showsCategories={showsShortcuts} />
             {showsShortcuts && (

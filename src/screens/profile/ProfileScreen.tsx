@@ -8,6 +8,7 @@ import { Screen } from '../../components/Screen';
 import { SectionHeader } from '../../components/SectionHeader';
 import { useAuth } from '../../contexts/AuthContext';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
+import { RecentlyViewedRow } from '../recent/RecentlyViewedRow';
 import { AccountGroup } from './components/AccountGroup';
 import { ActivitiesGroup } from './components/ActivitiesGroup';
 import { AppearanceRow } from './components/AppearanceRow';
@@ -61,6 +62,9 @@ function GuestProfile() {
         title="Make it yours"
         message="Save your favorites and keep your family’s details in one place. It’s free."
       />
+      <ListGroup title="Activities">
+        <RecentlyViewedRow />
+      </ListGroup>
       <ListGroup title="Preferences">
         <AppearanceRow />
       </ListGroup>

@@ -4,6 +4,7 @@ import { ListGroup } from '../../../components/ListGroup';
 import { ListRow } from '../../../components/ListRow';
 import { useSavedActivityCount } from '../../../hooks/useSavedActivities';
 import { formatNumber } from '../../../utils/text';
+import { RecentlyViewedRow } from '../../recent/RecentlyViewedRow';
 
 export function ActivitiesGroup() {
   const navigation = useNavigation();
@@ -17,6 +18,7 @@ export function ActivitiesGroup() {
         value={savedCount ? formatNumber(savedCount) : undefined}
         onPress={() => navigation.navigate('SavedActivities')}
       />
+      <RecentlyViewedRow />
     </ListGroup>
   );
 }
