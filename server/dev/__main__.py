@@ -11,6 +11,7 @@ from dev.databases import create_database_if_missing
 from dev.factories import Factory
 from dev.fakes import Fakes
 from dev.fakes.clock import FakeClock
+from dev.fakes.paypal.restore import restore_orders
 from dev.seed import seed_database
 from dev.settings import DevSettings
 from puddlehop.database import open_database
@@ -25,9 +26,10 @@ async def prepare_database(settings: DevSettings, fakes: Fakes) -> None:
     except (OSError, PostgresError, DBAPIError) as error:
         raise SystemExit(f"Cannot use PostgreSQL; start it or set DATABASE_URL. {error}") from None
     await migrate_database(settings.database_url)
-    if settings.seed_data:
-        async with open_database(settings.database_url) as database:
+    async with open_database(settings.database_url) as database:
+        if settings.seed_data:
             await seed_database(Factory(database, fakes.build_adapters(settings.media_directory)))
+        await restore_orders(database, fakes.paypal)
 
 
 def main() -> None:

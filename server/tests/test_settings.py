@@ -12,6 +12,10 @@ ENVIRONMENT = {
     "SMTP_USERNAME": "puddlehop",
     "SMTP_PASSWORD": "mail-password",
     "SMTP_FROM": "hello@example.com",
+    "PAYPAL_ENVIRONMENT": "sandbox",
+    "PAYPAL_CLIENT_ID": "client-id",
+    "PAYPAL_CLIENT_SECRET": "client-secret",
+    "PAYPAL_WEBHOOK_ID": "WEBHOOK1",
 }
 APPLE_ENVIRONMENT = {
     "APPLE_TEAM_ID": "TEAM123456",
@@ -43,6 +47,8 @@ def create_app_with(monkeypatch, tmp_path):
         ("JWT_SECRET", "changeme" * 8),
         ("SMTP_PASSWORD", None),
         ("SMTP_PASSWORD", "pässword"),
+        ("PAYPAL_ENVIRONMENT", None),
+        ("PAYPAL_CLIENT_SECRET", ""),
         ("APPLE_TEAM_ID", None),
         ("APPLE_PRIVATE_KEY", "AuthKey_1234567890.p8"),
     ],

@@ -8,6 +8,7 @@ from puddlehop.accounts.router import router as accounts_router
 from puddlehop.activities.router import router as activities_router
 from puddlehop.blocks.router import router as blocks_router
 from puddlehop.body_limit import BodyLimitMiddleware
+from puddlehop.bookings.router import router as bookings_router
 from puddlehop.curation.router import router as curation_router
 from puddlehop.errors import ErrorResponse, register_error_handlers
 from puddlehop.geo.router import router as geo_router
@@ -39,6 +40,7 @@ ROUTERS = [
     search_router,
     activities_router,
     publishing_router,
+    bookings_router,
     curation_router,
     blocks_router,
     messaging_router,

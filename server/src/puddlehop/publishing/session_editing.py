@@ -9,6 +9,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from puddlehop.activities.models import Activity, ActivitySession
 from puddlehop.activities.recurrence import Occurrence, build_occurrence
+from puddlehop.bookings.follow_ups import reschedule_follow_ups
 from puddlehop.errors import InvalidFieldError
 from puddlehop.publishing.access import select_future_sessions
 from puddlehop.publishing.errors import (
@@ -57,13 +58,16 @@ def shift_session_times(session: ActivitySession, venue_start: datetime) -> Occu
     return Occurrence(starts_at, starts_at + (session.ends_at - session.starts_at))
 
 
-def apply_times(times_by_session: dict[ActivitySession, Occurrence]) -> list[SessionMove]:
+async def apply_times(
+    database: AsyncSession, times_by_session: dict[ActivitySession, Occurrence], now: datetime
+) -> list[SessionMove]:
     moves = []
     for session, times in times_by_session.items():
         previous_times = Occurrence(session.starts_at, session.ends_at)
         if times != previous_times:
             session.starts_at, session.ends_at = times
             moves.append(SessionMove(session, previous_times))
+    await reschedule_follow_ups(database, [move.session.id for move in moves], now)
     return moves
 
 
@@ -107,7 +111,7 @@ async def update_sessions(
     if any(times.starts_at <= now for times in new_times.values()):
         raise InvalidFieldError("date" if date_shift else "startTime", "must be in the future")
     enlarged_sessions = apply_capacity(sessions, changes.capacity) if changes.capacity else []
-    return SessionEdit(sessions, apply_times(new_times), enlarged_sessions)
+    return SessionEdit(sessions, await apply_times(database, new_times, now), enlarged_sessions)
 
 
 async def move_sessions_to_zone(
@@ -122,7 +126,7 @@ async def move_sessions_to_zone(
     }
     if any(session.booked and times.starts_at <= now for session, times in new_times.items()):
         raise InvalidFieldError("timeZone", "must not move a booked session into the past")
-    return apply_times(new_times)
+    return await apply_times(database, new_times, now)
 
 
 async def remove_sessions(

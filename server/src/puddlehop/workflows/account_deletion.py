@@ -14,6 +14,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from puddlehop.accounts.apple_sign_in import schedule_token_revocation
 from puddlehop.accounts.models import EmailCode, User
+from puddlehop.bookings.deletion import close_user_bookings
 from puddlehop.media.cleanup import expire_user_photos
 from puddlehop.publishing.closure import close_provider
 
@@ -35,6 +36,10 @@ async def delete_email_code(deletion: AccountDeletion) -> None:
     await deletion.database.execute(delete(EmailCode).where(EmailCode.email == deletion.user.email))
 
 
+async def close_bookings(deletion: AccountDeletion) -> None:
+    await close_user_bookings(deletion.database, deletion.user.id, deletion.now)
+
+
 async def close_own_provider(deletion: AccountDeletion) -> None:
     await close_provider(deletion.database, deletion.user.id)
 
@@ -47,6 +52,7 @@ async def delete_photos(deletion: AccountDeletion) -> None:
 DELETION_STEPS: list[Callable[[AccountDeletion], Awaitable[None]]] = [
     revoke_apple_tokens,
     delete_email_code,
+    close_bookings,
     close_own_provider,
     delete_photos,
 ]

@@ -10,6 +10,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from puddlehop.accounts.models import Child
 from puddlehop.activities.enums import ActivityStatus
 from puddlehop.activities.models import Activity
+from puddlehop.bookings.deletion import select_customer_booking_ids, select_own_booking_ids
 from puddlehop.providers.models import Provider
 from puddlehop.saved.service import select_saved_ids
 from puddlehop.schemas import ApiModel
@@ -18,6 +19,8 @@ from puddlehop.schemas import ApiModel
 class DeletionPreview(ApiModel):
     child_count: int
     saved_activity_count: int
+    upcoming_booking_count: int
+    customer_booking_count: int
     published_activity_count: int
 
 
@@ -26,6 +29,8 @@ def build_affected_row_queries(user_id: UUID, now: datetime) -> dict[str, Select
     return {
         "child_count": select(Child.id).where(Child.user_id == user_id),
         "saved_activity_count": select_saved_ids(user_id),
+        "upcoming_booking_count": select_own_booking_ids(user_id, now),
+        "customer_booking_count": select_customer_booking_ids(user_id, now),
         "published_activity_count": select(Activity.id)
         .join(Provider)
         .where(Provider.owner_id == user_id, Activity.status == ActivityStatus.PUBLISHED),
