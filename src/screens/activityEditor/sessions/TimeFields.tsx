@@ -1,0 +1,39 @@
+import { Field } from '../../../components/Field';
+import { DateField } from '../../../components/form/DateField';
+import { SwitchRow } from '../../../components/form/SwitchRow';
+import { FieldRow } from '../components/FieldRow';
+import { getEndTimeError, moveStartTime, type SessionTimes } from '../form/sessionRules';
+
+interface TimeFieldsProps {
+  times: SessionTimes;
+  onChange: (changes: Partial<SessionTimes>) => void;
+}
+
+export function TimeFields({ times, onChange }: TimeFieldsProps) {
+  return (
+    <Field error={getEndTimeError(times) ?? undefined}>
+      <FieldRow>
+        <DateField
+          mode="time"
+          label="Starts"
+          value={times.startTime}
+          onChange={(startTime) => onChange(moveStartTime(times, startTime))}
+        />
+        <DateField
+          mode="time"
+          label="Ends"
+          value={times.endTime}
+          onChange={(endTime) => onChange({ endTime })}
+        />
+      </FieldRow>
+      {times.endTime < times.startTime && (
+        <SwitchRow
+          title="Ends the next day"
+          icon="weather-night"
+          value={times.endsNextDay}
+          onChange={(endsNextDay) => onChange({ endsNextDay })}
+        />
+      )}
+    </Field>
+  );
+}
