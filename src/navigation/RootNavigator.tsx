@@ -4,10 +4,12 @@ import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useState } from 'react';
 
-import { useAuth } from '../contexts/AuthContext';
+import { useAuth, useOnSignOut } from '../contexts/AuthContext';
 import { useOptionalSearchLocation } from '../contexts/SearchLocationContext';
+import { removeAllDrafts } from '../screens/activityEditor/draftStorage';
 import { useTheme } from '../theme';
 import { informationScreens, profileScreens, signInScreens } from './accountScreens';
+import { activityEditorScreens } from './activityEditorScreens';
 import { collectionScreens } from './collectionScreens';
 import { deviceScreens } from './deviceScreens';
 import { activityScreens, searchScreen } from './discoveryScreens';
@@ -24,6 +26,7 @@ export function RootNavigator() {
   const { location, isLoaded } = useOptionalSearchLocation();
   const { isSignedIn } = useAuth();
   const [isReady, setIsReady] = useState(false);
+  useOnSignOut(removeAllDrafts);
 
   function handleReady() {
     setIsReady(true);
@@ -44,6 +47,7 @@ export function RootNavigator() {
           <Stack.Screen name="Tabs" component={TabNavigator} />
           {location ? locationPickerScreen : locationEntryScreen}
           {isSignedIn ? profileScreens : signInScreens}
+          {isSignedIn && activityEditorScreens}
           {informationScreens}
           {location && searchScreen}
           {activityScreens}

@@ -1,6 +1,7 @@
 import type { StackScreenProps } from '@react-navigation/stack';
 
 import type { AccountParamList } from './accountScreens';
+import type { ActivityEditorParamList } from './activityEditorScreens';
 import type { CollectionParamList } from './collectionScreens';
 import type { DeviceParamList } from './deviceScreens';
 import type { DiscoveryParamList } from './discoveryScreens';
@@ -8,6 +9,7 @@ import type { HomeParamList } from './homeScreens';
 
 export type RootStackParamList = HomeParamList &
   AccountParamList &
+  ActivityEditorParamList &
   CollectionParamList &
   DeviceParamList &
   DiscoveryParamList;

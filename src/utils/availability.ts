@@ -12,8 +12,10 @@ export function formatAvailability(
   if (kind === 'openNow' && endsAt) {
     return `Open until ${formatVenueTime(endsAt)}`;
   }
-  if (kind === 'opensLater' && startsAt) {
-    return `Opens ${formatVenueDateTime(startsAt, now).replace(/^To/, 'to')}`;
+  if (kind === 'opensLater') {
+    return startsAt
+      ? `Opens ${formatVenueDateTime(startsAt, now).replace(/^To/, 'to')}`
+      : 'Drop in';
   }
   return kind === 'fullyBooked' ? 'Fully booked' : 'No upcoming dates';
 }

@@ -26,7 +26,7 @@ export function PickerField({
   label,
   text,
   placeholder,
-  icon,
+  icon = 'chevron-down',
   hint,
   error,
   disabled,
@@ -45,11 +45,10 @@ export function PickerField({
           onPress={onPress}
           style={styles.button}
         >
-          {icon && <Icon name={icon} size={22} color="textMuted" />}
           <Text color={text === undefined ? 'textMuted' : 'text'} style={styles.text}>
             {text ?? placeholder}
           </Text>
-          {!isClearable && <Icon name="chevron-down" size={20} color="textMuted" />}
+          {!isClearable && <Icon name={icon} size={20} color="textMuted" />}
         </Touchable>
         {isClearable && (
           <IconButton
@@ -81,8 +80,9 @@ const useStyles = createStyles(({ colors }) => ({
     minHeight: sizes.control - 2,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.md,
-    paddingHorizontal: spacing.lg,
+    gap: spacing.xs,
+    paddingLeft: spacing.lg,
+    paddingRight: spacing.md,
   },
   text: { flex: 1 },
   clearButton: { marginRight: spacing.xs },

@@ -18,6 +18,7 @@ import { PhotoLayout } from './components/PhotoLayout';
 import { PriceBar } from './components/PriceBar';
 import { ProviderRow } from './components/ProviderRow';
 import { ScheduleSection } from './components/ScheduleSection';
+import { TicketCovers } from './components/TicketCovers';
 
 export function ActivityDetailScreen({ route }: RootScreenProps<'ActivityDetail'>) {
   const { activityId } = route.params;
@@ -57,6 +58,7 @@ export function ActivityDetailScreen({ route }: RootScreenProps<'ActivityDetail'
       {activity ? (
         <>
           <ExpandableText text={activity.description} />
+          <TicketCovers text={activity.ticketCovers} />
           <AmenitiesSection amenities={activity.amenities} />
           <ScheduleSection activity={activity} sessionsQuery={sessionsQuery} />
           <LocationSection activity={activity} />

@@ -1,5 +1,6 @@
 import { ApiError } from '../../services/httpClient';
 import { accountErrorMessages } from './accounts';
+import { activityEditorErrorMessages } from './activityEditor';
 import { commonErrorMessages } from './common';
 import { discoveryErrorMessages } from './discovery';
 import { photoErrorMessages } from './photos';
@@ -7,6 +8,7 @@ import { photoErrorMessages } from './photos';
 const errorMessages: Record<string, string> = {
   ...commonErrorMessages,
   ...accountErrorMessages,
+  ...activityEditorErrorMessages,
   ...discoveryErrorMessages,
   ...photoErrorMessages,
 };

@@ -11,7 +11,7 @@ import { buildDirectionsUrl } from '../directions';
 import { Section } from './Section';
 
 interface LocationSectionProps {
-  activity: ActivityDetail;
+  activity: Pick<ActivityDetail, 'id' | 'title' | 'address' | 'lat' | 'lng'>;
 }
 
 const MAP_RADIUS_KM = 0.4;

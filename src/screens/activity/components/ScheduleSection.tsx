@@ -6,7 +6,7 @@ import { Section } from './Section';
 import { SessionList } from './SessionList';
 
 interface ScheduleSectionProps {
-  activity: ActivityDetail;
+  activity: Pick<ActivityDetail, 'availability' | 'openingHours'>;
   sessionsQuery: PagedQuery<SessionSummary>;
 }
 
