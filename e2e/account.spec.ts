@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test';
+import { addMonths, format } from 'date-fns';
 
 import {
   browseAsGuest,
@@ -113,6 +114,22 @@ test('an expired access token is refreshed unnoticed', async ({ api, page, signI
   await page.goto('/');
 
   await expect(page.getByText(/^Good \w+, Sam$/)).toBeVisible();
+});
+
+test('a due date is set from the profile', async ({ page, signIn }) => {
+  const dueDate = addMonths(new Date(), 3);
+  await signIn();
+  await page.goto('/');
+  await openTab(page, 'Profile');
+
+  await getButton(page, 'Due date, Optional').click();
+  await getButton(page, 'Due date, Choose a date').click();
+  await page.locator('input[type="date"]').fill(format(dueDate, 'yyyy-MM-dd'));
+  await getButton(page, 'Done').click();
+  await getButton(page, `Due date, ${format(dueDate, 'MMM d, yyyy')}`).waitFor();
+  await getButton(page, 'Close').click();
+
+  await expect(getButton(page, `Baby, Due ${format(dueDate, 'MMM d')}`)).toBeVisible();
 });
 
 test.describe('in Los Angeles', () => {

@@ -89,6 +89,18 @@ test('profile', async ({ capture, page, signIn }) => {
   await capture('discard');
 });
 
+test('loading and unreachable', async ({ capture, page, signIn }) => {
+  await signIn(NORA);
+  await page.route('**/me', () => undefined);
+  await openProfile(page);
+  await capture('profile-loading');
+
+  await page.route('**/me', (route) => route.abort());
+  await openProfile(page);
+  await page.getByText('That didn’t load').waitFor();
+  await capture('profile-error');
+});
+
 test('settings', async ({ capture, page, signIn }) => {
   await signIn(NORA);
   await openProfile(page);
@@ -128,7 +140,7 @@ test('long names, empty and offline', async ({ api, capture, page, signIn }) => 
   await pressButton(page, /^Baby/);
   await capture('due-date');
 
-  await pressButton(page, 'Done');
+  await pressButton(page, 'Close');
   await page.context().setOffline(true);
   await capture('profile-offline');
 

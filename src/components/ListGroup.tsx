@@ -28,12 +28,18 @@ export function ListGroup({ title, plain, children }: ListGroupProps) {
           {title}
         </Text>
       ) : null}
-      {plain ? <View>{rows}</View> : <Card style={styles.card}>{rows}</Card>}
+      {plain ? (
+        <View>{rows}</View>
+      ) : (
+        <Card padding={0}>
+          <View style={styles.rows}>{rows}</View>
+        </Card>
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   group: { gap: spacing.sm },
-  card: { paddingVertical: spacing.xs },
+  rows: { paddingVertical: spacing.xs, paddingHorizontal: spacing.lg },
 });

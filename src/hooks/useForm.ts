@@ -61,5 +61,12 @@ export function useForm<Values extends FormikValues, Output>({
       : undefined;
   }
 
-  return { ...formik, submitError: failure?.error, getFieldError };
+  // The keyboard's return key stays enabled while a submission is pending.
+  async function submitForm(): Promise<void> {
+    if (!formik.isSubmitting) {
+      await formik.submitForm();
+    }
+  }
+
+  return { ...formik, submitForm, submitError: failure?.error, getFieldError };
 }

@@ -5,7 +5,6 @@ import { WelcomeScreen } from '../screens/auth/WelcomeScreen';
 import { AboutScreen } from '../screens/profile/AboutScreen';
 import { ChildEditorScreen } from '../screens/profile/ChildEditorScreen';
 import { DeleteAccountScreen } from '../screens/profile/DeleteAccountScreen';
-import { DueDateScreen } from '../screens/profile/DueDateScreen';
 import { LegalScreen } from '../screens/profile/LegalScreen';
 import { NotificationSettingsScreen } from '../screens/profile/NotificationSettingsScreen';
 import { ProfileEditorScreen } from '../screens/profile/ProfileEditorScreen';
@@ -19,7 +18,6 @@ export type AccountParamList = {
   FamilySetup: undefined;
   ProfileEditor: undefined;
   ChildEditor: { child: ChildProfile } | undefined;
-  DueDate: undefined;
   SavedActivities: undefined;
   NotificationSettings: undefined;
   DeleteAccount: undefined;
@@ -41,7 +39,6 @@ export const profileScreens = (
     <Stack.Screen name="FamilySetup" component={FamilySetupScreen} options={modalOptions} />
     <Stack.Screen name="ProfileEditor" component={ProfileEditorScreen} options={modalOptions} />
     <Stack.Screen name="ChildEditor" component={ChildEditorScreen} options={modalOptions} />
-    <Stack.Screen name="DueDate" component={DueDateScreen} />
     <Stack.Screen name="SavedActivities" component={SavedActivitiesScreen} />
     <Stack.Screen name="NotificationSettings" component={NotificationSettingsScreen} />
     <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />

@@ -10,7 +10,7 @@ import { SubmitButton } from './SubmitButton';
 
 interface FormScreenProps<Values extends FormikValues>
   extends PropsWithChildren, ScreenHeaderProps {
-  /** Leave the screen inside its `onSubmit`, while the discard warning is off. */
+  /** Its `onSubmit` ends with `useCloseScreen`, while the discard warning is off. */
   form: Form<Values>;
   submitLabel?: string;
   isSubmitDisabled?: boolean;

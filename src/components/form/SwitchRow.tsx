@@ -21,7 +21,8 @@ export function SwitchRow({ value, disabled, onChange, ...rowProps }: SwitchRowP
       {...rowProps}
       trailing={
         <Switch
-          aria-label={rowProps.title}
+          accessible
+          accessibilityLabel={rowProps.title}
           value={value}
           disabled={disabled}
           onValueChange={onChange}

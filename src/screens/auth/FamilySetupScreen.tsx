@@ -12,6 +12,7 @@ import { useForm } from '../../hooks/useForm';
 import { useUpdateProfile } from '../../hooks/useProfile';
 import { stateImages } from '../../theme';
 import { nameFormSchema } from '../../utils/accountSchemas';
+import { categoryDetails } from '../../utils/activityLabels';
 import { formatBirthDate } from '../profile/birthDates';
 import { DueDateField } from '../profile/components/DueDateField';
 import { NameField } from '../profile/components/NameField';
@@ -69,7 +70,7 @@ function ChildrenStep({ progress, onNext }: StepProps) {
   return (
     <SetupStep
       progress={progress}
-      image={stateImages.noPlans}
+      image={categoryDetails.playgroups.image}
       title="Who’s coming along?"
       message="Add the children you care for. Other families never see their details."
       footer={<Button label="Continue" onPress={onNext} />}
@@ -101,9 +102,9 @@ function DueDateStep({ progress, onNext }: StepProps) {
   return (
     <SetupStep
       progress={progress}
-      image={stateImages.noSaved}
+      image={categoryDetails.pregnancy.image}
       title="Expecting a baby?"
-      message="Add your due date if you like, or leave it empty."
+      message="If so, add your due date."
       footer={<Button label="Finish" onPress={onNext} />}
     >
       <DueDateField />

@@ -24,7 +24,9 @@ export function WelcomeScreen({ navigation }: RootScreenProps<'Welcome'>) {
     initialValues: { email: flow?.codeRequest?.email ?? '' },
     onSubmit: async ({ email }) => {
       await requestCode.mutateAsync(email);
-      navigation.navigate('EmailCode', { email });
+      if (navigation.isFocused()) {
+        navigation.navigate('EmailCode', { email });
+      }
     },
   });
 

@@ -1,8 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { onlineManager } from '@tanstack/react-query';
 import { fireEventAsync, screen, userEvent, waitFor } from '@testing-library/react-native';
-import { Button } from 'react-native';
 
+import { Button } from '../../components/Button';
 import { RootNavigator } from '../../navigation/RootNavigator';
 import { buildSignInResponse, buildUser } from '../../testing/accountBuilders';
 import { getRequests, matchPath, mockApi } from '../../testing/mockApi';
@@ -114,7 +114,7 @@ test.each([
 test("Sign in with Apple stores the tokens for the server's nonce", async () => {
   const credential = { identityToken: 'identity', authorizationCode: 'code', fullName: 'Nora' };
   const appleSignIn = {
-    Button: ({ onPress }) => <Button title="Continue with Apple" onPress={onPress} />,
+    Button: ({ onPress }) => <Button label="Continue with Apple" onPress={onPress} />,
     requestCredential: async (nonce) => (nonce === 'nonce-1' ? credential : null),
   };
   mockApi.onPost(matchPath('/auth/apple/nonce')).reply(200, { nonce: 'nonce-1' });

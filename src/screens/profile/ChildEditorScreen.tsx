@@ -2,6 +2,7 @@ import { FormScreen } from '../../components/form/FormScreen';
 import { FormTextField } from '../../components/form/FormTextField';
 import { SelectField } from '../../components/form/SelectField';
 import { Notice } from '../../components/Notice';
+import { useCloseScreen } from '../../hooks/useCloseScreen';
 import { useForm } from '../../hooks/useForm';
 import { useSaveChild } from '../../hooks/useProfile';
 import type { RootScreenProps } from '../../navigation/types';
@@ -9,8 +10,9 @@ import { childFormSchema } from '../../utils/accountSchemas';
 import { birthMonthOptions, getBirthYearOptions } from './birthDates';
 import { RemoveChildButton } from './components/RemoveChildButton';
 
-export function ChildEditorScreen({ navigation, route }: RootScreenProps<'ChildEditor'>) {
+export function ChildEditorScreen({ route }: RootScreenProps<'ChildEditor'>) {
   const child = route.params?.child;
+  const closeScreen = useCloseScreen();
   const saveChild = useSaveChild(child?.id);
   const form = useForm({
     schema: childFormSchema,
@@ -21,7 +23,7 @@ export function ChildEditorScreen({ navigation, route }: RootScreenProps<'ChildE
     },
     onSubmit: async (childInput) => {
       await saveChild.mutateAsync(childInput);
-      navigation.goBack();
+      closeScreen();
     },
   });
 

@@ -1,9 +1,9 @@
-import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 
 import type { UserProfile } from '../../api';
 import { FormScreen } from '../../components/form/FormScreen';
 import { AvatarField } from '../../components/photos/AvatarField';
+import { useCloseScreen } from '../../hooks/useCloseScreen';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
 import { useForm } from '../../hooks/useForm';
 import type { PhotoUploadStatus } from '../../hooks/usePhotoUploads';
@@ -18,7 +18,7 @@ export function ProfileEditorScreen() {
 }
 
 function ProfileForm({ user: { displayName, avatarUrl } }: { user: UserProfile }) {
-  const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const updateProfile = useUpdateProfile();
   const [uploadStatus, setUploadStatus] = useState<PhotoUploadStatus>('idle');
   const form = useForm({
@@ -26,7 +26,7 @@ function ProfileForm({ user: { displayName, avatarUrl } }: { user: UserProfile }
     initialValues: { displayName, avatarUrl },
     onSubmit: async (changes) => {
       await updateProfile.mutateAsync(changes);
-      navigation.goBack();
+      closeScreen();
     },
   });
 

@@ -9,7 +9,6 @@ import { renderScreen } from '../../testing/renderScreen';
 import { renderWithProviders } from '../../testing/renderWithProviders';
 import { ChildEditorScreen } from './ChildEditorScreen';
 import { DeleteAccountScreen } from './DeleteAccountScreen';
-import { DueDateScreen } from './DueDateScreen';
 import { NotificationSettingsScreen } from './NotificationSettingsScreen';
 import { ProfileScreen } from './ProfileScreen';
 
@@ -128,7 +127,8 @@ test('a removed child leaves the profile', async () => {
 
 test('one tap clears the due date', async () => {
   mockApi.onPatch(matchPath('/me'), { dueDate: null }).reply(200, { ...user, dueDate: null });
-  const { queryClient } = await renderScreen(DueDateScreen, { user });
+  const { queryClient } = await renderScreen(ProfileScreen, { user });
+  await pressButton('Baby, Due Jul 2');
 
   await pressButton('Clear due date');
 

@@ -12,12 +12,11 @@ interface CodeInputProps {
 
 export const CODE_LENGTH = 6;
 
-/** Finds the code in typed or pasted text. A whole code pasted after `previousCode` replaces it. */
+/** Keeps the digits of `text`. Input that cannot extend `previousCode` replaces it. */
 function extractCode(text: string, previousCode: string): string {
   const digits = text.replace(/\D/g, '');
-  const isPastedAfter =
-    digits.length === previousCode.length + CODE_LENGTH && digits.startsWith(previousCode);
-  return isPastedAfter ? digits.slice(-CODE_LENGTH) : digits.slice(0, CODE_LENGTH);
+  const isOverflow = digits.length > CODE_LENGTH && digits.startsWith(previousCode);
+  return digits.slice(isOverflow ? previousCode.length : 0).slice(0, CODE_LENGTH);
 }
 
 /** One transparent input over six boxes, so that pasting and autofill work as in any field. */

@@ -1,16 +1,18 @@
 import { useNavigation } from '@react-navigation/native';
-import type { PropsWithChildren } from 'react';
+import { type PropsWithChildren, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { UserProfile } from '../../../api';
 import { Avatar } from '../../../components/Avatar';
 import { Card } from '../../../components/Card';
 import { IconCircle } from '../../../components/IconCircle';
+import { Sheet } from '../../../components/Sheet';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import { spacing } from '../../../theme';
 import { formatDate } from '../../../utils/dates';
 import { formatBirthDate } from '../birthDates';
+import { DueDateField } from './DueDateField';
 
 interface FamilyCardProps {
   user: UserProfile;
@@ -26,6 +28,7 @@ const PICTURE_SIZE = 48;
 
 export function FamilyCard({ user: { children, dueDate } }: FamilyCardProps) {
   const navigation = useNavigation();
+  const [isEditingDueDate, setIsEditingDueDate] = useState(false);
 
   return (
     <Card padding={spacing.sm} style={styles.card}>
@@ -51,10 +54,17 @@ export function FamilyCard({ user: { children, dueDate } }: FamilyCardProps) {
       <FamilyTile
         title={dueDate ? 'Baby' : 'Due date'}
         subtitle={dueDate ? `Due ${formatDate(dueDate, 'MMM d')}` : 'Optional'}
-        onPress={() => navigation.navigate('DueDate')}
+        onPress={() => setIsEditingDueDate(true)}
       >
         <IconCircle icon={dueDate ? 'human-pregnant' : 'plus'} tone="info" size={PICTURE_SIZE} />
       </FamilyTile>
+      <Sheet
+        visible={isEditingDueDate}
+        title="My family"
+        onClose={() => setIsEditingDueDate(false)}
+      >
+        <DueDateField />
+      </Sheet>
     </Card>
   );
 }
