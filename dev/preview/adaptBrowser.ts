@@ -2,9 +2,13 @@ import { Linking } from 'react-native';
 
 /** Fills the gaps between a browser and a phone that the app's source must not know about. */
 export function adaptBrowser(): void {
-  // A phone draws no focus ring inside a text field; TextField highlights its own border.
   const style = document.createElement('style');
-  style.textContent = 'input:focus, textarea:focus { outline: none; }';
+  style.textContent = [
+    // A phone draws no focus ring inside a text field; TextField highlights its own border.
+    'input:focus, textarea:focus { outline: none; }',
+    // react-native-web ignores thumbColor on a switch that is on.
+    'div:has(+ input[role="switch"]) { background-color: white !important; }',
+  ].join('\n');
   document.head.append(style);
 
   // react-native-web has no openSettings.
