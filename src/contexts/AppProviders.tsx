@@ -6,6 +6,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { ToastProvider } from '../components/Toast';
 import type { Services } from '../services/types';
+import { AppModeProvider } from './AppModeContext';
 import { AuthProvider } from './AuthContext';
 import { NotificationOfferProvider } from './NotificationOfferContext';
 import { PushRegistration } from './PushRegistration';
@@ -32,9 +33,11 @@ export function AppProviders({ services, queryClient, children }: AppProvidersPr
                   <ToastProvider>
                     <AuthProvider>
                       <PushRegistration />
-                      <SignInFlowProvider>
-                        <NotificationOfferProvider>{children}</NotificationOfferProvider>
-                      </SignInFlowProvider>
+                      <AppModeProvider>
+                        <SignInFlowProvider>
+                          <NotificationOfferProvider>{children}</NotificationOfferProvider>
+                        </SignInFlowProvider>
+                      </AppModeProvider>
                     </AuthProvider>
                   </ToastProvider>
                 </SearchLocationProvider>

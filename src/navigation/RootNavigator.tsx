@@ -10,6 +10,7 @@ import { removeAllDrafts } from '../screens/activityEditor/draftStorage';
 import { useTheme } from '../theme';
 import { informationScreens, profileScreens, signInScreens } from './accountScreens';
 import { activityEditorScreens } from './activityEditorScreens';
+import { businessScreens } from './businessScreens';
 import { collectionScreens } from './collectionScreens';
 import { deviceScreens } from './deviceScreens';
 import { activityScreens, searchScreen } from './discoveryScreens';
@@ -48,6 +49,7 @@ export function RootNavigator() {
           {location ? locationPickerScreen : locationEntryScreen}
           {isSignedIn ? profileScreens : signInScreens}
           {isSignedIn && activityEditorScreens}
+          {isSignedIn && businessScreens}
           {informationScreens}
           {location && searchScreen}
           {activityScreens}

@@ -4,6 +4,7 @@ import { useEffect, useEffectEvent, useRef } from 'react';
 import { useAuth } from '../contexts/AuthContext';
 import { useSignInFlow } from '../contexts/SignInFlowContext';
 import { useCurrentUser } from '../hooks/useCurrentUser';
+import { useSelectModeAfterSignIn } from '../hooks/useOwnProvider';
 import { useSetActivitySaved } from '../hooks/useSavedActivities';
 
 const MAX_RESUME_AGE_MS = 60 * 60 * 1000;
@@ -15,6 +16,7 @@ export function SignInNavigation() {
   const { flow, setFlow } = useSignInFlow();
   const user = useCurrentUser().data;
   const setActivitySaved = useSetActivitySaved();
+  const selectMode = useSelectModeAfterSignIn();
   const wasSignedInRef = useRef<boolean>(undefined);
 
   const resumeCodeEntry = useEffectEvent(() => {
@@ -28,6 +30,9 @@ export function SignInNavigation() {
 
   const completeFlow = useEffectEvent(() => {
     setFlow(null);
+    if (flow) {
+      selectMode(flow);
+    }
     if (flow?.activityIdToSave) {
       setActivitySaved({ activityId: flow.activityIdToSave, isSaved: true });
     }

@@ -8,6 +8,9 @@ import { Icon, type IconName } from '../components/Icon';
 export type TabParamList = {
   Home: undefined;
   Profile: undefined;
+  Dashboard: undefined;
+  Activities: undefined;
+  BusinessProfile: undefined;
 };
 
 export const Tab = createBottomTabNavigator<TabParamList>();

@@ -1,37 +1,49 @@
 import type { PropsWithChildren } from 'react';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useAppMode } from '../contexts/AppModeContext';
 import { useOptionalSearchLocation } from '../contexts/SearchLocationContext';
+import { ProviderGate } from '../screens/business/ProviderGate';
 import { HomeScreen } from '../screens/home/HomeScreen';
 import { FirstLaunchScreen } from '../screens/location/FirstLaunchScreen';
 import { ProfileScreen } from '../screens/profile/ProfileScreen';
+import { providerTabs } from './providerTabs';
 import { createTabOptions, Tab } from './Tab';
 import { useTabScreenOptions } from './useTabScreenOptions';
 
-/** The root stack's first screen. It asks for a search location until one is saved. */
+const familyTabs = (
+  <Tab.Group>
+    <Tab.Screen
+      name="Home"
+      component={HomeScreen}
+      options={createTabOptions('home-variant', 'home-variant-outline')}
+    />
+    <Tab.Screen
+      name="Profile"
+      component={ProfileScreen}
+      options={createTabOptions('account-circle', 'account-circle-outline')}
+    />
+  </Tab.Group>
+);
+
+/** The root stack's first screen. In family mode it asks for a search location until one is saved. */
 export function TabNavigator() {
   const { location } = useOptionalSearchLocation();
+  const { mode } = useAppMode();
   const screenOptions = useTabScreenOptions();
 
-  if (!location) {
+  if (mode === 'family' && !location) {
     return <FirstLaunchScreen />;
   }
   return (
-    <Tab.Navigator
-      screenLayout={({ children }) => <AboveTabBar>{children}</AboveTabBar>}
-      screenOptions={screenOptions}
-    >
-      <Tab.Screen
-        name="Home"
-        component={HomeScreen}
-        options={createTabOptions('home-variant', 'home-variant-outline')}
-      />
-      <Tab.Screen
-        name="Profile"
-        component={ProfileScreen}
-        options={createTabOptions('account-circle', 'account-circle-outline')}
-      />
-    </Tab.Navigator>
+    <ProviderGate>
+      <Tab.Navigator
+        screenLayout={({ children }) => <AboveTabBar>{children}</AboveTabBar>}
+        screenOptions={screenOptions}
+      >
+        {mode === 'provider' ? providerTabs : familyTabs}
+      </Tab.Navigator>
+    </ProviderGate>
   );
 }
 

@@ -2,6 +2,7 @@ import type { StackScreenProps } from '@react-navigation/stack';
 
 import type { AccountParamList } from './accountScreens';
 import type { ActivityEditorParamList } from './activityEditorScreens';
+import type { BusinessParamList } from './businessScreens';
 import type { CollectionParamList } from './collectionScreens';
 import type { DeviceParamList } from './deviceScreens';
 import type { DiscoveryParamList } from './discoveryScreens';
@@ -10,6 +11,7 @@ import type { HomeParamList } from './homeScreens';
 export type RootStackParamList = HomeParamList &
   AccountParamList &
   ActivityEditorParamList &
+  BusinessParamList &
   CollectionParamList &
   DeviceParamList &
   DiscoveryParamList;

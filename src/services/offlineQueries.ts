@@ -23,6 +23,8 @@ export function getOperationKey(operationId: keyof typeof sdk): QueryKey {
 /** The queries that stay readable offline. Nothing else is written to storage. */
 export const OFFLINE_QUERIES: OfflineQuery[] = [
   { queryKey: getOperationKey('getProfile'), maxCount: 1 },
+  { queryKey: getOperationKey('getOwnProvider'), maxCount: 1 },
+  { queryKey: getOperationKey('getProviderDashboard'), maxCount: 1 },
   { queryKey: getOperationKey('listSavedActivityIds'), maxCount: 1 },
   { queryKey: getOperationKey('listSavedActivities'), maxCount: 1, maxPageCount: 10 },
   { queryKey: getOperationKey('getActivity'), maxCount: MAX_RECENT_ACTIVITY_COUNT },

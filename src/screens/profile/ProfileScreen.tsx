@@ -8,6 +8,7 @@ import { Screen } from '../../components/Screen';
 import { SectionHeader } from '../../components/SectionHeader';
 import { useAuth } from '../../contexts/AuthContext';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
+import { ProviderModeGroup } from '../business/profile/ProviderModeGroup';
 import { RecentlyViewedRow } from '../recent/RecentlyViewedRow';
 import { AccountGroup } from './components/AccountGroup';
 import { ActivitiesGroup } from './components/ActivitiesGroup';
@@ -40,6 +41,7 @@ function UserProfile() {
         )}
       </QueryView>
       <ActivitiesGroup />
+      <ProviderModeGroup />
       <ListGroup title="Preferences">
         <ListRow
           icon="bell-outline"

@@ -1,6 +1,7 @@
 import { ApiError } from '../../services/httpClient';
 import { accountErrorMessages } from './accounts';
 import { activityEditorErrorMessages } from './activityEditor';
+import { businessErrorMessages } from './business';
 import { commonErrorMessages } from './common';
 import { discoveryErrorMessages } from './discovery';
 import { photoErrorMessages } from './photos';
@@ -9,6 +10,7 @@ const errorMessages: Record<string, string> = {
   ...commonErrorMessages,
   ...accountErrorMessages,
   ...activityEditorErrorMessages,
+  ...businessErrorMessages,
   ...discoveryErrorMessages,
   ...photoErrorMessages,
 };

@@ -5,13 +5,11 @@ import { LargeTitle } from '../../../components/LargeTitle';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import { useSearchLocation } from '../../../contexts/SearchLocationContext';
-import { useCurrentUser } from '../../../hooks/useCurrentUser';
+import { useGreeting } from '../../../hooks/useGreeting';
 import { createStyles, radii, sizes, spacing } from '../../../theme';
-import { getGreeting } from '../../../utils/dates';
 
 export function Greeting() {
-  const firstName = useCurrentUser().data?.displayName.split(' ')[0];
-  const greeting = firstName ? `${getGreeting()}, ${firstName}` : getGreeting();
+  const greeting = useGreeting();
 
   return <LargeTitle overline={greeting} title="Let’s go play" actions={<LocationChip />} />;
 }

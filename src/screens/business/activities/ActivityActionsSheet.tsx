@@ -1,0 +1,61 @@
+import { useNavigation } from '@react-navigation/native';
+
+import type { ManagedActivity } from '../../../api';
+import { ListGroup } from '../../../components/ListGroup';
+import { ListRow } from '../../../components/ListRow';
+import { OfflineNotice } from '../../../components/OfflineNotice';
+import { Sheet } from '../../../components/Sheet';
+import { useIsOnline } from '../../../hooks/useIsOnline';
+import type { ActivityCommand } from '../../../hooks/useOwnListings';
+import { useShareLink } from '../../../hooks/useShareLink';
+import { commandDetails, listCommands } from './activityCommands';
+import { getActivityTitle } from './activityTexts';
+
+interface ActivityActionsSheetProps {
+  activity: ManagedActivity;
+  onSelect: (command: ActivityCommand) => void;
+  onClose: () => void;
+}
+
+export function ActivityActionsSheet({ activity, onSelect, onClose }: ActivityActionsSheetProps) {
+  const navigation = useNavigation();
+  const isOnline = useIsOnline();
+  const shareLink = useShareLink();
+  const title = getActivityTitle(activity);
+
+  function openScreen(name: 'ActivityEditor' | 'ActivityDetail') {
+    onClose();
+    navigation.navigate(name, { activityId: activity.id });
+  }
+
+  return (
+    <Sheet visible title={title} onClose={onClose}>
+      <OfflineNotice message="Connect to make changes." />
+      <ListGroup plain>
+        <ListRow icon="pencil-outline" title="Edit" onPress={() => openScreen('ActivityEditor')} />
+        <ListRow
+          icon="eye-outline"
+          title="View as a family"
+          onPress={() => openScreen('ActivityDetail')}
+        />
+        {activity.status === 'published' && (
+          <ListRow
+            icon="share-variant-outline"
+            title="Share"
+            onPress={() => shareLink({ kind: 'activities', targetId: activity.id, title })}
+          />
+        )}
+        {listCommands(activity).map((command) => (
+          <ListRow
+            key={command}
+            icon={commandDetails[command].icon}
+            title={commandDetails[command].label}
+            destructive={command === 'delete'}
+            disabled={!isOnline}
+            onPress={() => onSelect(command)}
+          />
+        ))}
+      </ListGroup>
+    </Sheet>
+  );
+}

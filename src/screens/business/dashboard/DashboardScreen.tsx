@@ -1,0 +1,77 @@
+import { useNavigation } from '@react-navigation/native';
+
+import { Button } from '../../../components/Button';
+import { IconButton } from '../../../components/IconButton';
+import { LargeTitle } from '../../../components/LargeTitle';
+import { QueryView, StaleDataNotice } from '../../../components/QueryView';
+import { Screen } from '../../../components/Screen';
+import { Skeleton, SkeletonGroup } from '../../../components/Skeleton';
+import { useGreeting } from '../../../hooks/useGreeting';
+import { useOwnProvider, useProviderDashboard } from '../../../hooks/useOwnProvider';
+import { radii } from '../../../theme';
+import { ChecklistSection } from './ChecklistSection';
+import { SessionsSection } from './SessionsSection';
+import { StatsSection } from './StatsSection';
+
+export function DashboardScreen() {
+  const navigation = useNavigation();
+  const dashboardQuery = useProviderDashboard();
+
+  return (
+    <Screen scrollable onRefresh={dashboardQuery.refetch}>
+      <DashboardTitle />
+      <StaleDataNotice query={dashboardQuery} />
+      <QueryView query={dashboardQuery} skeleton={<DashboardSkeleton />}>
+        {(dashboard) =>
+          dashboard.checklist.hasPublishedActivity ? (
+            <>
+              <StatsSection dashboard={dashboard} />
+              <SessionsSection dashboard={dashboard} />
+              <Button
+                label="New activity"
+                icon="plus"
+                variant="tinted"
+                onPress={() => navigation.navigate('ActivityEditor')}
+              />
+              <ChecklistSection checklist={dashboard.checklist} />
+            </>
+          ) : (
+            <ChecklistSection checklist={dashboard.checklist} />
+          )
+        }
+      </QueryView>
+    </Screen>
+  );
+}
+
+function DashboardTitle() {
+  const navigation = useNavigation();
+  const greeting = useGreeting();
+  const provider = useOwnProvider().data;
+
+  return (
+    <LargeTitle
+      overline={greeting}
+      title={provider?.name ?? 'Dashboard'}
+      actions={
+        provider && (
+          <IconButton
+            icon="storefront-outline"
+            label="View your public page"
+            onPress={() => navigation.navigate('Provider', { providerId: provider.id })}
+          />
+        )
+      }
+    />
+  );
+}
+
+function DashboardSkeleton() {
+  return (
+    <SkeletonGroup>
+      <Skeleton height={96} radius={radii.tile} />
+      <Skeleton width="45%" height={24} />
+      <Skeleton height={224} radius={radii.card} />
+    </SkeletonGroup>
+  );
+}
