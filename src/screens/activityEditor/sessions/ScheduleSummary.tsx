@@ -83,7 +83,7 @@ export function ScheduleSummary({ editor }: EditorProps) {
       />
       {editor.isDraft && (
         <Button
-          label="Add these and another time"
+          label="Add these sessions now"
           variant="link"
           compact
           disabled={editor.isBusy}
