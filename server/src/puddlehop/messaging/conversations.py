@@ -9,10 +9,13 @@ from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from puddlehop.accounts.models import User
+from puddlehop.activities.models import Activity
 from puddlehop.blocks.service import get_other_user
+from puddlehop.bookings.models import Booking
 from puddlehop.messaging.conditions import build_reachable_condition
 from puddlehop.messaging.errors import RecipientUnavailableError
 from puddlehop.messaging.models import Conversation
+from puddlehop.providers.models import Provider
 from puddlehop.rate_limits.service import RateLimit
 
 NEW_CONVERSATION_LIMIT = RateLimit(
@@ -36,6 +39,18 @@ async def create_missing_conversations(
     return len(created_ids.all())
 
 
+async def check_is_customer(database: AsyncSession, owner_id: UUID, user_id: UUID) -> bool:
+    """Return whether `user_id` has ever had a confirmed booking with `owner_id`'s provider."""
+    booking_ids = (
+        select(Booking.id)
+        .join(Booking.activity)
+        .join(Activity.provider)
+        .where(Booking.user_id == user_id, Booking.confirmed_at.is_not(None))
+        .where(Provider.owner_id == owner_id)
+    )
+    return await database.scalar(booking_ids.limit(1)) is not None
+
+
 async def start_conversation(
     database: AsyncSession, user_id: UUID, other_user_id: UUID, now: datetime
 ) -> UUID:
@@ -45,7 +60,8 @@ async def start_conversation(
         select(build_reachable_condition(user_id)).where(User.id == other_user_id)
     ):
         raise RecipientUnavailableError
-    if await create_missing_conversations(database, user_id, [other_user_id]):
+    is_new = await create_missing_conversations(database, user_id, [other_user_id])
+    if is_new and not await check_is_customer(database, user_id, other_user_id):
         await NEW_CONVERSATION_LIMIT.consume(database, user_id, now)
     conversation_ids = await database.scalars(
         select(Conversation.id).filter_by(**build_pair_columns(user_id, other_user_id))

@@ -16,6 +16,7 @@ from puddlehop.links.paths import LinkKind, build_link_path
 from puddlehop.messaging.models import Message
 from puddlehop.notifications.models import NotificationKind
 from puddlehop.notifications.service import Notification, push_job
+from puddlehop.providers.models import Provider
 
 PUSH_DELAY = timedelta(seconds=2)
 
@@ -37,18 +38,19 @@ class MessagePushPayload(BaseModel):
 @define_job("push_message", MessagePushPayload)
 async def message_push_job(context: JobContext, payload: MessagePushPayload) -> None:
     rows = await context.database.execute(
-        select(Message, User, Activity.title)
+        select(Message, User, Provider.name, Activity.title)
         .join(User, User.id == Message.sender_id)
+        .outerjoin(Provider, Provider.owner_id == User.id)
         .outerjoin(Activity, Activity.id == Message.activity_id)
         .where(Message.id == payload.message_id, ~Message.is_read)
         .where(~build_block_condition(Message.sender_id, Message.recipient_id))
     )
     if row := rows.one_or_none():
-        message, sender, activity_title = row
+        message, sender, provider_name, activity_title = row
         notification = Notification(
             user_id=message.recipient_id,
             kind=NotificationKind.MESSAGES,
-            title=sender.public_name,
+            title=" · ".join(filter(None, [sender.public_name, provider_name])),
             body=message.text or f"Shared {activity_title or 'an activity'}",
             path=build_link_path(LinkKind.CONVERSATION, message.conversation_id),
         )

@@ -5,14 +5,15 @@ from fastapi import APIRouter
 
 from puddlehop.accounts.dependencies import CurrentUser
 from puddlehop.activities.dependencies import RequestCardContext
-from puddlehop.dependencies import Database
-from puddlehop.messaging import conversations, inbox, sending, threads
+from puddlehop.dependencies import CurrentTime, Database
+from puddlehop.messaging import conversations, inbox, sending, session_messages, threads
 from puddlehop.messaging.schemas import (
     ConversationSummary,
     MessageDetail,
     MissedMessages,
     NewConversation,
     NewMessage,
+    NewSessionMessage,
     ReadPosition,
     SequenceNumber,
     UnreadTotal,
@@ -97,3 +98,15 @@ async def send_message(
     return await threads.get_sent_message(
         database, user.id, conversation_id, body.client_message_id, context
     )
+
+
+@router.post("/sessions/{session_id}/messages", status_code=HTTPStatus.NO_CONTENT)
+async def send_session_message(
+    session_id: UUID,
+    body: NewSessionMessage,
+    user: CurrentUser,
+    database: Database,
+    now: CurrentTime,
+) -> None:
+    """As the session's provider, message each booked family in its own conversation."""
+    await session_messages.send_session_message(database, user, session_id, body, now)

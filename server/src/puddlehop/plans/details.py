@@ -12,6 +12,7 @@ from puddlehop.activities.sessions import build_session_summary
 from puddlehop.blocks.conditions import build_block_condition
 from puddlehop.media.images import PhotoSize
 from puddlehop.plans.access import can_remove_content
+from puddlehop.plans.booking_shares import load_booking_states
 from puddlehop.plans.comments import count_comments, list_comments
 from puddlehop.plans.errors import PlanNotFoundError
 from puddlehop.plans.invite_codes import build_invite_path
@@ -38,6 +39,7 @@ async def load_item_details(
     activity_ids = [row.PlanItem.activity_id for row in rows]
     cards = {card.id: card for card in await load_activity_cards(database, activity_ids, context)}
     votes = await load_votes(database, plan.id)
+    bookings = await load_booking_states(database, plan.id, viewer_id)
     return [
         PlanItemDetail(
             id=item.id,
@@ -51,6 +53,9 @@ async def load_item_details(
             author_id=item.author_id,
             comment=None if is_blocked else item.comment,
             votes=votes.get(item.id, []),
+            booked_member_ids=bookings.booked_member_ids.get(item.id, []),
+            has_booked=item.id in bookings.own_booked_item_ids,
+            is_booking_shared=item.id in bookings.own_shared_item_ids,
             can_remove=can_remove_content(plan, viewer_id, item.author_id),
         )
         for item, session, time_zone, is_blocked in rows

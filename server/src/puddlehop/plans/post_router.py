@@ -1,4 +1,4 @@
-"""What members post to a plan: proposals and comments."""
+"""What members post to a plan: proposals, their bookings and comments."""
 
 from http import HTTPStatus
 from uuid import UUID
@@ -9,7 +9,7 @@ from puddlehop.accounts.dependencies import CurrentUser
 from puddlehop.activities.dependencies import RequestCardContext
 from puddlehop.dependencies import CurrentTime, Database, PublicUrl
 from puddlehop.pagination import Page
-from puddlehop.plans import comments, items
+from puddlehop.plans import booking_shares, comments, items
 from puddlehop.plans.access import get_plan, lock_plan
 from puddlehop.plans.details import load_item_details
 from puddlehop.plans.schemas import NewPlanComment, NewPlanItem, PlanCommentDetail, PlanItemDetail
@@ -37,6 +37,21 @@ async def remove_plan_item(
     plan_id: UUID, item_id: UUID, user: CurrentUser, database: Database
 ) -> None:
     await items.remove_item(database, user.id, plan_id, item_id)
+
+
+@router.put("/plans/{plan_id}/items/{item_id}/booking-share", status_code=HTTPStatus.NO_CONTENT)
+async def share_plan_booking(
+    plan_id: UUID, item_id: UUID, user: CurrentUser, database: Database
+) -> None:
+    """Show the members that the caller has booked this proposal, while a booking is confirmed."""
+    await booking_shares.set_booking_share(database, user.id, plan_id, item_id, is_shared=True)
+
+
+@router.delete("/plans/{plan_id}/items/{item_id}/booking-share", status_code=HTTPStatus.NO_CONTENT)
+async def unshare_plan_booking(
+    plan_id: UUID, item_id: UUID, user: CurrentUser, database: Database
+) -> None:
+    await booking_shares.set_booking_share(database, user.id, plan_id, item_id, is_shared=False)
 
 
 @router.get("/plans/{plan_id}/comments")

@@ -75,6 +75,11 @@ class PlanItemDetail(ApiModel):
     author_id: UUID | None
     comment: str | None
     votes: list[UUID] = Field(description="The ids of the members who voted, earliest first")
+    booked_member_ids: list[UUID] = Field(
+        description="Members who have booked and chose to show it"
+    )
+    has_booked: bool = Field(description="Whether the caller has a confirmed booking for it")
+    is_booking_shared: bool = Field(description="Whether the caller chose to show their booking")
     can_remove: bool
 
 

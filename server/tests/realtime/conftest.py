@@ -1,0 +1,72 @@
+import asyncio
+import socket
+from contextlib import AsyncExitStack
+
+import pytest
+import uvicorn
+
+from puddlehop.realtime.limits import UVICORN_SOCKET_OPTIONS
+from tests.realtime.sockets import connect_socket
+from tests.social import post_message, start_conversation
+
+
+@pytest.fixture(scope="module")
+async def port(app):
+    """Serve `app` without its lifespan, so that jobs run only when a test runs them."""
+    config = uvicorn.Config(app, lifespan="off", log_config=None, **UVICORN_SOCKET_OPTIONS)
+    server = uvicorn.Server(config)
+    with socket.create_server(("127.0.0.1", 0)) as listening_socket:
+        server_task = asyncio.create_task(server.serve([listening_socket]))
+        yield listening_socket.getsockname()[1]
+        server.should_exit = True
+        await server_task
+
+
+@pytest.fixture
+async def hub(app, database):
+    listener_task = asyncio.create_task(app.state.hub.listen_forever())
+    await app.state.hub.is_listening.wait()
+    yield app.state.hub
+    listener_task.cancel()
+    await asyncio.wait([listener_task])
+
+
+@pytest.fixture
+async def open_socket(port, hub):
+    """Open a socket, and authenticate it as `user_client` if one is given."""
+    async with AsyncExitStack() as stack:
+
+        async def open_socket(user_client=None, **auth_fields):
+            client = await stack.enter_async_context(await connect_socket(port))
+            if user_client:
+                token = user_client.access_token
+                answer = await client.exchange_frames("auth", token=token, **auth_fields)
+                assert answer == {"type": "auth.accepted"}
+            return client
+
+        yield open_socket
+
+
+@pytest.fixture
+async def friend(create_user_client):
+    return await create_user_client()
+
+
+@pytest.fixture
+async def conversation_id(family, friend):
+    return await start_conversation(family, friend)
+
+
+@pytest.fixture
+def collect_frames(create_user_client):
+    """Return what a socket has been sent so far: events are ordered, so a new one marks the end."""
+
+    async def collect_frames(user_client, socket_client):
+        sender = await create_user_client()
+        marker = await post_message(sender, await start_conversation(sender, user_client))
+        frames = []
+        while (frame := await socket_client.receive_frame()).get("message") != marker.json():
+            frames.append(frame)
+        return frames
+
+    return collect_frames
