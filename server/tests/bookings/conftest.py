@@ -1,6 +1,7 @@
 import pytest
 from sqlalchemy import select
 
+from dev.app import create_dev_app
 from dev.fakes.paypal.webhooks import build_delivery
 from puddlehop.activities.models import ActivitySession
 
@@ -64,3 +65,18 @@ def run_during(paypal):
         paypal.before_response = before_response
 
     return run_during
+
+
+@pytest.fixture
+async def restarted_job_runner(settings, fakes, database):
+    """The job runner of a new server, which shares only the database with the first."""
+    app = create_dev_app(settings, fakes)
+    yield app.state.job_runner
+    await app.state.engine.dispose()
+
+
+@pytest.fixture
+async def sent_pushes(family, fakes):
+    """Register a device for `family`, and return the pushes that any user receives."""
+    await family.post("/me/device-tokens", json={"token": "family-phone", "platform": "ios"})
+    return fakes.push_service.sent_pushes

@@ -56,3 +56,11 @@ async def get_transaction_counts(client, booking):
 
 def get_error(response):
     return response.status_code, response.json()["code"]
+
+
+class ServerCrashError(Exception):
+    """Ends a request or a job where it stands, as the death of its process would."""
+
+
+async def crash_server():
+    raise ServerCrashError
