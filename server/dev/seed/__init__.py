@@ -4,6 +4,7 @@ from sqlalchemy import exists, select
 
 from dev.factories import Factory
 from dev.seed.accounts import seed_accounts
+from dev.seed.bookings import seed_bookings
 from dev.seed.curation import seed_curation
 from dev.seed.listings import seed_listings
 from dev.seed.providers import seed_providers
@@ -14,6 +15,7 @@ SEED_STEPS = [
     seed_accounts,
     seed_listings,
     seed_providers,
+    seed_bookings,
     seed_saved_activities,
     seed_curation,
 ]
