@@ -21,6 +21,21 @@ const describeCount = {
     title: formatCount(count, 'saved activity', 'saved activities'),
     subtitle: 'Your list is deleted',
   }),
+  transferredPlanCount: (count) => ({
+    icon: 'account-group-outline',
+    title: `${formatCount(count, 'plan', 'plans')} you organize`,
+    subtitle: 'Handed to the longest-standing member',
+  }),
+  deletedPlanCount: (count) => ({
+    icon: 'calendar-remove-outline',
+    title: `${formatCount(count, 'plan', 'plans')} with no other members`,
+    subtitle: 'Deleted with all ideas and comments',
+  }),
+  conversationCount: (count) => ({
+    icon: 'message-outline',
+    title: formatCount(count, 'conversation', 'conversations'),
+    subtitle: 'Deleted for you and the other person',
+  }),
   publishedActivityCount: (count) => ({
     icon: 'storefront-outline',
     title: formatCount(count, 'published activity', 'published activities'),

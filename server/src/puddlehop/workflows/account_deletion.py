@@ -16,6 +16,7 @@ from puddlehop.accounts.apple_sign_in import schedule_token_revocation
 from puddlehop.accounts.models import EmailCode, User
 from puddlehop.bookings.deletion import close_user_bookings
 from puddlehop.media.cleanup import expire_user_photos
+from puddlehop.plans.service import withdraw_from_all_plans
 from puddlehop.publishing.closure import close_provider
 
 
@@ -44,6 +45,10 @@ async def close_own_provider(deletion: AccountDeletion) -> None:
     await close_provider(deletion.database, deletion.user.id)
 
 
+async def leave_plans(deletion: AccountDeletion) -> None:
+    await withdraw_from_all_plans(deletion.database, deletion.user.id)
+
+
 async def delete_photos(deletion: AccountDeletion) -> None:
     await expire_user_photos(deletion.database, deletion.user.id)
 
@@ -54,6 +59,7 @@ DELETION_STEPS: list[Callable[[AccountDeletion], Awaitable[None]]] = [
     delete_email_code,
     close_bookings,
     close_own_provider,
+    leave_plans,
     delete_photos,
 ]
 

@@ -11,6 +11,8 @@ from puddlehop.accounts.models import Child
 from puddlehop.activities.enums import ActivityStatus
 from puddlehop.activities.models import Activity
 from puddlehop.bookings.deletion import select_customer_booking_ids, select_own_booking_ids
+from puddlehop.messaging.inbox import select_started_conversation_ids
+from puddlehop.plans.service import select_owned_plan_ids
 from puddlehop.providers.models import Provider
 from puddlehop.saved.service import select_saved_ids
 from puddlehop.schemas import ApiModel
@@ -21,6 +23,9 @@ class DeletionPreview(ApiModel):
     saved_activity_count: int
     upcoming_booking_count: int
     customer_booking_count: int
+    transferred_plan_count: int
+    deleted_plan_count: int
+    conversation_count: int
     published_activity_count: int
 
 
@@ -31,6 +36,9 @@ def build_affected_row_queries(user_id: UUID, now: datetime) -> dict[str, Select
         "saved_activity_count": select_saved_ids(user_id),
         "upcoming_booking_count": select_own_booking_ids(user_id, now),
         "customer_booking_count": select_customer_booking_ids(user_id, now),
+        "transferred_plan_count": select_owned_plan_ids(user_id, is_shared=True),
+        "deleted_plan_count": select_owned_plan_ids(user_id, is_shared=False),
+        "conversation_count": select_started_conversation_ids(user_id),
         "published_activity_count": select(Activity.id)
         .join(Provider)
         .where(Provider.owner_id == user_id, Activity.status == ActivityStatus.PUBLISHED),
