@@ -10,17 +10,21 @@ from puddlehop.blocks.router import router as blocks_router
 from puddlehop.body_limit import BodyLimitMiddleware
 from puddlehop.bookings.router import router as bookings_router
 from puddlehop.curation.router import router as curation_router
+from puddlehop.editor.router import router as editor_router
 from puddlehop.errors import ErrorResponse, register_error_handlers
 from puddlehop.geo.router import router as geo_router
+from puddlehop.ideas.router import router as ideas_router
 from puddlehop.links.router import router as links_router
 from puddlehop.media.router import router as media_router
 from puddlehop.messaging.router import router as messaging_router
+from puddlehop.moderation.router import router as reports_router
 from puddlehop.notifications.router import router as notifications_router
 from puddlehop.plans.router import router as plans_router
 from puddlehop.providers.router import router as providers_router
 from puddlehop.publishing.router import router as publishing_router
 from puddlehop.realtime.router import frame_documentation
 from puddlehop.realtime.router import router as realtime_router
+from puddlehop.reviews.router import router as reviews_router
 from puddlehop.saved.router import router as saved_router
 from puddlehop.search.router import router as search_router
 from puddlehop.workflows.account_router import router as account_deletion_router
@@ -46,6 +50,10 @@ ROUTERS = [
     messaging_router,
     plans_router,
     realtime_router,
+    reviews_router,
+    ideas_router,
+    reports_router,
+    editor_router,
     deletion_pages_router,
     # Last, because it answers every remaining path under /links/.
     links_router,

@@ -34,6 +34,8 @@ class Activity(Base):
     status: Mapped[ActivityStatus] = mapped_column(default=ActivityStatus.DRAFT)
     # Set on leaving the published status. Bookings and reviews may then refer to the activity.
     was_published: Mapped[bool] = mapped_column(default=False, server_default=false())
+    # Set when an editor removes the activity, which then stays archived.
+    removed_at: Mapped[datetime | None]
     title: Mapped[str] = mapped_column(default="")
     description: Mapped[str] = mapped_column(default="")
     category: Mapped[Category | None]

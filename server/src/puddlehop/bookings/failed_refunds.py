@@ -1,14 +1,9 @@
-"""The refunds that PayPal refused, for the Editor Console."""
-
-from http import HTTPStatus
-from uuid import UUID
+"""The refunds that PayPal refused, for the Editor Console. Mounted under /editor."""
 
 from fastapi import APIRouter
 from sqlalchemy import select, tuple_
 
-from puddlehop.accounts.dependencies import CurrentEditor
 from puddlehop.activities.models import Activity
-from puddlehop.bookings import refunds
 from puddlehop.bookings.enums import RefundStatus
 from puddlehop.bookings.models import Booking, Payment, Refund
 from puddlehop.bookings.schemas import FailedRefund
@@ -33,13 +28,11 @@ FAILED_REFUNDS = (
     .order_by(Refund.created_at, Refund.booking_id)
 )
 
-router = APIRouter(tags=["refunds"])
+router = APIRouter()
 
 
 @router.get("/failed-refunds")
-async def list_failed_refunds(
-    _editor: CurrentEditor, database: Database, cursor: str | None = None
-) -> Page[FailedRefund]:
+async def list_failed_refunds(database: Database, cursor: str | None = None) -> Page[FailedRefund]:
     query = FAILED_REFUNDS.limit(PAGE_SIZE + 1)
     if cursor:
         position = decode_cursor(cursor, TimePosition)
@@ -50,8 +43,3 @@ async def list_failed_refunds(
         lambda row: TimePosition(time=row.created_at, id=row.booking_id),
     )
     return Page(items=[FailedRefund.model_validate(row) for row in rows], next_cursor=next_cursor)
-
-
-@router.post("/failed-refunds/{booking_id}/retry", status_code=HTTPStatus.NO_CONTENT)
-async def retry_refund(booking_id: UUID, _editor: CurrentEditor, database: Database) -> None:
-    await refunds.retry_refund(database, booking_id)

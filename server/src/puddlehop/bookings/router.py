@@ -1,9 +1,8 @@
 from fastapi import APIRouter
 
-from puddlehop.bookings import failed_refunds, family_router, return_page, webhooks
+from puddlehop.bookings import family_router, return_page, webhooks
 
 router = APIRouter()
 router.include_router(family_router.router)
-router.include_router(failed_refunds.router)
 router.include_router(return_page.router)
 router.include_router(webhooks.router)

@@ -8,7 +8,7 @@ from datetime import datetime
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import Depends
+from fastapi import Depends, Request
 from sqlalchemy import Select, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -20,10 +20,12 @@ from puddlehop.activities.service import (
     get_visible_activity,
     select_activity,
 )
-from puddlehop.dependencies import Database
+from puddlehop.audit.models import AuditAction
+from puddlehop.audit.places import record_activity_change
+from puddlehop.dependencies import CurrentTime, Database
 from puddlehop.errors import ForbiddenError
 from puddlehop.providers.service import can_manage_provider
-from puddlehop.publishing.errors import SessionNotFoundError
+from puddlehop.publishing.errors import ActivityRemovedError, SessionNotFoundError
 
 
 async def get_managed_activity(
@@ -48,6 +50,17 @@ async def lock_managed_activity(
     )
     if activity is None:
         raise ActivityNotFoundError(activity_id)
+    if activity.removed_at is not None:
+        raise ActivityRemovedError(f"activity_id={activity_id} was removed by an editor")
+    return activity
+
+
+async def lock_audited_activity(
+    activity_id: UUID, request: Request, user: CurrentUser, database: Database, now: CurrentTime
+) -> Activity:
+    activity = await lock_managed_activity(activity_id, user, database)
+    action = AuditAction.DELETE if request.method == "DELETE" else AuditAction.UPDATE
+    record_activity_change(database, user, activity, action, now)
     return activity
 
 
@@ -83,4 +96,4 @@ def select_future_sessions(activity_id: UUID, now: datetime) -> Select[ActivityS
 
 
 ReadableActivity = Annotated[Activity, Depends(get_managed_activity)]
-LockedActivity = Annotated[Activity, Depends(lock_managed_activity)]
+LockedActivity = Annotated[Activity, Depends(lock_audited_activity)]

@@ -85,6 +85,7 @@ class ManagedActivity(ApiModel):
     id: UUID
     provider_id: UUID
     status: ActivityStatus
+    removed_at: datetime | None = Field(description="By an editor; it then refuses every change")
     title: str
     description: str
     category: Category | None

@@ -15,6 +15,8 @@ from puddlehop.activities.fields import MAX_TITLE_LENGTH
 from puddlehop.activities.models import Activity
 from puddlehop.activities.opening_hours import OpeningPeriod
 from puddlehop.activities.prices import check_price
+from puddlehop.audit.models import AuditAction
+from puddlehop.audit.places import record_activity_change
 from puddlehop.media.attachments import resolve_photo_urls
 from puddlehop.providers.service import get_managed_provider
 from puddlehop.publishing.access import select_future_sessions
@@ -68,6 +70,7 @@ async def create_activity(
     columns = {"created_at": now}
     activity = await insert_draft(database, provider.id, request.client_request_id, columns)
     await update_activity(database, user, activity, request, now)
+    record_activity_change(database, user, activity, AuditAction.CREATE, now)
     return activity
 
 

@@ -17,6 +17,10 @@ class InvalidStatusError(ConflictError):
     code = "invalid_activity_status"
 
 
+class ActivityRemovedError(ConflictError):
+    code = "activity_removed"
+
+
 class ActivityNotDeletableError(ConflictError):
     code = "activity_not_deletable"
 

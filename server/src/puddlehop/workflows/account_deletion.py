@@ -18,6 +18,7 @@ from puddlehop.bookings.deletion import close_user_bookings
 from puddlehop.media.cleanup import expire_user_photos
 from puddlehop.plans.service import withdraw_from_all_plans
 from puddlehop.publishing.closure import close_provider
+from puddlehop.reviews.anonymisation import release_user_reviews
 
 
 @dataclass(frozen=True)
@@ -49,6 +50,10 @@ async def leave_plans(deletion: AccountDeletion) -> None:
     await withdraw_from_all_plans(deletion.database, deletion.user.id)
 
 
+async def release_reviews(deletion: AccountDeletion) -> None:
+    await release_user_reviews(deletion.database, deletion.user.id, deletion.delete_reviews)
+
+
 async def delete_photos(deletion: AccountDeletion) -> None:
     await expire_user_photos(deletion.database, deletion.user.id)
 
@@ -60,6 +65,7 @@ DELETION_STEPS: list[Callable[[AccountDeletion], Awaitable[None]]] = [
     close_bookings,
     close_own_provider,
     leave_plans,
+    release_reviews,
     delete_photos,
 ]
 
