@@ -36,6 +36,16 @@ const describeCount = {
     title: formatCount(count, 'conversation', 'conversations'),
     subtitle: 'Deleted for you and the other person',
   }),
+  upcomingBookingCount: (count) => ({
+    icon: 'ticket-confirmation-outline',
+    title: formatCount(count, 'upcoming booking'),
+    subtitle: 'Canceled, and any payment is refunded',
+  }),
+  customerBookingCount: (count) => ({
+    icon: 'cash-refund',
+    title: `${formatCount(count, 'booking')} for your sessions`,
+    subtitle: 'Canceled, and the families are refunded',
+  }),
   publishedActivityCount: (count) => ({
     icon: 'storefront-outline',
     title: formatCount(count, 'published activity', 'published activities'),
