@@ -58,7 +58,8 @@ export function useDeleteAccount() {
   const showToast = useShowToast();
 
   return useMutation({
-    mutationFn: () => deleteAccount({ throwOnError: true }),
+    mutationFn: (deleteReviews: boolean) =>
+      deleteAccount({ query: { deleteReviews }, throwOnError: true }),
     onSuccess: async () => {
       await signOut();
       showToast('Your account has been deleted.');

@@ -2,6 +2,7 @@ import { useState } from 'react';
 
 import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { SubmitButton } from '../../components/form/SubmitButton';
+import { SwitchRow } from '../../components/form/SwitchRow';
 import { LargeTitle } from '../../components/LargeTitle';
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
@@ -10,12 +11,14 @@ import { Screen } from '../../components/Screen';
 import { ListSkeleton } from '../../components/Skeleton';
 import { Text } from '../../components/Text';
 import { useDeleteAccount, useDeletionPreview } from '../../hooks/useProfile';
+import { formatCount } from '../../utils/text';
 import { listConsequences } from './deletionConsequences';
 
 export function DeleteAccountScreen() {
   const previewQuery = useDeletionPreview();
   const deleteAccount = useDeleteAccount();
   const [isConfirming, setIsConfirming] = useState(false);
+  const [shouldDeleteReviews, setShouldDeleteReviews] = useState(false);
 
   return (
     <Screen
@@ -41,6 +44,15 @@ export function DeleteAccountScreen() {
             {listConsequences(preview).map((consequence) => (
               <ListRow key={consequence.title} {...consequence} />
             ))}
+            {preview.reviewCount > 0 && (
+              <SwitchRow
+                icon="star-outline"
+                title={`Also delete my ${formatCount(preview.reviewCount, 'review or tip', 'reviews and tips')}`}
+                subtitle="Otherwise they stay, without your name"
+                value={shouldDeleteReviews}
+                onChange={setShouldDeleteReviews}
+              />
+            )}
           </ListGroup>
         )}
       </QueryView>
@@ -53,7 +65,7 @@ export function DeleteAccountScreen() {
         destructive
         loading={deleteAccount.isPending}
         error={deleteAccount.error}
-        onConfirm={deleteAccount.mutate}
+        onConfirm={() => deleteAccount.mutate(shouldDeleteReviews)}
         onCancel={() => setIsConfirming(false)}
       />
     </Screen>

@@ -16,6 +16,11 @@ const describeCount = {
     title: `Details of ${formatCount(count, 'child', 'children')}`,
     subtitle: 'Names and birth dates are deleted',
   }),
+  ideaCount: (count) => ({
+    icon: 'lightbulb-outline',
+    title: formatCount(count, 'shared idea'),
+    subtitle: 'Deleted, with any photos',
+  }),
   savedActivityCount: (count) => ({
     icon: 'heart-outline',
     title: formatCount(count, 'saved activity', 'saved activities'),

@@ -154,3 +154,15 @@ test('an account cannot be deleted before its consequences have loaded', async (
   await screen.findByRole('button', { name: 'Retry' });
   expect(screen.getByRole('button', { name: 'Delete my account' })).toBeDisabled();
 });
+
+test('the switch deletes the reviews with the account', async () => {
+  mockApi.onGet(matchPath('/me/deletion-preview')).reply(200, { reviewCount: 2 });
+  mockApi.onDelete(matchPath('/me')).networkError();
+  await renderScreen(DeleteAccountScreen, { user });
+  await fireEventAsync(await screen.findByRole('switch'), 'valueChange', true);
+
+  await pressButton('Delete my account');
+  await pressButton('Delete for good');
+
+  await waitFor(() => expect(mockApi.history.delete[0]?.url).toContain('deleteReviews=true'));
+});
