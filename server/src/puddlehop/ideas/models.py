@@ -17,7 +17,6 @@ class Idea(Post):
     __tablename__ = "ideas"
     __table_args__ = (
         UniqueConstraint("user_id", "client_request_id"),
-        Index(None, "created_at", "id"),
         Index(None, "city_id", "created_at", "id"),
         CheckConstraint("(audience = 'nearby') = (city_id IS NOT NULL)", name="nearby_has_city"),
     )

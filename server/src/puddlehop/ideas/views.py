@@ -3,7 +3,17 @@
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Integer, and_, any_, false, func, literal, or_, select
+from sqlalchemy import (
+    ColumnElement,
+    Integer,
+    and_,
+    false,
+    func,
+    literal,
+    select,
+    true,
+    union_all,
+)
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import aliased
@@ -22,7 +32,7 @@ from puddlehop.posts.views import (
     build_visible_filter,
     load_public_users,
 )
-from puddlehop.time_paging import fetch_newest_page
+from puddlehop.time_paging import fetch_newest_page, limit_to_page
 
 SORT_COLUMNS = (Idea.created_at, Idea.id)
 
@@ -36,11 +46,9 @@ def build_co_member_filter(viewer: User | None) -> ColumnElement[bool]:
         select(PlanMember.user_id)
         .join(membership, membership.plan_id == PlanMember.plan_id)
         .where(membership.user_id == viewer.id)
+        .union(select(literal(viewer.id)))
     )
-    return and_(
-        Idea.audience == IdeaAudience.PLAN_MEMBERS,
-        or_(Idea.user_id == viewer.id, Idea.user_id.in_(co_member_ids)),
-    )
+    return and_(Idea.audience == IdeaAudience.PLAN_MEMBERS, Idea.user_id.in_(co_member_ids))
 
 
 async def load_idea_details(
@@ -80,10 +88,18 @@ async def list_feed(
     cursor: str | None,
     context: CardContext,
 ) -> Page[IdeaDetail]:
-    is_nearby = Idea.city_id == any_(literal(city_ids, ARRAY(Integer)))
-    query = select(Idea).where(
-        build_visible_filter(Idea, viewer), or_(is_nearby, build_co_member_filter(viewer))
+    # One page from each city and one from the co-members, so that the cost is bounded both
+    # where ideas are dense and where there are none.
+    page_ids = limit_to_page(
+        select(Idea.id).where(build_visible_filter(Idea, viewer)), SORT_COLUMNS, cursor
     )
+    cities = func.unnest(literal(city_ids, ARRAY(Integer))).table_valued("id").render_derived()
+    city_page = page_ids.where(Idea.city_id == cities.c.id).correlate(cities).lateral()
+    candidate_ids = union_all(
+        select(city_page.c.id).select_from(cities.join(city_page, true())),
+        page_ids.where(build_co_member_filter(viewer)).correlate(None),
+    )
+    query = select(Idea).where(Idea.id.in_(candidate_ids))
     ideas, next_cursor = await fetch_newest_page(database, query, SORT_COLUMNS, cursor)
     return Page(items=await load_idea_details(database, ideas, context), next_cursor=next_cursor)
 

@@ -75,7 +75,6 @@ def upgrade() -> None:
     op.create_index(
         op.f("ix_ideas_city_id_created_at_id"), "ideas", ["city_id", "created_at", "id"]
     )
-    op.create_index(op.f("ix_ideas_created_at_id"), "ideas", ["created_at", "id"])
     op.create_table(
         "review_tallies",
         sa.Column("activity_id", sa.Uuid(), nullable=False),
