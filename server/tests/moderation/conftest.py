@@ -1,0 +1,3 @@
+from tests.post_fixtures import activity, editor, hide_post
+
+__all__ = ["activity", "editor", "hide_post"]
