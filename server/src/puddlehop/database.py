@@ -55,6 +55,8 @@ def create_database_engine(database_url: PostgresDsn) -> AsyncEngine:
         max_overflow=0,
         # Parameters hold users' text and coordinates, which must stay out of logs.
         hide_parameters=True,
+        # JIT compilation takes several times as long as the statements that trigger it here.
+        connect_args={"server_settings": {"jit": "off"}},
     )
 
 

@@ -1,11 +1,12 @@
 """The triggers that keep the search index current, whichever code writes."""
 
 import asyncio
+from datetime import timedelta
 
 import pytest
 from sqlalchemy import delete, text, update
 
-from puddlehop.activities.models import Activity
+from puddlehop.activities.models import Activity, ActivitySession
 from puddlehop.providers.models import Provider
 
 
@@ -98,3 +99,26 @@ async def test_writer_does_not_wait_for_another_that_uses_the_same_words(
         await asyncio.gather(writer.commit(), other_writer.commit())
 
     assert await search_titles(q="pottery club") == ["Pottery club"] * 2
+
+
+async def test_moved_session_is_found_on_its_new_date(factory, execute_and_commit, search_titles):
+    session = await factory.create_session((await factory.create_activity(title="Pottery")).id)
+    shift = timedelta(days=10)
+
+    await execute_and_commit(
+        update(ActivitySession).values(
+            starts_at=session.starts_at + shift, ends_at=session.ends_at + shift
+        )
+    )
+
+    assert await search_titles(fromDate="2027-01-23", toDate="2027-01-23") == ["Pottery"]
+
+
+async def test_booking_a_seat_does_not_rewrite_the_entry(factory, database, execute_and_commit):
+    await factory.create_session((await factory.create_activity()).id)
+    row_version = text("SELECT xmin::text FROM search_entries")
+    expected_version = await database.scalar(row_version)
+
+    await execute_and_commit(update(ActivitySession).values(booked=1))
+
+    assert await database.scalar(row_version) == expected_version

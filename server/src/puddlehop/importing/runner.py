@@ -8,7 +8,6 @@ from datetime import datetime
 
 from rich.console import Console
 from rich.progress import MofNCompleteColumn, Progress
-from sqlalchemy import text
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from puddlehop.adapters.storage import FileStorage
@@ -77,8 +76,6 @@ async def prefetch_batches(
 ) -> AsyncGenerator[Batch]:
     """Yield each batch while the next one is being read on a second connection."""
     async with AsyncSession(database.bind) as lookup_database:
-        # Compiling the nearest-city query takes three times as long as running it.
-        await lookup_database.execute(text("SET LOCAL jit = off"))
         batches = read_batches(lookup_database, source, now)
         batch = await anext(batches, None)
         while batch:

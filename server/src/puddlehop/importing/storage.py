@@ -7,7 +7,7 @@ from uuid import UUID, uuid4, uuid5
 
 from pydantic_core import to_json
 from sqlalchemy import ARRAY, JSON, Uuid, any_, cast, delete, func, literal, literal_column, select
-from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy.dialects.postgresql import Insert, insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from puddlehop.activities.enums import ActivityStatus
@@ -45,25 +45,19 @@ async def list_external_ids(database: AsyncSession, provider_id: UUID) -> set[st
     return set(await database.scalars(query))
 
 
-async def upsert_rows(
-    database: AsyncSession,
-    model: type[Base],
-    rows: Sequence[dict[str, Any]],
-    updated_columns: Sequence[str],
-) -> None:
+def build_upsert(
+    model: type[Base], rows: Sequence[dict[str, Any]], updated_columns: Sequence[str]
+) -> Insert:
     """Upsert by id in one statement, so that the search index's triggers run once a batch."""
-    if not rows:
-        return
     source = func.json_populate_recordset(
         literal_column(f"NULL::{model.__tablename__}"),
         cast(literal(to_json(rows, by_alias=False).decode()), JSON),
     ).table_valued(*rows[0])
-    statement = insert(model).from_select(list(rows[0]), select(source))
-    await database.execute(
-        statement.on_conflict_do_update(
-            index_elements=["id"],
-            set_={column: statement.excluded[column] for column in updated_columns},
-        )
+    # SQLAlchemy sends nulls for Python-side defaults when an INSERT has another as its CTE.
+    statement = insert(model).from_select(list(rows[0]), select(source), include_defaults=False)
+    return statement.on_conflict_do_update(
+        index_elements=["id"],
+        set_={column: statement.excluded[column] for column in updated_columns},
     )
 
 
@@ -80,18 +74,27 @@ async def store_listings(
             "external_id": listing.external_id,
             "photo_ids": [target.photo_id],
             "status": ActivityStatus.PUBLISHED,
+            "rating_avg": 0,
+            "rating_count": 0,
             "created_at": now,
         }
         for activity_id, listing in listings_by_id.items()
     ]
-    await upsert_rows(database, Activity, rows, [*listings[0].columns, "photo_ids"])
-    await replace_upcoming_sessions(database, listings_by_id, now)
+    statement = build_upsert(Activity, rows, [*listings[0].columns, "photo_ids"])
+    if session_rows := await reconcile_upcoming_sessions(database, listings_by_id, now):
+        # Triggers run after the whole statement, so an activity is indexed once, with sessions.
+        session_upsert = build_upsert(ActivitySession, session_rows, ["ends_at", "capacity"])
+        statement = statement.add_cte(session_upsert.cte())
+    await database.execute(statement)
 
 
-async def replace_upcoming_sessions(
+async def reconcile_upcoming_sessions(
     database: AsyncSession, listings_by_id: dict[UUID, Listing], now: datetime
-) -> None:
-    """Match the sessions to the file, leaving past, booked and cancelled ones as they are."""
+) -> list[dict[str, Any]]:
+    """Delete the sessions that the file no longer has, and return the rows to upsert.
+
+    Past, booked and cancelled sessions stay as they are.
+    """
     pending_rows = {
         (activity_id, starts_at): {
             "id": uuid4(),
@@ -99,6 +102,7 @@ async def replace_upcoming_sessions(
             "starts_at": starts_at,
             "ends_at": ends_at,
             "capacity": listing.capacity,
+            "booked": 0,
         }
         for activity_id, listing in listings_by_id.items()
         for starts_at, ends_at in listing.upcoming_occurrences
@@ -124,6 +128,4 @@ async def replace_upcoming_sessions(
         .where(ActivitySession.id == any_(literal(obsolete_ids, ARRAY(Uuid))))
         .execution_options(synchronize_session=False)
     )
-    await upsert_rows(
-        database, ActivitySession, list(pending_rows.values()), ["ends_at", "capacity"]
-    )
+    return list(pending_rows.values())

@@ -3,10 +3,12 @@
 from sqlalchemy import (
     Column,
     Computed,
+    Date,
     Double,
     ForeignKey,
     Index,
     Integer,
+    SmallInteger,
     Table,
     Text,
     Time,
@@ -45,6 +47,13 @@ search_entries = Table(
     Column("time_zone", Text, nullable=False),
     # The last closing time of each ISO weekday, null on a closed day; null without opening hours.
     Column("closing_times", ARRAY(Time)),
+    # The schedule summary, in venue time: it covers every session start and opening period, and
+    # ignores seats and cancellations. Bit N of the mask is ISO weekday N. Null without either.
+    Column("weekday_mask", SmallInteger),
+    Column("first_date", Date),
+    Column("last_date", Date),
+    Column("earliest_time", Time),
+    Column("latest_time", Time),
     # The one grid cell that holds the position; an array, because GIN indexes those.
     Column("cells", ARRAY(Integer), nullable=False),
     Column("title_words", TSVECTOR, nullable=False),
@@ -53,14 +62,20 @@ search_entries = Table(
         "ix_search_entries_position",
         "lat_band",
         "lng",
+        # A condition on a key column rejects an entry several times faster than one on the rest.
+        "price_cents",
+        "age_min_months",
+        "age_max_months",
+        "first_date",
+        "last_date",
+        "category",
         postgresql_include=[
+            "weekday_mask",
+            "earliest_time",
+            "latest_time",
             "lat",
             "id",
-            "price_cents",
-            "age_min_months",
-            "age_max_months",
             "currency",
-            "category",
             "setting",
             "participants",
             "amenities",
