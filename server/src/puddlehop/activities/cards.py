@@ -7,15 +7,33 @@ from typing import Any
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
-from sqlalchemy import Date, Row, Uuid, any_, bindparam, case, cast, func, select, true
+from sqlalchemy import (
+    ColumnElement,
+    Date,
+    Select,
+    Uuid,
+    any_,
+    bindparam,
+    case,
+    cast,
+    func,
+    select,
+    true,
+)
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from puddlehop.activities.ages import MAX_AGE_MONTHS
+from puddlehop.activities.ages import MAX_AGE_MONTHS, MonthRange
 from puddlehop.activities.enums import ActivityStatus, Category
+from puddlehop.activities.fit import Family, build_family_fit
 from puddlehop.activities.models import Activity, ActivitySession
 from puddlehop.activities.opening_hours import OpeningPeriod, find_next_opening
 from puddlehop.activities.schemas import ActivityCard, Availability, AvailabilityKind
+from puddlehop.activities.time_windows import (
+    TimeWindow,
+    build_session_condition,
+    convert_to_venue_time,
+)
 from puddlehop.geo.coordinates import Coordinates, compute_distance_km
 from puddlehop.media.images import PhotoSize
 from puddlehop.media.service import build_photo_url
@@ -30,53 +48,70 @@ class CardContext:
     center: Coordinates | None = None
     # A search by date shows the first availability from that venue date on.
     from_date: date = date.min
+    # The end of a trip, which decides the campaigns and lists that show.
+    to_date: date | None = None
+    # With a window, the card shows the session or opening period in it, on `from_date`.
+    window: TimeWindow | None = None
+    family: Family | None = None
+
+    def build_parameters(self, activity_ids: Sequence[UUID]) -> dict[str, Any]:
+        parameters = {"activity_ids": activity_ids, "now": self.now, "first_date": self.from_date}
+        return parameters | (self.window.build_parameters() if self.window else {})
 
 
 UPCOMING_SESSIONS = (
-    select(ActivitySession.starts_at, ActivitySession.ends_at)
+    select(ActivitySession.id, ActivitySession.starts_at, ActivitySession.ends_at)
     .where(
         ActivitySession.activity_id == Activity.id,
         ActivitySession.starts_at > bindparam("now"),
         ActivitySession.cancelled_at.is_(None),
-        cast(func.timezone(Activity.time_zone, ActivitySession.starts_at), Date)
-        >= bindparam("from_date"),
+        cast(convert_to_venue_time(ActivitySession.starts_at), Date) >= bindparam("first_date"),
     )
     .correlate(Activity)
 )
-NEXT_SESSION = (
-    UPCOMING_SESSIONS.where(ActivitySession.booked < ActivitySession.capacity)
-    .order_by(ActivitySession.starts_at)
-    .limit(1)
-    .lateral()
-)
-# Built once: constructing this statement costs about as much as running it.
-ANY_STATUS_CARD_QUERY = (
-    select(
-        Activity.id,
-        Activity.title,
-        Activity.category,
-        Activity.participants,
-        Activity.age_min_months,
-        Activity.age_max_months,
-        Activity.price_cents,
-        Activity.currency,
-        Activity.setting,
-        Activity.amenities,
-        Activity.lat,
-        Activity.lng,
-        Activity.rating_avg,
-        Activity.rating_count,
-        Activity.time_zone,
-        Activity.opening_hours,
-        Activity.photo_ids[1].label("photo_id"),
-        NEXT_SESSION.c.starts_at,
-        NEXT_SESSION.c.ends_at,
-        case((NEXT_SESSION.c.starts_at.is_(None), UPCOMING_SESSIONS.exists())).label("is_full"),
+
+
+def build_card_query(session_condition: ColumnElement[bool]) -> Select[*tuple[Any, ...]]:
+    next_session = (
+        UPCOMING_SESSIONS.where(session_condition)
+        .order_by(ActivitySession.starts_at)
+        .limit(1)
+        .lateral()
     )
-    .outerjoin(NEXT_SESSION, true())
-    .where(Activity.id == any_(bindparam("activity_ids", type_=ARRAY(Uuid))))
-)
-CARD_QUERY = ANY_STATUS_CARD_QUERY.where(Activity.status == ActivityStatus.PUBLISHED)
+    return (
+        select(
+            Activity.id,
+            Activity.title,
+            Activity.category,
+            Activity.participants,
+            Activity.age_min_months,
+            Activity.age_max_months,
+            Activity.price_cents,
+            Activity.currency,
+            Activity.setting,
+            Activity.amenities,
+            Activity.lat,
+            Activity.lng,
+            Activity.rating_avg,
+            Activity.rating_count,
+            Activity.time_zone,
+            Activity.opening_hours,
+            Activity.photo_ids[1].label("photo_id"),
+            next_session.c.id.label("session_id"),
+            next_session.c.starts_at,
+            next_session.c.ends_at,
+            case((next_session.c.id.is_(None), UPCOMING_SESSIONS.exists())).label("is_full"),
+        )
+        .outerjoin(next_session, true())
+        .where(Activity.id == any_(bindparam("activity_ids", type_=ARRAY(Uuid))))
+    )
+
+
+# Built once: constructing such a statement costs about as much as running it.
+IS_PUBLISHED = Activity.status == ActivityStatus.PUBLISHED
+ANY_STATUS_CARD_QUERY = build_card_query(ActivitySession.booked < ActivitySession.capacity)
+CARD_QUERY = ANY_STATUS_CARD_QUERY.where(IS_PUBLISHED)
+WINDOW_CARD_QUERY = build_card_query(build_session_condition()).where(IS_PUBLISHED)
 # What the preview of a draft shows in place of the columns that are still null.
 PREVIEW_DEFAULTS = {
     "category": Category.PLAYGROUPS,
@@ -103,11 +138,9 @@ async def load_activity_cards(
     """Return the cards in the order of `activity_ids`, leaving out unpublished activities."""
     if not activity_ids:
         return []
-    rows = await database.execute(
-        CARD_QUERY,
-        {"activity_ids": activity_ids, "now": context.now, "from_date": context.from_date},
-    )
-    cards = {row.id: build_card(row, context) for row in rows}
+    query = WINDOW_CARD_QUERY if context.window else CARD_QUERY
+    rows = await database.execute(query, context.build_parameters(activity_ids))
+    cards = {row.id: build_card(row._asdict(), context) for row in rows}
     return [cards[activity_id] for activity_id in activity_ids if activity_id in cards]
 
 
@@ -115,43 +148,50 @@ async def load_preview_card(
     database: AsyncSession, activity_id: UUID, context: CardContext
 ) -> ActivityCard | None:
     """Return the card of an activity in any status, with `PREVIEW_DEFAULTS` for what it lacks."""
-    rows = await database.execute(
-        PREVIEW_CARD_QUERY,
-        {"activity_ids": [activity_id], "now": context.now, "from_date": context.from_date},
-    )
+    rows = await database.execute(PREVIEW_CARD_QUERY, context.build_parameters([activity_id]))
     row = rows.first()
-    return build_card(row, context) if row else None
+    return build_card(row._asdict(), context) if row else None
 
 
 def build_cover_url(public_url: str, photo_id: UUID | None) -> str | None:
     return build_photo_url(public_url, photo_id, PhotoSize.CARD) if photo_id else None
 
 
-def build_card(row: Row[*tuple[Any, ...]], context: CardContext) -> ActivityCard:
-    position = Coordinates(row.lat, row.lng)
+def build_card(row: dict[str, Any], context: CardContext) -> ActivityCard:
+    time_zone = ZoneInfo(row["time_zone"])
+    availability = build_availability(row, time_zone, context)
+    ages = MonthRange(row["age_min_months"], row["age_max_months"])
+    position = Coordinates(row["lat"], row["lng"])
+    day = max(
+        (availability.starts_at or context.now.astimezone(time_zone)).date(), context.from_date
+    )
     return ActivityCard(
-        **row._asdict(),
-        age_min=row.age_min_months // 12,
-        age_max=row.age_max_months // 12,
-        photo_url=build_cover_url(context.public_url, row.photo_id) or "",
+        **row,
+        age_min=ages.first // 12,
+        age_max=ages.last // 12,
+        photo_url=build_cover_url(context.public_url, row["photo_id"]) or "",
         distance_km=compute_distance_km(context.center, position) if context.center else None,
-        availability=build_availability(row, context),
+        availability=availability,
+        fit=build_family_fit(context.family, row["participants"], ages, day),
     )
 
 
-def build_availability(row: Row[*tuple[Any, ...]], context: CardContext) -> Availability:
-    time_zone = ZoneInfo(row.time_zone)
-    if row.starts_at is not None:
+def build_availability(
+    row: dict[str, Any], time_zone: ZoneInfo, context: CardContext
+) -> Availability:
+    if row["session_id"] is not None:
         return Availability(
             kind=AvailabilityKind.SESSION,
-            starts_at=row.starts_at.astimezone(time_zone),
-            ends_at=row.ends_at.astimezone(time_zone),
+            session_id=row["session_id"],
+            starts_at=row["starts_at"].astimezone(time_zone),
+            ends_at=row["ends_at"].astimezone(time_zone),
         )
-    if row.is_full:
+    if row["is_full"]:
         return Availability(kind=AvailabilityKind.FULLY_BOOKED)
 
-    periods = [OpeningPeriod.model_validate(period) for period in row.opening_hours]
-    opening = find_next_opening(periods, context.now.astimezone(time_zone), context.from_date)
+    periods = [OpeningPeriod.model_validate(period) for period in row["opening_hours"]]
+    earliest_start = context.window.earliest_start if context.window else context.now
+    opening = find_next_opening(periods, earliest_start.astimezone(time_zone), context.from_date)
     if opening is None:
         return Availability(kind=AvailabilityKind.NO_DATES)
     opens_at, closes_at = opening

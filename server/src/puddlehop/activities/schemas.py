@@ -1,4 +1,4 @@
-from datetime import datetime
+from datetime import date, datetime
 from enum import StrEnum
 from uuid import UUID
 
@@ -8,6 +8,10 @@ from puddlehop.activities.enums import ActivityStatus, Amenity, Category, Partic
 from puddlehop.activities.opening_hours import OpeningPeriod
 from puddlehop.providers.schemas import ProviderProfile
 from puddlehop.schemas import ApiModel
+
+
+def is_none(value: object) -> bool:
+    return value is None
 
 
 class AvailabilityKind(StrEnum):
@@ -24,6 +28,29 @@ class Availability(ApiModel):
     kind: AvailabilityKind
     starts_at: datetime | None = None
     ends_at: datetime | None = None
+    session_id: UUID | None = Field(default=None, exclude_if=is_none)
+
+
+class FitStatus(StrEnum):
+    FITS = "fits"
+    TOO_YOUNG = "tooYoung"
+    TOO_OLD = "tooOld"
+    PREGNANCY_ONLY = "pregnancyOnly"
+
+
+class ChildFit(ApiModel):
+    child_id: UUID
+    nickname: str
+    status: FitStatus
+    old_enough_on: date | None = Field(description="The first day of that month, when too young")
+    is_birth_month_known: bool = Field(description="If not, both fields assume the best month")
+
+
+class FamilyFit(ApiModel):
+    """For the signed-in viewer alone; left out for one who has no child and no due date."""
+
+    children: list[ChildFit]
+    suits_pregnancy: bool
 
 
 class ActivityCard(ApiModel):
@@ -46,6 +73,9 @@ class ActivityCard(ApiModel):
     rating_count: int
     distance_km: float | None = Field(description="Null when the request has no lat and lng")
     availability: Availability
+    fit: FamilyFit | None = Field(
+        default=None, exclude_if=is_none, description="On the date of `availability`"
+    )
 
 
 class ActivityDetail(ActivityCard):
@@ -71,3 +101,6 @@ class SessionSummary(ApiModel):
     capacity: int
     booked: int
     seats_left: int
+    fit: FamilyFit | None = Field(
+        default=None, exclude_if=is_none, description="On the session's date"
+    )

@@ -1,6 +1,5 @@
 """Groups the matches in a map viewport by the cells of a grid."""
 
-from datetime import datetime
 from functools import lru_cache
 from math import ceil, inf, log2, nextafter
 from typing import Any, NamedTuple
@@ -14,7 +13,7 @@ from puddlehop.search.conditions import (
     select_matches,
     uses_word_index,
 )
-from puddlehop.search.criteria import build_parameters, resolve_criteria
+from puddlehop.search.criteria import SearchCriteria, build_parameters
 from puddlehop.search.geometry import (
     Box,
     build_box_parameters,
@@ -27,7 +26,6 @@ from puddlehop.search.schemas import (
     ActivityCluster,
     ActivityPin,
     MapBounds,
-    SearchFilters,
 )
 
 MAX_ROW_COUNT = 10
@@ -47,9 +45,8 @@ class Grid(NamedTuple):
 
 
 async def list_clusters(
-    database: AsyncSession, filters: SearchFilters, viewport: MapBounds, now: datetime
+    database: AsyncSession, criteria: SearchCriteria, viewport: MapBounds
 ) -> list[ActivityCluster]:
-    criteria = await resolve_criteria(database, filters, now)
     if not criteria.tiers:
         return []
     viewport_boxes = split_at_antimeridian(viewport)

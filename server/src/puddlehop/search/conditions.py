@@ -22,7 +22,12 @@ from sqlalchemy import (
 )
 from sqlalchemy.dialects.postgresql import ARRAY, TSQUERY
 
-from puddlehop.search.dates import build_date_condition
+from puddlehop.search.dates import (
+    build_date_condition,
+    build_summary_condition,
+    build_window_condition,
+    build_window_summary_condition,
+)
 from puddlehop.search.geometry import build_box_condition, build_center_distance_km
 from puddlehop.search.models import search_entries
 
@@ -47,6 +52,8 @@ COVERED_CONDITIONS: Conditions = {
     "settings": entry.setting == any_(bindparam("settings", type_=ARRAY(Text))),
     "participants": entry.participants.overlap(bindparam("participants")),
     "amenities": entry.amenities.contains(bindparam("amenities")),
+    "first_date": build_summary_condition(),
+    "child_count": build_window_summary_condition(),
     "title_query": build_text_condition(entry.title_words, "title_query"),
     "excluded_title_query": ~build_text_condition(entry.title_words, "excluded_title_query"),
 }
@@ -104,7 +111,9 @@ def build_lookup_conditions(
         )
         # A scalar subquery stays a lookup by id; EXISTS might become a join over all entries.
         conditions.append(has_words.correlate_except(full_entry).scalar_subquery().is_(True))
-    if "first_date" in names:
+    if "child_count" in names:
+        conditions.append(build_window_condition(candidate))
+    elif "first_date" in names:
         conditions.append(build_date_condition(candidate))
     return conditions
 

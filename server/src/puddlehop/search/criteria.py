@@ -1,7 +1,8 @@
 """Resolves `SearchFilters` into the parameters of the conditions."""
 
+from collections.abc import Sequence
 from dataclasses import dataclass
-from datetime import datetime
+from datetime import date, datetime
 from enum import IntEnum
 from math import prod
 from typing import Any
@@ -10,7 +11,9 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from puddlehop.activities.ages import MonthRange, convert_years_to_months
 from puddlehop.activities.enums import Setting
-from puddlehop.search.dates import DateRange, resolve_date_range
+from puddlehop.activities.fit import Family, compute_age_months, get_chosen_children
+from puddlehop.activities.time_windows import TimeWindow
+from puddlehop.search.dates import DateRange, get_local_date, resolve_date_range
 from puddlehop.search.geometry import (
     Box,
     build_center_parameters,
@@ -40,7 +43,10 @@ class SearchCriteria:
     filters: SearchFilters
     now: datetime
     date_range: DateRange | None
-    text: ParsedText | None
+    text: ParsedText | None = None
+    child_ages: Sequence[MonthRange] = ()
+    # Narrows a `date_range` of one day.
+    window: TimeWindow | None = None
 
     @property
     def box(self) -> Box:
@@ -59,30 +65,39 @@ class SearchCriteria:
 
 
 async def resolve_criteria(
-    database: AsyncSession, filters: SearchFilters, now: datetime
+    database: AsyncSession, filters: SearchFilters, now: datetime, family: Family | None = None
 ) -> SearchCriteria:
+    date_range = await resolve_date_range(database, filters, now)
+    child_ages = []
+    if children := get_chosen_children(family, filters.child_id):
+        # A relative date range starts today or later, so it needs no second time zone lookup.
+        day = date_range.first if date_range else date.min
+        if filters.when is None:
+            day = max(day, await get_local_date(database, filters.center, now))
+        child_ages = [compute_age_months(child, day) for child in children]
     return SearchCriteria(
         filters=filters,
         now=now,
-        date_range=await resolve_date_range(database, filters, now),
+        date_range=date_range,
+        child_ages=child_ages,
         text=await parse_search_text(database, filters.q) if filters.q else None,
     )
 
 
 def build_parameters(criteria: SearchCriteria, tier: Tier | None = None) -> dict[str, Any]:
     """Return the parameters that select the matches of `tier`, or of all tiers."""
-    parameters = build_filter_parameters(criteria.filters)
-    if criteria.date_range:
-        parameters |= criteria.date_range.build_parameters(criteria.now)
+    parameters = build_filter_parameters(criteria)
     if criteria.text:
         parameters |= build_text_parameters(criteria.text, criteria.box, tier)
     return parameters
 
 
-def build_filter_parameters(filters: SearchFilters) -> dict[str, Any]:
+def build_filter_parameters(criteria: SearchCriteria) -> dict[str, Any]:
+    filters = criteria.filters
     ages = [convert_years_to_months(years, years) for years in filters.age]
     ages += [MonthRange(months, months) for months in filters.age_months]
-    parameters = {
+    ages += criteria.child_ages
+    values = {
         **build_center_parameters(filters.center),
         "radius_km": filters.radius_km,
         "max_price_cents": filters.max_price_cents,
@@ -93,7 +108,14 @@ def build_filter_parameters(filters: SearchFilters) -> dict[str, Any]:
         "participants": filters.participants or None,
         "amenities": filters.amenities or None,
     }
-    return {name: value for name, value in parameters.items() if value is not None}
+    parameters: dict[str, Any] = {
+        name: value for name, value in values.items() if value is not None
+    }
+    if criteria.date_range:
+        parameters |= criteria.date_range.build_parameters(criteria.now)
+    if criteria.window:
+        parameters |= criteria.window.build_parameters()
+    return parameters
 
 
 def build_text_parameters(text: ParsedText, box: Box, tier: Tier | None) -> dict[str, Any]:

@@ -5,11 +5,12 @@ from uuid import UUID
 
 from fastapi import APIRouter, Query
 
-from puddlehop.activities.cards import CardContext, load_activity_cards
-from puddlehop.activities.dependencies import RequestCardContext
-from puddlehop.dependencies import CurrentTime, Database, PublicUrl
+from puddlehop.activities.cards import load_activity_cards
+from puddlehop.activities.dependencies import RequestCardContext, ViewerCardContext, ViewerFamily
+from puddlehop.dependencies import CurrentTime, Database
 from puddlehop.geo.coordinates import Coordinates, Latitude, Longitude
 from puddlehop.search import clusters, places, service
+from puddlehop.search.criteria import resolve_criteria
 from puddlehop.search.schemas import (
     MAX_CLUSTER_COUNT,
     ActivityCards,
@@ -30,27 +31,32 @@ router = APIRouter(tags=["search"])
 async def search_activities(
     parameters: Annotated[SearchParameters, Query()],
     database: Database,
-    now: CurrentTime,
-    public_url: PublicUrl,
+    context: ViewerCardContext,
 ) -> SearchPage:
-    context = CardContext(now=now, public_url=public_url)
     return await service.search_activities(database, parameters, parameters.cursor, context)
 
 
 @router.get("/activities/count")
 async def count_activities(
-    filters: Annotated[SearchFilters, Query()], database: Database, now: CurrentTime
+    filters: Annotated[SearchFilters, Query()],
+    database: Database,
+    now: CurrentTime,
+    family: ViewerFamily,
 ) -> ResultCount:
-    return await service.count_activities(database, filters, now)
+    return await service.count_activities(database, filters, now, family)
 
 
 @router.get("/activities/clusters")
 async def list_activity_clusters(
-    parameters: Annotated[ClusterParameters, Query()], database: Database, now: CurrentTime
+    parameters: Annotated[ClusterParameters, Query()],
+    database: Database,
+    now: CurrentTime,
+    family: ViewerFamily,
 ) -> ActivityClusters:
     """Group the matches that are both within the radius and in the viewport."""
     viewport = MapBounds.model_validate(parameters)
-    return ActivityClusters(items=await clusters.list_clusters(database, parameters, viewport, now))
+    criteria = await resolve_criteria(database, parameters, now, family)
+    return ActivityClusters(items=await clusters.list_clusters(database, criteria, viewport))
 
 
 @router.get("/activities/cards")

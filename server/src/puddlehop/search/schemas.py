@@ -4,6 +4,7 @@ from uuid import UUID
 
 from pydantic import Field, ValidationInfo, field_validator
 
+from puddlehop.accounts.children import MAX_CHILD_COUNT
 from puddlehop.activities.ages import MAX_AGE_MONTHS, MAX_AGE_YEARS
 from puddlehop.activities.enums import Amenity, Category, Participant, Setting
 from puddlehop.activities.schemas import ActivityCard
@@ -18,6 +19,12 @@ MAX_INT32 = 2**31 - 1
 MAX_RESULT_COUNT = 500
 MAX_CLUSTER_COUNT = 200
 
+RadiusKm = Annotated[float, Field(ge=1, le=MAX_RADIUS_KM)]
+ChildIds = Annotated[
+    list[UUID],
+    Field(max_length=MAX_CHILD_COUNT, description="The caller's own children; all must match"),
+]
+
 
 class RelativeDate(StrEnum):
     TODAY = "today"
@@ -29,7 +36,7 @@ class SearchFilters(RequestModel):
 
     lat: Latitude
     lng: Longitude
-    radius_km: float = Field(default=DEFAULT_RADIUS_KM, ge=1, le=MAX_RADIUS_KM)
+    radius_km: RadiusKm = DEFAULT_RADIUS_KM
     q: str = Field(default="", max_length=MAX_QUERY_LENGTH)
     age: list[Annotated[int, Field(ge=0, le=MAX_AGE_YEARS)]] = Field(
         default=[], description="Ages in years; all must match"
@@ -37,6 +44,7 @@ class SearchFilters(RequestModel):
     age_months: list[Annotated[int, Field(ge=0, le=MAX_AGE_MONTHS)]] = Field(
         default=[], description="Ages in months; all must match"
     )
+    child_id: ChildIds = Field(default=[])
     participants: list[Participant] = Field(default=[], description="Any may match")
     category: list[Category] = Field(default=[], description="Any may match")
     amenities: list[Amenity] = Field(default=[], description="All must be present")
