@@ -31,12 +31,19 @@ test('Activities', async ({ api, capture, page }) => {
   await capture('actions');
   await page.getByRole('button', { name: 'Unpublish' }).click();
   await capture('confirmation');
+  await page.getByRole('alertdialog').getByRole('button', { name: 'Unpublish' }).click();
+  await page.getByText(/^Families have booked seats/).waitFor();
+  await capture('refusal');
   await page.getByRole('button', { name: 'Cancel' }).click();
   await page.getByRole('radio', { name: /^Drafts/ }).click();
   await capture('drafts');
   await actionsButton.click();
   await page.getByRole('button', { name: 'Publish', exact: true }).click();
   await capture('publish');
+  await page.getByRole('button', { name: 'Not now' }).click();
+  await page.context().setOffline(true);
+  await actionsButton.click();
+  await capture('actions-offline');
 });
 
 test('Loading and failure', async ({ api, capture, page }) => {

@@ -8,7 +8,7 @@ import { StatusPill } from '../../../components/StatusPill';
 import { spacing } from '../../../theme';
 import { formatPrice } from '../../../utils/price';
 import { formatCount, joinDetails } from '../../../utils/text';
-import { formatVenueDateTime } from '../../../utils/venueTime';
+import { formatVenueDay } from '../../../utils/venueTime';
 import { describeSchedule, getActivityTitle, listMissingDetails } from './activityTexts';
 
 interface ManagedActivityCardProps {
@@ -29,7 +29,7 @@ export function ManagedActivityCard({ activity, onOpenActions }: ManagedActivity
         subtitle={joinDetails(formatPrice(priceCents, currency), describeSchedule(activity))}
         caption={
           status === 'published' && nextSessionStartsAt
-            ? `Next: ${formatVenueDateTime(nextSessionStartsAt)}`
+            ? `Next: ${formatVenueDay(nextSessionStartsAt)}`
             : undefined
         }
         badge={status === 'draft' && <ReadinessPill activity={activity} />}

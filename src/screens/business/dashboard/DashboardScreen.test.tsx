@@ -29,13 +29,11 @@ async function renderDashboard(overrides: Partial<ProviderDashboard> = {}) {
   };
   mockApi.onGet(matchPath('/me/provider')).reply(200, dashboard.provider);
   mockApi.onGet(matchPath('/me/provider/dashboard')).reply(200, dashboard);
-  mockApi
-    .onGet(matchPath('/me/activities'))
-    .reply(200, {
-      items: [buildManagedActivity()],
-      nextCursor: null,
-      counts: dashboard.activityCounts,
-    });
+  mockApi.onGet(matchPath('/me/activities')).reply(200, {
+    items: [buildManagedActivity()],
+    nextCursor: null,
+    counts: dashboard.activityCounts,
+  });
   return renderScreen(DashboardScreen, { user: buildUser() });
 }
 
@@ -81,4 +79,13 @@ test('a complete checklist is hidden', async () => {
   await screen.findByText('Nothing scheduled');
 
   expect(screen.queryByText('Get ready for families')).toBeNull();
+});
+
+test('past sessions stay reachable when every activity is archived', async () => {
+  await renderDashboard({
+    checklist: { ...completeChecklist, hasPublishedActivity: false },
+    activityCounts: { published: 0, draft: 0, archived: 1 },
+  });
+
+  expect(await screen.findByRole('button', { name: 'See all sessions' })).toBeOnTheScreen();
 });

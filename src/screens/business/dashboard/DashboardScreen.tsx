@@ -23,7 +23,7 @@ export function DashboardScreen() {
       <StaleDataNotice query={dashboardQuery} />
       <QueryView query={dashboardQuery} skeleton={<DashboardSkeleton />}>
         {(dashboard) =>
-          dashboard.checklist.hasPublishedActivity ? (
+          dashboard.activityCounts.published + dashboard.activityCounts.archived > 0 ? (
             <>
               <StatsSection dashboard={dashboard} />
               <SessionsSection dashboard={dashboard} />

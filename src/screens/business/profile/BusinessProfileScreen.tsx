@@ -14,6 +14,7 @@ import { useOwnProvider } from '../../../hooks/useOwnProvider';
 import { AccountGroup } from '../../profile/components/AccountGroup';
 import { AppearanceRow } from '../../profile/components/AppearanceRow';
 import { InformationGroup } from '../../profile/components/InformationGroup';
+import { NotificationsRow } from '../../profile/components/NotificationsRow';
 import { PublicPageRow } from './PublicPageRow';
 
 export function BusinessProfileScreen() {
@@ -46,11 +47,7 @@ export function BusinessProfileScreen() {
           title="Your name and photo"
           onPress={() => navigation.navigate('ProfileEditor')}
         />
-        <ListRow
-          icon="bell-outline"
-          title="Notifications"
-          onPress={() => navigation.navigate('NotificationSettings')}
-        />
+        <NotificationsRow />
         <AppearanceRow />
       </ListGroup>
       <InformationGroup />
