@@ -15,6 +15,7 @@ from puddlehop.errors import ErrorResponse, register_error_handlers
 from puddlehop.geo.router import router as geo_router
 from puddlehop.ideas.router import router as ideas_router
 from puddlehop.links.router import router as links_router
+from puddlehop.matching.router import router as matching_router
 from puddlehop.media.router import router as media_router
 from puddlehop.messaging.router import router as messaging_router
 from puddlehop.moderation.router import router as reports_router
@@ -42,6 +43,7 @@ ROUTERS = [
     notifications_router,
     providers_router,
     search_router,
+    matching_router,
     activities_router,
     publishing_router,
     bookings_router,

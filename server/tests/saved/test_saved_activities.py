@@ -85,11 +85,11 @@ async def test_saving_past_the_limit_is_refused(family, factory, monkeypatch):
     assert response.json()["code"] == "too_many_saved_activities"
 
 
-async def test_page_takes_three_queries(family, factory, executed_statements):
+async def test_page_takes_four_queries(family, factory, executed_statements):
     for _ in range(3):
         await save_activity(family, (await factory.create_activity()).id)
     executed_statements.clear()
 
     await family.get("/me/saved-activities")
 
-    assert len(executed_statements) == 3
+    assert len(executed_statements) == 4

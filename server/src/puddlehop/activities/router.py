@@ -4,7 +4,7 @@ from fastapi import APIRouter
 
 from puddlehop.accounts.dependencies import OptionalUser
 from puddlehop.activities import service
-from puddlehop.activities.dependencies import RequestCardContext
+from puddlehop.activities.dependencies import RequestCardContext, ViewerFamily
 from puddlehop.activities.schemas import ActivityCard, ActivityDetail, SessionSummary
 from puddlehop.activities.sessions import list_upcoming_sessions
 from puddlehop.dependencies import CurrentTime, Database
@@ -27,10 +27,11 @@ async def list_activity_sessions(
     viewer: OptionalUser,
     database: Database,
     now: CurrentTime,
+    family: ViewerFamily,
     cursor: str | None = None,
 ) -> Page[SessionSummary]:
     activity = await service.get_visible_activity(database, activity_id, viewer)
-    return await list_upcoming_sessions(database, activity, cursor, now)
+    return await list_upcoming_sessions(database, activity, cursor, now, family)
 
 
 @router.get("/providers/{provider_id}/activities")

@@ -6,6 +6,7 @@ from zoneinfo import ZoneInfo
 from sqlalchemy import select, tuple_
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from puddlehop.activities.fit import Family, build_family_fit, get_activity_ages
 from puddlehop.activities.models import Activity, ActivitySession
 from puddlehop.activities.schemas import SessionSummary
 from puddlehop.pagination import PAGE_SIZE, Page, TimePosition, decode_cursor, split_page
@@ -24,7 +25,11 @@ def build_session_summary(session: ActivitySession, time_zone: ZoneInfo) -> Sess
 
 
 async def list_upcoming_sessions(
-    database: AsyncSession, activity: Activity, cursor: str | None, now: datetime
+    database: AsyncSession,
+    activity: Activity,
+    cursor: str | None,
+    now: datetime,
+    family: Family | None,
 ) -> Page[SessionSummary]:
     query = (
         select(ActivitySession)
@@ -46,4 +51,7 @@ async def list_upcoming_sessions(
         lambda session: TimePosition(time=session.starts_at, id=session.id),
     )
     items = [build_session_summary(session, activity.venue_zone) for session in sessions]
+    ages = get_activity_ages(activity)
+    for item in items:
+        item.fit = build_family_fit(family, activity.participants, ages, item.starts_at.date())
     return Page(items=items, next_cursor=next_cursor)

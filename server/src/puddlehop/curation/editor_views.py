@@ -20,13 +20,13 @@ from puddlehop.curation.editor_schemas import (
     WindowState,
 )
 from puddlehop.curation.models import BestOfList, Campaign
-from puddlehop.curation.service import get_local_date
 from puddlehop.geo.coordinates import Coordinates
 from puddlehop.geo.nearest import find_nearest_cities
 from puddlehop.media.images import PhotoSize
 from puddlehop.media.service import build_photo_url
 from puddlehop.pagination import PAGE_SIZE, Page, decode_cursor, split_page
 from puddlehop.schemas import RequestModel
+from puddlehop.search.dates import get_local_date
 
 
 class CampaignPosition(RequestModel):

@@ -16,10 +16,10 @@ async def get_highlights(
     lat: Latitude, lng: Longitude, database: Database, context: RequestCardContext
 ) -> Highlights:
     center = Coordinates(lat, lng)
-    today = await service.get_local_date(database, center, context.now)
+    dates = await service.resolve_visit_dates(database, context)
     return Highlights(
-        campaigns=await service.list_active_campaigns(database, today, context.public_url),
-        lists=await service.list_regional_lists(database, center, today, context),
+        campaigns=await service.list_active_campaigns(database, dates, context.public_url),
+        lists=await service.list_regional_lists(database, center, dates, context),
     )
 
 

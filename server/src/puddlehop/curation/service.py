@@ -1,6 +1,5 @@
-from datetime import date, datetime, timedelta
+from datetime import date, timedelta
 from uuid import UUID
-from zoneinfo import ZoneInfo
 
 from sqlalchemy import any_, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
@@ -12,9 +11,9 @@ from puddlehop.curation.models import BestOfList, Campaign
 from puddlehop.curation.schemas import BestOfListDetail, CampaignBanner, CampaignDetail
 from puddlehop.errors import NotFoundError
 from puddlehop.geo.coordinates import Coordinates, build_distance_km
-from puddlehop.geo.nearest import get_time_zone
 from puddlehop.media.images import PhotoSize
 from puddlehop.media.service import build_photo_url
+from puddlehop.search.dates import DateRange, get_local_date
 
 HOME_LIST_CARD_COUNT = 6
 MIN_UTC_OFFSET = timedelta(hours=-12)
@@ -29,24 +28,28 @@ class CampaignNotFoundError(NotFoundError):
     code = "campaign_not_found"
 
 
-async def get_local_date(database: AsyncSession, center: Coordinates, now: datetime) -> date:
-    return now.astimezone(ZoneInfo(await get_time_zone(database, center))).date()
-
-
-async def is_within_window(
-    database: AsyncSession, starts_on: date | None, ends_on: date | None, context: CardContext
-) -> bool:
-    """Judge by the date at the search centre; without one, by the date anywhere on Earth."""
+async def resolve_visit_dates(database: AsyncSession, context: CardContext) -> DateRange:
+    """Return the trip's remaining dates, or today: at the search centre, else anywhere on Earth."""
     if context.center:
         earliest_date = latest_date = await get_local_date(database, context.center, context.now)
     else:
         earliest_date = (context.now + MIN_UTC_OFFSET).date()
         latest_date = (context.now + MAX_UTC_OFFSET).date()
-    return (starts_on or date.min) <= latest_date and earliest_date <= (ends_on or date.max)
+    return DateRange(
+        max(earliest_date, context.from_date),
+        max(latest_date, context.to_date or context.from_date),
+    )
+
+
+async def is_within_window(
+    database: AsyncSession, starts_on: date | None, ends_on: date | None, context: CardContext
+) -> bool:
+    dates = await resolve_visit_dates(database, context)
+    return (starts_on or date.min) <= dates.last and dates.first <= (ends_on or date.max)
 
 
 async def list_active_campaigns(
-    database: AsyncSession, today: date, public_url: str
+    database: AsyncSession, dates: DateRange, public_url: str
 ) -> list[CampaignBanner]:
     published_count = (
         select(func.count())
@@ -57,7 +60,7 @@ async def list_active_campaigns(
     )
     rows = await database.execute(
         select(Campaign, published_count)
-        .where(Campaign.starts_on <= today, Campaign.ends_on >= today)
+        .where(Campaign.starts_on <= dates.last, Campaign.ends_on >= dates.first)
         .order_by(Campaign.starts_on.desc(), Campaign.id)
     )
     return [build_banner(campaign, count, public_url) for campaign, count in rows]
@@ -91,16 +94,16 @@ def build_banner(campaign: Campaign, activity_count: int, public_url: str) -> Ca
 
 
 async def list_regional_lists(
-    database: AsyncSession, center: Coordinates, today: date, context: CardContext
+    database: AsyncSession, center: Coordinates, dates: DateRange, context: CardContext
 ) -> list[BestOfListDetail]:
-    """Return the lists that cover `center` today, nearest first, each with its first cards."""
+    """Return the lists that cover `center` on `dates`, nearest first, each with its first cards."""
     distance_km = build_distance_km(center, BestOfList.region_lat, BestOfList.region_lng)
     result = await database.scalars(
         select(BestOfList)
         .where(
             distance_km <= BestOfList.radius_km,
-            func.coalesce(BestOfList.starts_on, today) <= today,
-            func.coalesce(BestOfList.ends_on, today) >= today,
+            func.coalesce(BestOfList.starts_on, dates.last) <= dates.last,
+            func.coalesce(BestOfList.ends_on, dates.first) >= dates.first,
         )
         .order_by(distance_km, BestOfList.title, BestOfList.id)
     )

@@ -3,11 +3,11 @@ from http import HTTPStatus
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, Depends, Query
+from fastapi import APIRouter, Query
 
 from puddlehop.accounts.dependencies import CurrentUser, OptionalUser
-from puddlehop.activities.cards import CardContext
-from puddlehop.dependencies import CurrentTime, Database, PublicUrl
+from puddlehop.activities.dependencies import ViewerCardContext
+from puddlehop.dependencies import CurrentTime, Database
 from puddlehop.geo.coordinates import Coordinates, Latitude, Longitude
 from puddlehop.ideas import service, views
 from puddlehop.ideas.cities import list_nearby_city_ids
@@ -20,20 +20,13 @@ from puddlehop.search.schemas import DEFAULT_RADIUS_KM, MAX_RADIUS_KM
 router = APIRouter(tags=["ideas"])
 
 
-async def get_context_without_center(now: CurrentTime, public_url: PublicUrl) -> CardContext:
-    return CardContext(now=now, public_url=public_url)
-
-
-IdeaContext = Annotated[CardContext, Depends(get_context_without_center)]
-
-
 @router.get("/ideas")
 async def list_ideas(
     lat: Latitude,
     lng: Longitude,
     viewer: OptionalUser,
     database: Database,
-    context: IdeaContext,
+    context: ViewerCardContext,
     radius_km: Annotated[
         float, Query(alias="radiusKm", ge=1, le=MAX_RADIUS_KM)
     ] = DEFAULT_RADIUS_KM,
@@ -49,7 +42,7 @@ async def list_ideas(
 
 @router.post("/ideas", status_code=HTTPStatus.CREATED)
 async def create_idea(
-    body: NewIdea, user: CurrentUser, database: Database, context: IdeaContext
+    body: NewIdea, user: CurrentUser, database: Database, context: ViewerCardContext
 ) -> IdeaDetail:
     idea = await service.create_idea(database, user, body, context.now)
     return await views.load_idea_detail(database, idea, context)
@@ -57,7 +50,11 @@ async def create_idea(
 
 @router.patch("/ideas/{idea_id}")
 async def update_idea(
-    idea_id: UUID, body: IdeaChanges, user: CurrentUser, database: Database, context: IdeaContext
+    idea_id: UUID,
+    body: IdeaChanges,
+    user: CurrentUser,
+    database: Database,
+    context: ViewerCardContext,
 ) -> IdeaDetail:
     idea = await service.update_idea(database, user, idea_id, body, context.now)
     return await views.load_idea_detail(database, idea, context)
@@ -72,7 +69,7 @@ async def delete_idea(
 
 @router.get("/me/ideas")
 async def list_own_ideas(
-    user: CurrentUser, database: Database, context: IdeaContext, cursor: str | None = None
+    user: CurrentUser, database: Database, context: ViewerCardContext, cursor: str | None = None
 ) -> OwnIdeaPage:
     """List the caller's ideas, newest first, with the hidden and removed ones."""
     return await views.list_own_ideas(database, user, cursor, context)
@@ -80,7 +77,7 @@ async def list_own_ideas(
 
 @router.get("/me/ideas/{idea_id}")
 async def get_own_idea(
-    idea_id: UUID, user: CurrentUser, database: Database, context: IdeaContext
+    idea_id: UUID, user: CurrentUser, database: Database, context: ViewerCardContext
 ) -> IdeaDetail:
     idea = check_author(await database.get(Idea, idea_id), idea_id, user.id)
     return await views.load_idea_detail(database, idea, context)
