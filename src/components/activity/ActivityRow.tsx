@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { radii, spacing } from '../../theme';
+import { Icon } from '../Icon';
 import { Photo } from '../Photo';
 import { Skeleton, SkeletonGroup } from '../Skeleton';
 import { Text } from '../Text';
@@ -36,7 +37,14 @@ export function ActivityRow({
 }: ActivityRowProps) {
   const content = (
     <>
-      <Photo url={photoUrl} style={large ? styles.largePhoto : styles.photo} />
+      <View>
+        <Photo url={photoUrl} style={large ? styles.largePhoto : styles.photo} />
+        {photoUrl === null && (
+          <View style={[StyleSheet.absoluteFill, styles.placeholder]}>
+            <Icon name="image-outline" color="textMuted" />
+          </View>
+        )}
+      </View>
       <View style={styles.texts}>
         {badge}
         <Text
@@ -95,6 +103,7 @@ const styles = StyleSheet.create({
   content: { flex: 1 },
   photo: { width: PHOTO_SIZE, height: PHOTO_SIZE },
   largePhoto: { width: LARGE_PHOTO_SIZE, height: LARGE_PHOTO_SIZE },
+  placeholder: { alignItems: 'center', justifyContent: 'center' },
   texts: { flex: 1, gap: 2 },
   skeletonLines: { flex: 1, gap: spacing.sm },
 });

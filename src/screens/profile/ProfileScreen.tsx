@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 
 import { GuestState } from '../../components/GuestState';
 import { ListGroup } from '../../components/ListGroup';
-import { ListRow } from '../../components/ListRow';
 import { QueryView, StaleDataNotice } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
 import { SectionHeader } from '../../components/SectionHeader';
@@ -15,6 +14,7 @@ import { ActivitiesGroup } from './components/ActivitiesGroup';
 import { AppearanceRow } from './components/AppearanceRow';
 import { FamilyCard } from './components/FamilyCard';
 import { InformationGroup } from './components/InformationGroup';
+import { NotificationsRow } from './components/NotificationsRow';
 import { ProfileHeader, ProfileSkeleton } from './components/ProfileHeader';
 
 export function ProfileScreen() {
@@ -43,11 +43,7 @@ function UserProfile() {
       <ActivitiesGroup />
       <ProviderModeGroup />
       <ListGroup title="Preferences">
-        <ListRow
-          icon="bell-outline"
-          title="Notifications"
-          onPress={() => navigation.navigate('NotificationSettings')}
-        />
+        <NotificationsRow />
         <AppearanceRow />
       </ListGroup>
       <InformationGroup />
