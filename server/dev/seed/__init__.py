@@ -6,8 +6,11 @@ from dev.factories import Factory
 from dev.seed.accounts import seed_accounts
 from dev.seed.bookings import seed_bookings
 from dev.seed.curation import seed_curation
+from dev.seed.ideas import seed_ideas
 from dev.seed.listings import seed_listings
+from dev.seed.moderation import seed_moderation_queue
 from dev.seed.providers import seed_providers
+from dev.seed.reviews import seed_reviews
 from dev.seed.saved import seed_saved_activities
 from puddlehop.activities.models import Activity
 
@@ -18,6 +21,9 @@ SEED_STEPS = [
     seed_bookings,
     seed_saved_activities,
     seed_curation,
+    seed_reviews,
+    seed_ideas,
+    seed_moderation_queue,
 ]
 
 

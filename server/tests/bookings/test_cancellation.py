@@ -116,7 +116,7 @@ async def test_capture_that_completes_after_cancellation_is_refunded(family, ses
 
 
 async def test_refused_refund_is_listed_for_editors(editor, unrefunded_booking):
-    (refund,) = (await editor.get("/failed-refunds")).json()["items"]
+    (refund,) = (await editor.get("/editor/failed-refunds")).json()["items"]
 
     assert refund["bookingId"] == unrefunded_booking["id"]
     assert (refund["value"], refund["failureIssue"]) == ("24.00", "REFUND_NOT_ALLOWED")
@@ -133,13 +133,15 @@ async def test_pending_refund_that_fails_is_marked_failed(family, booking, advan
 
 
 async def test_editor_retries_a_failed_refund(family, editor, unrefunded_booking):
-    await editor.post(f"/failed-refunds/{unrefunded_booking['id']}/retry")
+    await editor.post(f"/editor/failed-refunds/{unrefunded_booking['id']}/retry")
 
     assert (await get_booking(family, unrefunded_booking))["status"] == "refunded"
-    assert (await editor.get("/failed-refunds")).json()["items"] == []
+    assert (await editor.get("/editor/failed-refunds")).json()["items"] == []
 
 
-@pytest.mark.parametrize("route", ["GET /failed-refunds", "POST /failed-refunds/{id}/retry"])
+@pytest.mark.parametrize(
+    "route", ["GET /editor/failed-refunds", "POST /editor/failed-refunds/{id}/retry"]
+)
 async def test_failed_refunds_are_for_editors_only(family, booking, route):
     response = await family.request(*route.format(**booking).split())
 

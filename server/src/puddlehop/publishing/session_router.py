@@ -8,6 +8,8 @@ from fastapi import APIRouter
 
 from puddlehop.accounts.dependencies import CurrentUser
 from puddlehop.activities.models import Activity
+from puddlehop.audit.models import AuditAction
+from puddlehop.audit.places import record_activity_change
 from puddlehop.dependencies import CurrentTime, Database
 from puddlehop.pagination import Page
 from puddlehop.providers.dependencies import CurrentProvider
@@ -94,6 +96,7 @@ async def update_sessions(
     session_id: UUID, body: SessionChanges, user: CurrentUser, context: RequestViewContext
 ) -> ManagedSessions:
     activity, session = await access.lock_managed_session(context.database, user, session_id)
+    record_activity_change(context.database, user, activity, AuditAction.UPDATE, context.now)
     edit = await session_editing.update_sessions(
         context.database, activity, session, body, context.now
     )
@@ -110,5 +113,6 @@ async def remove_sessions(
     now: CurrentTime,
     scope: SessionScope = SessionScope.SINGLE,
 ) -> None:
-    _activity, session = await access.lock_managed_session(database, user, session_id)
+    activity, session = await access.lock_managed_session(database, user, session_id)
+    record_activity_change(database, user, activity, AuditAction.UPDATE, now)
     await session_editing.remove_sessions(database, session, scope, now)

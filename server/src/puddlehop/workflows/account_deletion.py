@@ -62,10 +62,11 @@ async def delete_photos(deletion: AccountDeletion) -> None:
 DELETION_STEPS: list[Callable[[AccountDeletion], Awaitable[None]]] = [
     revoke_apple_tokens,
     delete_email_code,
+    # Before the bookings, because an activity must be locked before its sessions.
+    release_reviews,
     close_bookings,
     close_own_provider,
     leave_plans,
-    release_reviews,
     delete_photos,
 ]
 
