@@ -100,10 +100,17 @@ export function useActivityEditor(source: EditorSource, initialStep: EditorStep)
     }
   }
 
+  /** The user may have left while a save was in flight. */
+  function leaveScreen() {
+    if (navigation.isFocused()) {
+      navigation.goBack();
+    }
+  }
+
   async function finishEditing() {
     if ((await saveValues(isDraft ? 'publication' : 'sessions')) === 'saved') {
       showToast(isDraft ? 'Published. Families can find it now.' : 'Changes saved');
-      navigation.goBack();
+      leaveScreen();
     }
   }
 
@@ -118,7 +125,7 @@ export function useActivityEditor(source: EditorSource, initialStep: EditorStep)
       const isSaved = isOnline && form.isValid && (await saveValues('fields')) === 'saved';
       showToast(isSaved ? 'Draft saved' : 'Your changes are kept on this phone');
     }
-    navigation.goBack();
+    leaveScreen();
   }
 
   return {

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '../../../components/Button';
@@ -40,7 +41,12 @@ export function EditorSteps({ source, initialStep }: EditorStepsProps) {
   const discardDialog = useDiscardGuard(hasUnsavedEdits || uploadStatus !== 'idle');
   const StepContent = stepComponents[view.step];
   const progress = `Step ${EDITOR_STEPS.indexOf(view.step) + 1} of ${EDITOR_STEPS.length}`;
-  const isRestored = source.storedDraft !== null && view.key === 0 && hasUnsavedValues;
+  const [isRestored, setIsRestored] = useState(source.storedDraft !== null);
+
+  function discardRestoredValues() {
+    setIsRestored(false);
+    form.resetForm({ values: editor.savedValues });
+  }
 
   return (
     <Screen
@@ -57,14 +63,11 @@ export function EditorSteps({ source, initialStep }: EditorStepsProps) {
         title={stepDetails[view.step].title}
       />
       <OfflineNotice message="What you enter is kept on this phone." />
-      {isRestored && (
+      {isRestored && view.key === 0 && hasUnsavedValues && (
         <Notice
           icon="history"
           message="We kept your unsaved changes."
-          action={{
-            label: 'Discard',
-            onPress: () => form.resetForm({ values: editor.savedValues }),
-          }}
+          action={{ label: 'Discard', onPress: discardRestoredValues }}
         />
       )}
       <StepContent editor={editor} />

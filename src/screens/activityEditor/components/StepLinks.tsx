@@ -3,7 +3,9 @@ import { View } from 'react-native';
 import { Icon } from '../../../components/Icon';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
+import { useEditableSessions } from '../../../hooks/useSessionEditing';
 import { createStyles, radii, sizes, spacing } from '../../../theme';
+import { getPagedItems } from '../../../utils/paging';
 import { describeMissingFields } from '../form/serverErrors';
 import { EDITOR_STEPS, isStepBefore, locateErrors, stepDetails } from '../form/steps';
 import type { EditorProps } from '../useActivityEditor';
@@ -13,6 +15,10 @@ export function StepLinks({ editor }: EditorProps) {
   const { activity, isDraft, view } = editor;
   const missingFields = describeMissingFields(activity?.missingFields ?? []);
   const incompleteSteps = locateErrors(missingFields).map(({ step }) => step);
+  const sessions = getPagedItems(useEditableSessions(activity?.id).data);
+  if (sessions.length === 0 && !activity?.openingHours.length) {
+    incompleteSteps.push('sessions');
+  }
 
   return (
     <View role="tablist" aria-label="Steps" style={styles.row}>

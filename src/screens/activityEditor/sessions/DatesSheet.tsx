@@ -1,3 +1,5 @@
+import { StyleSheet } from 'react-native';
+
 import { Button } from '../../../components/Button';
 import { Chip, ChipGroup } from '../../../components/Chip';
 import { Field } from '../../../components/Field';
@@ -54,6 +56,7 @@ export function DatesSheet({ editor, onClose }: DatesSheetProps) {
                 accessibilityLabel={`${formatDate(date)}${isSkipped ? ', skipped' : ''}`}
                 icon={isSkipped ? 'close' : 'check'}
                 selected={!isSkipped}
+                style={styles.date}
                 onPress={() =>
                   setFieldValue('skippedDates', toggleValue(values.skippedDates, date) ?? [])
                 }
@@ -65,3 +68,7 @@ export function DatesSheet({ editor, onClose }: DatesSheetProps) {
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({
+  date: { minWidth: '48%' },
+});

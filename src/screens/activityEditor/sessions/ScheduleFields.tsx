@@ -23,25 +23,27 @@ export function ScheduleFields({ editor }: EditorProps) {
   return (
     <>
       <TimeFields times={values} onChange={(changes) => setValues({ ...values, ...changes })} />
-      <Card style={styles.repeatCard}>
-        <SwitchRow
-          title="Repeat weekly"
-          value={values.repeatsWeekly}
-          onChange={(repeatsWeekly) => setFieldValue('repeatsWeekly', repeatsWeekly)}
-        />
-        {values.repeatsWeekly ? (
-          <WeeklyFields editor={editor} />
-        ) : (
-          <View style={styles.lastField}>
-            <DateField
-              label="Date"
-              value={values.singleDate}
-              error={getFieldError('singleDate')}
-              onChange={(date) => setFieldValue('singleDate', date)}
-              onClear={() => setFieldValue('singleDate', '')}
-            />
-          </View>
-        )}
+      <Card padding={0}>
+        <View style={styles.repeatFields}>
+          <SwitchRow
+            title="Repeat weekly"
+            value={values.repeatsWeekly}
+            onChange={(repeatsWeekly) => setFieldValue('repeatsWeekly', repeatsWeekly)}
+          />
+          {values.repeatsWeekly ? (
+            <WeeklyFields editor={editor} />
+          ) : (
+            <View style={styles.lastField}>
+              <DateField
+                label="Date"
+                value={values.singleDate}
+                error={getFieldError('singleDate')}
+                onChange={(date) => setFieldValue('singleDate', date)}
+                onClear={() => setFieldValue('singleDate', '')}
+              />
+            </View>
+          )}
+        </View>
       </Card>
       <Card>
         <SeatsField
@@ -86,6 +88,6 @@ function WeeklyFields({ editor }: EditorProps) {
 }
 
 const styles = StyleSheet.create({
-  repeatCard: { paddingVertical: spacing.xs },
+  repeatFields: { paddingVertical: spacing.xs, paddingHorizontal: spacing.lg },
   lastField: { paddingBottom: spacing.md },
 });

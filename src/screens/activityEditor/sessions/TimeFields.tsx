@@ -11,21 +11,24 @@ interface TimeFieldsProps {
 
 export function TimeFields({ times, onChange }: TimeFieldsProps) {
   return (
-    <Field error={getEndTimeError(times) ?? undefined}>
-      <FieldRow>
-        <DateField
-          mode="time"
-          label="Starts"
-          value={times.startTime}
-          onChange={(startTime) => onChange(moveStartTime(times, startTime))}
-        />
-        <DateField
-          mode="time"
-          label="Ends"
-          value={times.endTime}
-          onChange={(endTime) => onChange({ endTime })}
-        />
-      </FieldRow>
+    <>
+      {' '}
+      <Field error={getEndTimeError(times) ?? undefined}>
+        <FieldRow>
+          <DateField
+            mode="time"
+            label="Starts"
+            value={times.startTime}
+            onChange={(startTime) => onChange(moveStartTime(times, startTime))}
+          />
+          <DateField
+            mode="time"
+            label="Ends"
+            value={times.endTime}
+            onChange={(endTime) => onChange({ endTime })}
+          />
+        </FieldRow>
+      </Field>
       {times.endTime < times.startTime && (
         <SwitchRow
           title="Ends the next day"
@@ -34,6 +37,6 @@ export function TimeFields({ times, onChange }: TimeFieldsProps) {
           onChange={(endsNextDay) => onChange({ endsNextDay })}
         />
       )}
-    </Field>
+    </>
   );
 }

@@ -36,7 +36,7 @@ export function BasicsStep({ editor }: EditorProps) {
         editor={editor}
         name="title"
         label="Title"
-        placeholder="Tiny Tunes Music Class"
+        placeholder="Name your class or event"
         autoCapitalize="words"
       />
       <SelectField
@@ -86,7 +86,7 @@ function PriceFields({ editor }: EditorProps) {
         editor={editor}
         name="ticketCovers"
         label="What a ticket covers"
-        placeholder="One child and one grown-up"
+        placeholder="Such as one child and one adult"
       />
     </>
   );

@@ -1,4 +1,7 @@
+import { StyleSheet } from 'react-native';
+
 import { Notice } from '../../../components/Notice';
+import { Photo } from '../../../components/Photo';
 import { PhotosField } from '../../../components/photos/PhotosField';
 import type { EditorProps } from '../useActivityEditor';
 
@@ -9,6 +12,7 @@ export function PhotosStep({ editor }: EditorProps) {
 
   return (
     <>
+      {values.photoUrls[0] && <Photo url={values.photoUrls[0]} style={styles.cover} />}
       <PhotosField
         value={values.photoUrls}
         maxCount={MAX_PHOTO_COUNT}
@@ -33,3 +37,7 @@ export function PhotosStep({ editor }: EditorProps) {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  cover: { aspectRatio: 2 },
+});
