@@ -48,6 +48,7 @@ test('acceptance check 2, provider publishing: a family finds it with a baby cha
   page,
   signIn,
 }) => {
+  // The provider's phone is a fresh install; the family's keeps the saved search location.
   await page.addInitScript(() => location.protocol === 'http:' && localStorage.clear());
   await page.goto('/');
   await page.getByRole('radio', { name: /^Provider/ }).click();

@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { Icon } from '../../../components/Icon';
 import { Text } from '../../../components/Text';
@@ -10,8 +10,13 @@ import { describeMissingFields } from '../form/serverErrors';
 import { EDITOR_STEPS, isStepBefore, locateErrors, stepDetails } from '../form/steps';
 import type { EditorProps } from '../useActivityEditor';
 
+/** On a narrower screen the check marks would truncate the labels. */
+const MIN_WIDTH_FOR_CHECKS = 360;
+
 export function StepLinks({ editor }: EditorProps) {
   const styles = useStyles();
+  const { width, fontScale } = useWindowDimensions();
+  const hasRoomForChecks = width / fontScale >= MIN_WIDTH_FOR_CHECKS;
   const { activity, isDraft, view } = editor;
   const missingFields = describeMissingFields(activity?.missingFields ?? []);
   const incompleteSteps = locateErrors(missingFields).map(({ step }) => step);
@@ -39,7 +44,9 @@ export function StepLinks({ editor }: EditorProps) {
           >
             <View style={[styles.bar, (isPassed || isCurrent) && styles.reachedBar]} />
             <View style={styles.caption}>
-              {isComplete && <Icon name="check" size={12} color="textSecondary" />}
+              {isComplete && hasRoomForChecks && (
+                <Icon name="check" size={12} color="textSecondary" />
+              )}
               <Text
                 variant="caption"
                 weight={isCurrent ? 'semibold' : 'regular'}

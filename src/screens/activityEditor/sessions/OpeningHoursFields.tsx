@@ -31,7 +31,7 @@ export function OpeningHoursFields({ form }: OpeningHoursFieldsProps) {
             <ListRow
               key={weekdayName}
               title={weekdayName}
-              value={timeRanges.join('\n') || 'Closed'}
+              subtitle={timeRanges.join(', ') || 'Closed'}
               onPress={() => setEditedWeekday(weekdayIndex + 1)}
             />
           ))}

@@ -124,10 +124,7 @@ function RemoveButton({ session, scope, onClose }: RemoveButtonProps) {
 
   if (session.booked > 0) {
     return (
-      <Notice
-        tone="neutral"
-        message="A session with bookings can’t be removed. Cancel it from its roster, which refunds every family."
-      />
+      <Notice message="A session with bookings can’t be removed. Cancel it from its roster, which refunds every family." />
     );
   }
   return (
