@@ -117,7 +117,7 @@ async def test_lost_listener_makes_clients_reconnect_and_then_recovers(
     await database.execute(
         text(
             "SELECT pg_terminate_backend(pid) FROM pg_stat_activity"
-            " WHERE datname = current_database() AND query LIKE ANY ('{LISTEN%, SELECT 1}')"
+            " WHERE datname = current_database() AND query ~ '^(LISTEN|SELECT 1$)'"
         )
     )
 

@@ -59,7 +59,7 @@ async def get_invite_page(
     renderer: Renderer,
 ) -> HTMLResponse:
     try:
-        plan = await invites.lock_invited_plan(
+        plan = await invites.get_invited_plan(
             database, build_invite_path(code), client_address, now
         )
     except InviteNotFoundError:

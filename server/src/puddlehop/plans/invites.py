@@ -21,7 +21,7 @@ FAILED_ATTEMPT_LIMIT = RateLimit(
 )
 
 
-async def lock_invited_plan(
+async def get_invited_plan(
     database: AsyncSession, invite_text: str, caller: UUID | str, now: datetime
 ) -> Plan:
     """Return the plan of an invite. `caller` is a user's id, or a guest's IP address."""
@@ -32,21 +32,18 @@ async def lock_invited_plan(
     # Counted before the lookup, so that a caller at the limit is refused a correct code too.
     attempt = await database.begin_nested()
     await FAILED_ATTEMPT_LIMIT.consume(database, caller, now)
-    if await database.scalar(select(query.exists())):
-        await attempt.rollback()
-    else:
-        await database.commit()
-
-    plan = await database.scalar(query.with_for_update(key_share=True))
+    plan = await database.scalar(query)
     if plan is None:
+        await database.commit()
         raise InviteNotFoundError
+    await attempt.rollback()
     return plan
 
 
 async def preview_invite(
     database: AsyncSession, invite_text: str, caller: UUID | str, now: datetime
 ) -> InvitePreview:
-    plan = await lock_invited_plan(database, invite_text, caller, now)
+    plan = await get_invited_plan(database, invite_text, caller, now)
     joined_plan_id = None
     if isinstance(caller, UUID):
         joined_plan_id = await database.scalar(
@@ -56,7 +53,13 @@ async def preview_invite(
 
 
 async def join_plan(database: AsyncSession, user_id: UUID, invite_text: str, now: datetime) -> Plan:
-    plan = await lock_invited_plan(database, invite_text, user_id, now)
+    invited_plan = await get_invited_plan(database, invite_text, user_id, now)
+    # Matches nothing if the code is reset while this waits for the lock.
+    plan = await database.scalar(
+        select(Plan).filter_by(invite_code=invited_plan.invite_code).with_for_update(key_share=True)
+    )
+    if plan is None:
+        raise InviteNotFoundError
     member_ids = set(await database.scalars(select(PlanMember.user_id).filter_by(plan_id=plan.id)))
     if user_id in member_ids:
         return plan

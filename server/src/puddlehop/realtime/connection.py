@@ -9,7 +9,7 @@ from uuid import UUID
 
 from fastapi import WebSocket, WebSocketDisconnect
 
-from puddlehop.errors import ApiError, UnauthorizedError
+from puddlehop.errors import ApiError
 from puddlehop.realtime.frames import AnyServerFrame
 from puddlehop.realtime.limits import MAX_QUEUED_FRAME_COUNT
 from puddlehop.realtime.parsing import build_error_frame
@@ -36,10 +36,6 @@ class Connection:
     plan_ids: set[UUID] = field(default_factory=set)
     is_closed: bool = False
     outgoing: asyncio.Queue[str | CloseCode] = field(default_factory=asyncio.Queue)
-
-    def check_token_expiry(self, now: datetime) -> None:
-        if self.token_expires_at <= now:
-            raise UnauthorizedError("access token has expired")
 
     def send_frame(self, frame: AnyServerFrame) -> None:
         """Queue `frame` without waiting. A client that falls too far behind is disconnected."""

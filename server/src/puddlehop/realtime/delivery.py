@@ -5,34 +5,32 @@ from dataclasses import dataclass
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import Uuid, any_, bindparam, select
-from sqlalchemy.dialects.postgresql import ARRAY
+from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from puddlehop.accounts.models import AuthSession, User
 from puddlehop.activities.cards import CardContext
 from puddlehop.blocks.conditions import build_block_condition
-from puddlehop.errors import UnauthorizedError
 from puddlehop.events import Event, MessageStored, PlanChanged, VotesChanged
 from puddlehop.messaging.models import Message
 from puddlehop.messaging.pushes import cancel_message_push
 from puddlehop.messaging.threads import load_message_details
 from puddlehop.plans.models import PlanMember
 from puddlehop.plans.votes import find_top_item_id, load_votes
+from puddlehop.realtime.authorization import (
+    ANY_OF_IDS,
+    SignInEndedError,
+    find_unauthorized_connections,
+)
 from puddlehop.realtime.connection import Connection
 from puddlehop.realtime.frames import MessageNewFrame, PlanUpdatedFrame, VoteUpdatedFrame
 from puddlehop.realtime.registry import ConnectionRegistry
 
-IDS = any_(bindparam("ids", type_=ARRAY(Uuid)))
-ACTIVE_SESSION_IDS = (
-    select(AuthSession.id).join(User).where(AuthSession.id == IDS, User.suspended_at.is_(None))
-)
 MESSAGES = (
     select(
         Message.__table__,
         build_block_condition(Message.sender_id, Message.recipient_id).label("is_blocked"),
     )
-    .where(Message.id == IDS)
+    .where(Message.id == ANY_OF_IDS)
     .order_by(Message.sequence_number)
 )
 
@@ -55,23 +53,15 @@ class Delivery:
         connections = {
             connection for event in events for connection in list_candidates(self.registry, event)
         }
-        await self.close_unauthorized(connections)
+        for connection in await find_unauthorized_connections(self.database, connections, self.now):
+            connection.close_unauthorized(SignInEndedError())
         if message_ids := [
             event.message_id for event in events if isinstance(event, MessageStored)
         ]:
             await self.deliver_messages(message_ids, connections)
         for event in events:
             if not isinstance(event, MessageStored):
-                await self.deliver_plan_event(event)
-
-    async def close_unauthorized(self, connections: set[Connection]) -> None:
-        session_ids = [connection.auth_session_id for connection in connections]
-        active_ids = set(await self.database.scalars(ACTIVE_SESSION_IDS, {"ids": session_ids}))
-        for connection in connections:
-            if connection.auth_session_id not in active_ids or (
-                connection.token_expires_at <= self.now
-            ):
-                connection.close_unauthorized(UnauthorizedError("access token is no longer valid"))
+                await self.deliver_plan_event(event, connections)
 
     async def deliver_messages(self, message_ids: list[UUID], connections: set[Connection]) -> None:
         rows = (await self.database.execute(MESSAGES, {"ids": message_ids})).all()
@@ -94,8 +84,10 @@ class Delivery:
         for row in delivered_rows:
             await cancel_message_push(self.database, row.recipient_id, row.id)
 
-    async def deliver_plan_event(self, event: PlanChanged | VotesChanged) -> None:
-        subscribers = self.registry.by_plan.list_open(event.plan_id)
+    async def deliver_plan_event(
+        self, event: PlanChanged | VotesChanged, connections: set[Connection]
+    ) -> None:
+        subscribers = connections.intersection(self.registry.by_plan.list_open(event.plan_id))
         frame = await self.load_plan_frame(event)
         member_ids = set(
             await self.database.scalars(select(PlanMember.user_id).filter_by(plan_id=event.plan_id))

@@ -10,12 +10,12 @@ from fastapi import WebSocket, WebSocketDisconnect
 from starlette.types import Message as AsgiMessage
 
 from puddlehop.accounts.auth_sessions import authenticate_access_token
-from puddlehop.accounts.errors import AccountSuspendedError
 from puddlehop.accounts.tokens import TokenSigner
 from puddlehop.database import SessionFactory
 from puddlehop.errors import ApiError, UnauthorizedError
 from puddlehop.rate_limits.service import RateLimitError
 from puddlehop.realtime import limits
+from puddlehop.realtime.authorization import SignInEndedError
 from puddlehop.realtime.connection import CloseCode, Connection, serialize_frame
 from puddlehop.realtime.frames import AuthAcceptedFrame, AuthFrame
 from puddlehop.realtime.handlers import FrameHandler
@@ -63,7 +63,7 @@ async def answer_frame(
     try:
         rate_limiter.consume(handler.hub.clock.now())
         await handler.handle_frame(parse_frame(received))
-    except (UnauthorizedError, AccountSuspendedError) as error:
+    except SignInEndedError as error:
         connection.close_unauthorized(error)
     except RateLimitError as error:
         connection.send_frame(build_error_frame(error, received))
@@ -83,7 +83,7 @@ async def serve_connection(
     expiry_timer = asyncio.get_running_loop().call_later(
         (connection.token_expires_at - hub.clock.now()).total_seconds(),
         connection.close_unauthorized,
-        UnauthorizedError("access token has expired"),
+        SignInEndedError(),
     )
     writer = asyncio.create_task(connection.write_frames(websocket))
     hub.registry.add_connection(connection)

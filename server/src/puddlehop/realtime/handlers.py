@@ -6,7 +6,6 @@ from dataclasses import dataclass
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from puddlehop.accounts.auth_sessions import get_active_auth_session
 from puddlehop.activities.cards import CardContext
 from puddlehop.database import SessionFactory
 from puddlehop.messaging.pushes import cancel_message_push
@@ -14,6 +13,7 @@ from puddlehop.messaging.sending import send_message
 from puddlehop.messaging.threads import get_sent_message
 from puddlehop.plans.access import get_plan
 from puddlehop.plans.votes import cast_vote
+from puddlehop.realtime.authorization import SignInEndedError, find_unauthorized_connections
 from puddlehop.realtime.connection import Connection
 from puddlehop.realtime.frames import (
     AnyClientFrame,
@@ -36,7 +36,6 @@ class FrameHandler:
     session_factory: SessionFactory
 
     async def handle_frame(self, frame: AnyClientFrame) -> None:
-        self.connection.check_token_expiry(self.hub.clock.now())
         match frame:
             case MessageSendFrame():
                 await self.handle_message_send(frame)
@@ -52,7 +51,10 @@ class FrameHandler:
     @asynccontextmanager
     async def begin_authorized_transaction(self) -> AsyncIterator[AsyncSession]:
         async with self.session_factory.begin() as database:
-            await get_active_auth_session(database, self.connection.auth_session_id)
+            if await find_unauthorized_connections(
+                database, [self.connection], self.hub.clock.now()
+            ):
+                raise SignInEndedError
             yield database
 
     async def handle_message_send(self, frame: MessageSendFrame) -> None:

@@ -6,8 +6,8 @@ from collections.abc import Sequence
 from contextlib import suppress
 from typing import Any
 
-from asyncpg import Connection, Record
-from sqlalchemy.ext.asyncio import AsyncEngine
+from sqlalchemy import select
+from sqlalchemy.ext.asyncio import AsyncEngine, AsyncSession
 
 from puddlehop.adapters.clock import Clock
 from puddlehop.database import create_session_factory
@@ -18,16 +18,30 @@ from puddlehop.realtime.registry import ConnectionRegistry
 
 RECONNECT_DELAY_SECONDS = 1
 PING_INTERVAL_SECONDS = 5
-PING_TIMEOUT_SECONDS = 10
+DATABASE_TIMEOUT_SECONDS = 10
 # Below a socket's queue limit, so that one batch cannot overflow a client that keeps up.
 MAX_BATCH_SIZE = 100
+
+# None stands for the end of the database connection.
+PayloadQueue = asyncio.Queue[str | None]
 
 logger = logging.getLogger(__name__)
 
 
+async def read_batch(payloads: PayloadQueue) -> list[str]:
+    """Return the waiting payloads, or none if `PING_INTERVAL_SECONDS` pass without one."""
+    batch: list[str] = []
+    with suppress(TimeoutError):
+        async with asyncio.timeout(PING_INTERVAL_SECONDS):
+            while not batch or (not payloads.empty() and len(batch) < MAX_BATCH_SIZE):
+                if (payload := await payloads.get()) is None:
+                    raise ConnectionError("PostgreSQL closed the listener's connection")
+                batch.append(payload)
+    return batch
+
+
 class Hub:
     def __init__(self, engine: AsyncEngine, clock: Clock) -> None:
-        self.engine = engine
         self.clock = clock
         self.registry = ConnectionRegistry()
         self.is_listening = asyncio.Event()
@@ -45,44 +59,36 @@ class Hub:
             await asyncio.sleep(RECONNECT_DELAY_SECONDS)
 
     async def listen(self) -> None:
-        payloads: asyncio.Queue[str] = asyncio.Queue()
-        async with self.engine.connect() as connection:
-            try:
-                driver_connection: Any = (await connection.get_raw_connection()).driver_connection
-                await driver_connection.add_listener(
-                    EVENT_CHANNEL,
-                    lambda _connection, _pid, _channel, payload: payloads.put_nowait(payload),
-                )
-                self.is_listening.set()
-                async with asyncio.TaskGroup() as tasks:
-                    tasks.create_task(self.deliver_forever(payloads))
-                    await monitor_connection(driver_connection)
-            finally:
-                # PostgreSQL keeps no event for an absent listener, so every client must catch up.
-                self.is_listening.clear()
-                self.registry.close_all(CloseCode.EVENTS_MISSED)
-                await connection.invalidate()
+        # Deliveries use the listening connection, so that they never wait for the pool.
+        database = self.autocommit_session_factory()
+        try:
+            payloads = await subscribe_to_events(database)
+            self.is_listening.set()
+            while True:
+                batch = await read_batch(payloads)
+                async with asyncio.timeout(DATABASE_TIMEOUT_SECONDS):
+                    if batch:
+                        await self.deliver_batch(database, batch)
+                    else:
+                        # Detects a connection that has stopped answering without closing.
+                        await database.execute(select(1))
+        finally:
+            # PostgreSQL keeps no event for an absent listener, so every client must catch up.
+            self.is_listening.clear()
+            self.registry.close_all(CloseCode.EVENTS_MISSED)
+            await database.invalidate()
 
-    async def deliver_forever(self, payloads: asyncio.Queue[str]) -> None:
-        while True:
-            batch = [await payloads.get()]
-            while not payloads.empty() and len(batch) < MAX_BATCH_SIZE:
-                batch.append(payloads.get_nowait())
-            await self.deliver_batch(batch)
-
-    async def deliver_batch(self, payloads: Sequence[str]) -> None:
+    async def deliver_batch(self, database: AsyncSession, payloads: Sequence[str]) -> None:
         events = [EVENT_ADAPTER.validate_json(payload) for payload in payloads]
         if local_events := [event for event in events if list_candidates(self.registry, event)]:
-            async with self.autocommit_session_factory() as database:
-                delivery = Delivery(database, self.registry, self.clock.now())
-                await delivery.deliver_events(local_events)
+            await Delivery(database, self.registry, self.clock.now()).deliver_events(local_events)
 
 
-async def monitor_connection(driver_connection: "Connection[Record]") -> None:
-    """Raise when the connection closes, or stops answering without closing."""
-    is_terminated = asyncio.Event()
-    driver_connection.add_termination_listener(lambda _connection: is_terminated.set())
-    while True:
-        with suppress(TimeoutError):
-            await asyncio.wait_for(is_terminated.wait(), PING_INTERVAL_SECONDS)
-        await driver_connection.execute("SELECT 1", timeout=PING_TIMEOUT_SECONDS)
+async def subscribe_to_events(database: AsyncSession) -> PayloadQueue:
+    payloads = PayloadQueue()
+    connection: Any = (await (await database.connection()).get_raw_connection()).driver_connection
+    connection.add_termination_listener(lambda _connection: payloads.put_nowait(None))
+    await connection.add_listener(
+        EVENT_CHANNEL, lambda _connection, _pid, _channel, payload: payloads.put_nowait(payload)
+    )
+    return payloads
