@@ -12,6 +12,7 @@ from dev.seed.moderation import seed_moderation_queue
 from dev.seed.providers import seed_providers
 from dev.seed.reviews import seed_reviews
 from dev.seed.saved import seed_saved_activities
+from dev.seed.social import seed_social
 from puddlehop.activities.models import Activity
 
 SEED_STEPS = [
@@ -20,6 +21,7 @@ SEED_STEPS = [
     seed_providers,
     seed_bookings,
     seed_saved_activities,
+    seed_social,
     seed_curation,
     seed_reviews,
     seed_ideas,
