@@ -6,7 +6,7 @@ from collections.abc import Sequence
 from dataclasses import dataclass
 from datetime import timedelta
 
-from sqlalchemy import delete, select, update
+from sqlalchemy import ARRAY, Text, any_, bindparam, delete, select, update
 
 from puddlehop.adapters import Adapters
 from puddlehop.adapters.push import PushSender
@@ -21,6 +21,27 @@ HANDLER_TIMEOUT_SECONDS = 60
 LEASE_DURATION = timedelta(seconds=2 * HANDLER_TIMEOUT_SECONDS)
 FIRST_RETRY_DELAY_SECONDS = 10
 MAX_RETRY_DELAY_SECONDS = 3600
+
+DUE_JOBS = (
+    select(Job.id)
+    # During a deployment, a newer process may enqueue a job that this one does not know.
+    .where(Job.run_at <= bindparam("now"), Job.name == any_(bindparam("names", type_=ARRAY(Text))))
+    .order_by(Job.run_at, Job.id)
+    .limit(BATCH_SIZE)
+    .with_for_update(skip_locked=True)
+    .cte()
+)
+# Built once: constructing these statements costs about as much as running them.
+CLAIM_DUE_JOBS = (
+    update(Job)
+    .where(Job.id == DUE_JOBS.c.id)
+    .values(run_at=bindparam("lease_end"), attempt_count=Job.attempt_count + 1)
+    .returning(Job)
+    .execution_options(synchronize_session=False)
+)
+DELETE_JOB = (
+    delete(Job).where(Job.id == bindparam("id")).execution_options(synchronize_session=False)
+)
 
 logger = logging.getLogger(__name__)
 
@@ -54,23 +75,9 @@ class JobRunner:
 
     async def claim_due_jobs(self) -> Sequence[Job]:
         now = self.adapters.clock.now()
-        due_jobs = (
-            select(Job.id)
-            # During a deployment, a newer process may enqueue a job that this one does not know.
-            .where(Job.run_at <= now, Job.name.in_(JOB_DEFINITIONS))
-            .order_by(Job.run_at, Job.id)
-            .limit(BATCH_SIZE)
-            .with_for_update(skip_locked=True)
-            .cte()
-        )
+        parameters = {"now": now, "names": list(JOB_DEFINITIONS), "lease_end": now + LEASE_DURATION}
         async with self.session_factory.begin() as database:
-            claimed_jobs = await database.scalars(
-                update(Job)
-                .where(Job.id == due_jobs.c.id)
-                .values(run_at=now + LEASE_DURATION, attempt_count=Job.attempt_count + 1)
-                .returning(Job)
-            )
-            return claimed_jobs.all()
+            return (await database.scalars(CLAIM_DUE_JOBS, parameters)).all()
 
     async def run_job(self, job: Job) -> None:
         definition = JOB_DEFINITIONS[job.name]
@@ -80,7 +87,7 @@ class JobRunner:
                 payload = definition.payload_class.model_validate(job.payload)
                 async with asyncio.timeout(HANDLER_TIMEOUT_SECONDS):
                     await definition.handler(context, payload)
-                await database.execute(delete(Job).where(Job.id == job.id))
+                await database.execute(DELETE_JOB, {"id": job.id})
                 await database.commit()
         except RetryLaterError:
             await self.record_failure(job, definition.max_attempts)
@@ -92,7 +99,7 @@ class JobRunner:
         async with self.session_factory.begin() as database:
             if max_attempts is not None and job.attempt_count >= max_attempts:
                 logger.error("Job %s id=%d reached max_attempts=%d", job.name, job.id, max_attempts)
-                await database.execute(delete(Job).where(Job.id == job.id))
+                await database.execute(DELETE_JOB, {"id": job.id})
             else:
                 run_at = self.adapters.clock.now() + compute_retry_delay(job.attempt_count)
                 await database.execute(update(Job).where(Job.id == job.id).values(run_at=run_at))
