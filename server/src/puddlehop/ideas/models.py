@@ -17,7 +17,14 @@ class Idea(Post):
     __tablename__ = "ideas"
     __table_args__ = (
         UniqueConstraint("user_id", "client_request_id"),
-        Index(None, "city_id", "created_at", "id"),
+        # Without the included columns the planner sorts all of a large city's ideas for each page.
+        Index(
+            None,
+            "city_id",
+            "created_at",
+            "id",
+            postgresql_include=["user_id", "visibility", "deleted_at"],
+        ),
         CheckConstraint("(audience = 'nearby') = (city_id IS NOT NULL)", name="nearby_has_city"),
     )
 

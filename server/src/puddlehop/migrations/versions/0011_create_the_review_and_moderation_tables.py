@@ -73,7 +73,10 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_ideas_activity_id"), "ideas", ["activity_id"])
     op.create_index(
-        op.f("ix_ideas_city_id_created_at_id"), "ideas", ["city_id", "created_at", "id"]
+        op.f("ix_ideas_city_id_created_at_id"),
+        "ideas",
+        ["city_id", "created_at", "id"],
+        postgresql_include=["user_id", "visibility", "deleted_at"],
     )
     op.create_table(
         "review_tallies",
