@@ -1,8 +1,10 @@
 """Activity cards: the one way in which every list turns activity ids into what it shows."""
 
+import json
 from collections.abc import Sequence
 from dataclasses import dataclass
 from datetime import date, datetime
+from functools import lru_cache
 from typing import Any
 from uuid import UUID
 from zoneinfo import ZoneInfo
@@ -10,7 +12,9 @@ from zoneinfo import ZoneInfo
 from sqlalchemy import (
     ColumnElement,
     Date,
+    Label,
     Select,
+    Text,
     Uuid,
     any_,
     bindparam,
@@ -19,9 +23,12 @@ from sqlalchemy import (
     func,
     select,
     true,
+    type_coerce,
 )
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import InstrumentedAttribute
+from sqlalchemy.types import NullType
 
 from puddlehop.activities.ages import MAX_AGE_MONTHS, MonthRange
 from puddlehop.activities.enums import ActivityStatus, Category
@@ -37,6 +44,8 @@ from puddlehop.activities.time_windows import (
 from puddlehop.geo.coordinates import Coordinates, compute_distance_km
 from puddlehop.media.images import PhotoSize
 from puddlehop.media.service import build_photo_url
+
+OPENING_HOURS_CACHE_SIZE = 1024
 
 
 @dataclass(frozen=True)
@@ -71,6 +80,11 @@ UPCOMING_SESSIONS = (
 )
 
 
+def select_unconverted(column: InstrumentedAttribute[Any]) -> Label[Any]:
+    """Leave the column as the driver returns it; Pydantic converts enums faster than SQLAlchemy."""
+    return type_coerce(column, NullType).label(column.key)
+
+
 def build_card_query(session_condition: ColumnElement[bool]) -> Select[*tuple[Any, ...]]:
     next_session = (
         UPCOMING_SESSIONS.where(session_condition)
@@ -83,19 +97,19 @@ def build_card_query(session_condition: ColumnElement[bool]) -> Select[*tuple[An
             Activity.id,
             Activity.title,
             Activity.category,
-            Activity.participants,
+            select_unconverted(Activity.participants),
             Activity.age_min_months,
             Activity.age_max_months,
             Activity.price_cents,
             Activity.currency,
             Activity.setting,
-            Activity.amenities,
+            select_unconverted(Activity.amenities),
             Activity.lat,
             Activity.lng,
             Activity.rating_avg,
             Activity.rating_count,
             Activity.time_zone,
-            Activity.opening_hours,
+            cast(Activity.opening_hours, Text).label("opening_hours"),
             Activity.photo_ids[1].label("photo_id"),
             next_session.c.id.label("session_id"),
             next_session.c.starts_at,
@@ -176,6 +190,12 @@ def build_card(row: dict[str, Any], context: CardContext) -> ActivityCard:
     )
 
 
+@lru_cache(maxsize=OPENING_HOURS_CACHE_SIZE)
+def parse_opening_hours(periods_json: str) -> Sequence[OpeningPeriod]:
+    # Cached, because validating a week's periods takes longer than building the rest of the card.
+    return [OpeningPeriod.model_validate(period) for period in json.loads(periods_json)]
+
+
 def build_availability(
     row: dict[str, Any], time_zone: ZoneInfo, context: CardContext
 ) -> Availability:
@@ -189,7 +209,7 @@ def build_availability(
     if row["is_full"]:
         return Availability(kind=AvailabilityKind.FULLY_BOOKED)
 
-    periods = [OpeningPeriod.model_validate(period) for period in row["opening_hours"]]
+    periods = parse_opening_hours(row["opening_hours"])
     earliest_start = context.window.earliest_start if context.window else context.now
     opening = find_next_opening(periods, earliest_start.astimezone(time_zone), context.from_date)
     if opening is None:

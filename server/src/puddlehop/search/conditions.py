@@ -48,6 +48,8 @@ COVERED_CONDITIONS: Conditions = {
     "max_price_cents": entry.price_cents <= bindparam("max_price_cents"),
     "youngest_months": entry.age_min_months <= bindparam("youngest_months"),
     "oldest_months": entry.age_max_months >= bindparam("oldest_months"),
+    # The planner tests an equality on the index key, but a list only on the fetched entry.
+    "category": entry.category == bindparam("category"),
     "categories": entry.category == any_(bindparam("categories", type_=ARRAY(Text))),
     "settings": entry.setting == any_(bindparam("settings", type_=ARRAY(Text))),
     "participants": entry.participants.overlap(bindparam("participants")),

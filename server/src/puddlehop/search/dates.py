@@ -23,6 +23,8 @@ from puddlehop.activities.models import Activity, ActivitySession
 from puddlehop.activities.time_windows import (
     EARLIEST_START,
     LATEST_START,
+    NAP_END,
+    NAP_START,
     build_opening_condition,
     build_session_condition,
 )
@@ -94,8 +96,16 @@ def build_summary_condition() -> ColumnElement[bool]:
 
 
 def build_window_summary_condition() -> ColumnElement[bool]:
+    """Build "some time that the summary covers is in the `TimeWindow` and outside its nap"."""
     entry = search_entries.c
-    return FIRST_DATE.op("+")(entry.earliest_time) <= func.timezone(entry.time_zone, LATEST_START)
+    first_start = func.greatest(
+        FIRST_DATE.op("+")(entry.earliest_time), func.timezone(entry.time_zone, EARLIEST_START)
+    )
+    last_start = func.least(
+        FIRST_DATE.op("+")(entry.latest_time), func.timezone(entry.time_zone, LATEST_START)
+    )
+    is_within_nap = and_(first_start >= NAP_START, last_start < NAP_END)
+    return and_(first_start <= last_start, is_within_nap.is_not(True))
 
 
 def build_window_condition(entry: ColumnCollection[str, Any]) -> ColumnElement[bool]:
