@@ -1,0 +1,59 @@
+import type { ReactNode } from 'react';
+
+import type { ActivityCard } from '../../api';
+import { getPagedItems } from '../../utils/paging';
+import { joinDetails } from '../../utils/text';
+import { ActivityRow, ActivityRowsSkeleton } from '../activity/ActivityRow';
+import { describeActivity } from '../activity/describeActivity';
+import type { PagedQuery } from '../PagedList';
+import { QueryView } from '../QueryView';
+import { ShowMoreButton } from '../ShowMoreButton';
+import { StatusPill } from '../StatusPill';
+
+export interface ChoiceProps {
+  addedIds?: string[];
+  onChoose: (activity: ActivityCard) => void;
+}
+
+interface ChoiceListProps extends ChoiceProps {
+  activities: ActivityCard[];
+  emptyState: ReactNode;
+}
+
+interface PagedChoiceListProps extends Omit<ChoiceListProps, 'activities'> {
+  query: PagedQuery<ActivityCard>;
+}
+
+export function ChoiceList({ activities, emptyState, addedIds, onChoose }: ChoiceListProps) {
+  if (activities.length === 0) {
+    return emptyState;
+  }
+  return activities.map((activity) => {
+    const { availability, ages, price, distance } = describeActivity(activity);
+    const isAdded = addedIds?.includes(activity.id);
+    return (
+      <ActivityRow
+        key={activity.id}
+        title={activity.title}
+        photoUrl={activity.photoUrl}
+        subtitle={availability}
+        caption={joinDetails(ages, price, distance)}
+        trailing={isAdded && <StatusPill tone="success" icon="check" label="Added" />}
+        onPress={isAdded ? undefined : () => onChoose(activity)}
+      />
+    );
+  });
+}
+
+export function PagedChoiceList({ query, ...listProps }: PagedChoiceListProps) {
+  return (
+    <QueryView compact query={query} skeleton={<ActivityRowsSkeleton />}>
+      {(data) => (
+        <>
+          <ChoiceList activities={getPagedItems(data)} {...listProps} />
+          <ShowMoreButton query={query} />
+        </>
+      )}
+    </QueryView>
+  );
+}
