@@ -3,6 +3,7 @@ import { createFakePush } from './createFakePush';
 import { createFakeTokenStore } from './createFakeTokenStore';
 import { FakeDatePicker } from './FakeDatePicker';
 import { FakeMapView } from './FakeMapView';
+import { FakeSocketServer } from './FakeSocketServer';
 
 export function createFakeServices(overrides: Partial<Services> = {}): Services {
   return {
@@ -13,6 +14,7 @@ export function createFakeServices(overrides: Partial<Services> = {}): Services 
     DatePicker: FakeDatePicker,
     createJpegPart: async (uri) => new Blob([uri]),
     push: createFakePush(),
+    openSocket: new FakeSocketServer().openSocket,
     subscribeToLinks: () => () => undefined,
     shareLink: async () => undefined,
     reportError: console.error,

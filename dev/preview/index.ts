@@ -1,4 +1,5 @@
 import { registerApp } from '../../src/registerApp';
+import { openWebSocket } from '../../src/services/socket/openWebSocket';
 import { getDevApiUrl } from '../getDevApiUrl';
 import { adaptBrowser } from './adaptBrowser';
 import { BrowserDatePicker } from './BrowserDatePicker';
@@ -15,6 +16,7 @@ registerApp({
   DatePicker: BrowserDatePicker,
   createJpegPart: async (uri) => (await fetch(uri)).blob(),
   push: createBrowserPush(),
+  openSocket: openWebSocket,
   subscribeToLinks: subscribeToBrowserLinks,
   shareLink: shareInBrowser,
   // As an uncaught error, it also fails an end-to-end test.

@@ -13,6 +13,7 @@ import { PushRegistration } from './PushRegistration';
 import { SearchLocationProvider } from './SearchLocationContext';
 import { ServicesProvider } from './ServicesContext';
 import { SignInFlowProvider } from './SignInFlowContext';
+import { SocketProvider } from './SocketContext';
 import { ThemeProvider } from './ThemeContext';
 
 interface AppProvidersProps extends PropsWithChildren {
@@ -35,7 +36,9 @@ export function AppProviders({ services, queryClient, children }: AppProvidersPr
                       <PushRegistration />
                       <AppModeProvider>
                         <SignInFlowProvider>
-                          <NotificationOfferProvider>{children}</NotificationOfferProvider>
+                          <NotificationOfferProvider>
+                            <SocketProvider>{children}</SocketProvider>
+                          </NotificationOfferProvider>
                         </SignInFlowProvider>
                       </AppModeProvider>
                     </AuthProvider>

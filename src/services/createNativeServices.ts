@@ -5,6 +5,7 @@ import { GoogleMapView } from './map/NativeMapView';
 import { createJpegPart } from './photos/createJpegPart';
 import { createNativePush } from './push/createNativePush';
 import { shareLink } from './shareLink';
+import { openWebSocket } from './socket/openWebSocket';
 import { subscribeToLinks } from './subscribeToLinks';
 import type { Services } from './types';
 
@@ -18,6 +19,7 @@ export function createNativeServices(apiUrl: string): Omit<Services, 'reportErro
     DatePicker: NativeDatePicker,
     createJpegPart,
     push: createNativePush(),
+    openSocket: openWebSocket,
     subscribeToLinks,
     shareLink,
   };

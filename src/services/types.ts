@@ -6,6 +6,7 @@ import type { DatePickerProps } from './datePicker/types';
 import type { MapViewProps } from './map/types';
 import type { PushService } from './push/types';
 import type { SharedLink } from './shareLink';
+import type { OpenSocket } from './socket/types';
 
 /** What an entry point hands to the app: the capabilities that need a stand-in off the phone. */
 export interface Services {
@@ -18,6 +19,7 @@ export interface Services {
   /** Makes the multipart form part for the local JPEG at `uri`. */
   createJpegPart: (uri: string) => Promise<Blob>;
   push: PushService;
+  openSocket: OpenSocket;
   /** Reports the launch URL and each later one, once. Returns the unsubscribe function. */
   subscribeToLinks: (listener: (url: string) => void) => () => void;
   shareLink: (link: SharedLink) => Promise<void>;
