@@ -71,6 +71,13 @@ async def get_session(database: AsyncSession, session_id: UUID) -> ActivitySessi
     return session
 
 
+async def get_managed_session(
+    database: AsyncSession, user: User, session_id: UUID
+) -> tuple[Activity, ActivitySession]:
+    session = await get_session(database, session_id)
+    return await get_managed_activity(session.activity_id, user, database), session
+
+
 async def lock_managed_session(
     database: AsyncSession, user: User, session_id: UUID
 ) -> tuple[Activity, ActivitySession]:

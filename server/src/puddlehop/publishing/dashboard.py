@@ -7,6 +7,8 @@ from pydantic import Field
 from sqlalchemy import Date, cast, exists, func, select
 
 from puddlehop.activities.models import Activity, ActivitySession
+from puddlehop.bookings.enums import BookingStatus
+from puddlehop.bookings.models import Booking
 from puddlehop.providers.models import Provider
 from puddlehop.providers.schemas import ProviderProfile
 from puddlehop.publishing.activity_schemas import ActivityCounts
@@ -14,6 +16,7 @@ from puddlehop.publishing.activity_views import count_activities
 from puddlehop.publishing.context import ViewContext
 from puddlehop.publishing.session_schemas import ManagedSession, SessionPeriod
 from puddlehop.publishing.session_views import (
+    SessionQuery,
     load_sessions,
     select_provider_sessions,
     select_sessions,
@@ -48,6 +51,7 @@ class ProviderDashboard(ApiModel):
     checklist: ProviderChecklist
     activity_counts: ActivityCounts
     seats: SeatTotals
+    booking_count: int = Field(description="Confirmed bookings on the sessions that `seats` covers")
     rating_avg: float | None = Field(description="Of all its activities' ratings; null with none")
     rating_count: int
     today_sessions: list[ManagedSession] = Field(description="By venue date, past ones included")
@@ -71,11 +75,25 @@ async def load_checklist(
     )
 
 
+def select_window_sessions(context: ViewContext, provider_id: UUID) -> SessionQuery:
+    return select_provider_sessions(provider_id, SessionPeriod.UPCOMING).where(
+        ActivitySession.starts_at.between(context.now, context.now + SEAT_WINDOW)
+    )
+
+
+async def count_bookings(context: ViewContext, provider_id: UUID) -> int:
+    counts = await context.database.scalars(
+        select_window_sessions(context, provider_id)
+        .join(Booking, Booking.session_id == ActivitySession.id)
+        .where(Booking.status == BookingStatus.CONFIRMED)
+        .with_only_columns(func.count())
+    )
+    return counts.one()
+
+
 async def load_seat_totals(context: ViewContext, provider_id: UUID) -> SeatTotals:
     rows = await context.database.execute(
-        select_provider_sessions(provider_id, SessionPeriod.UPCOMING)
-        .where(ActivitySession.starts_at.between(context.now, context.now + SEAT_WINDOW))
-        .with_only_columns(
+        select_window_sessions(context, provider_id).with_only_columns(
             func.count(),
             func.coalesce(func.sum(ActivitySession.booked), 0),
             func.coalesce(func.sum(ActivitySession.capacity), 0),
@@ -121,6 +139,7 @@ async def load_dashboard(context: ViewContext, provider: Provider) -> ProviderDa
         checklist=await load_checklist(context, provider, counts),
         activity_counts=counts,
         seats=await load_seat_totals(context, provider.id),
+        booking_count=await count_bookings(context, provider.id),
         rating_avg=rating_avg,
         rating_count=rating_count,
         today_sessions=await load_sessions(context, today_sessions),

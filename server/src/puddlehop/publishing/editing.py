@@ -1,6 +1,5 @@
 """Creating, copying and editing activities."""
 
-from dataclasses import dataclass
 from datetime import datetime
 from typing import Any
 from uuid import UUID, uuid4, uuid5
@@ -22,9 +21,10 @@ from puddlehop.providers.service import get_managed_provider
 from puddlehop.publishing.access import select_future_sessions
 from puddlehop.publishing.activity_schemas import ActivityChanges, NewActivity
 from puddlehop.publishing.audience import apply_audience_changes
+from puddlehop.publishing.change_notices import notify_address_change
 from puddlehop.publishing.completeness import complete_activity
 from puddlehop.publishing.errors import ActivityHasSessionsError
-from puddlehop.publishing.session_editing import SessionMove, move_sessions_to_zone
+from puddlehop.publishing.session_editing import move_sessions_to_zone
 from puddlehop.publishing.venues import choose_time_zone, get_position
 
 # The request fields that are stored as they are, in the column of the same name.
@@ -37,15 +37,6 @@ COPIED_COLUMNS = VERBATIM_FIELDS | {
     "opening_hours",
 }  # fmt: skip
 COPY_SUFFIX = " (copy)"
-
-
-@dataclass(frozen=True)
-class ActivityEdit:
-    """What an edit changed that matters to the families who have booked."""
-
-    has_address_changed: bool
-    has_position_changed: bool
-    session_moves: list[SessionMove]
 
 
 async def insert_draft(
@@ -87,7 +78,7 @@ async def duplicate_activity(
 
 async def update_activity(
     database: AsyncSession, user: User, activity: Activity, changes: ActivityChanges, now: datetime
-) -> ActivityEdit:
+) -> None:
     """Apply `changes` to the locked `activity`."""
     previous_address, previous_zone = activity.address, activity.time_zone
     previous_position = get_position(activity)
@@ -107,16 +98,10 @@ async def update_activity(
         if activity.status is ActivityStatus.PUBLISHED:
             complete_activity(activity)
 
-    session_moves = []
     if previous_zone and previous_zone != activity.time_zone:
-        session_moves = await move_sessions_to_zone(
-            database, activity, ZoneInfo(previous_zone), now
-        )
-    return ActivityEdit(
-        has_address_changed=activity.address != previous_address,
-        has_position_changed=get_position(activity) != previous_position,
-        session_moves=session_moves,
-    )
+        await move_sessions_to_zone(database, activity, ZoneInfo(previous_zone), now)
+    if activity.address != previous_address or get_position(activity) != previous_position:
+        await notify_address_change(database, activity.id, now)
 
 
 async def set_opening_hours(

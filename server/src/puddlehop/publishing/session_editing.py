@@ -12,6 +12,7 @@ from puddlehop.activities.recurrence import Occurrence, build_occurrence
 from puddlehop.bookings.follow_ups import reschedule_follow_ups
 from puddlehop.errors import InvalidFieldError
 from puddlehop.publishing.access import select_future_sessions
+from puddlehop.publishing.change_notices import notify_time_changes
 from puddlehop.publishing.errors import (
     CapacityBelowBookedError,
     SessionHasBookingsError,
@@ -21,17 +22,8 @@ from puddlehop.publishing.session_schemas import SessionChanges, SessionScope
 
 
 @dataclass(frozen=True)
-class SessionMove:
-    """A session that has new times, and the times that it had."""
-
-    session: ActivitySession
-    previous_times: Occurrence
-
-
-@dataclass(frozen=True)
 class SessionEdit:
     sessions: Sequence[ActivitySession]
-    moves: list[SessionMove]
     # The sessions whose capacity grew.
     enlarged_sessions: list[ActivitySession]
 
@@ -60,15 +52,14 @@ def shift_session_times(session: ActivitySession, venue_start: datetime) -> Occu
 
 async def apply_times(
     database: AsyncSession, times_by_session: dict[ActivitySession, Occurrence], now: datetime
-) -> list[SessionMove]:
-    moves = []
+) -> None:
+    previous_starts = {}
     for session, times in times_by_session.items():
-        previous_times = Occurrence(session.starts_at, session.ends_at)
-        if times != previous_times:
+        if times != Occurrence(session.starts_at, session.ends_at):
+            previous_starts[session.id] = session.starts_at
             session.starts_at, session.ends_at = times
-            moves.append(SessionMove(session, previous_times))
-    await reschedule_follow_ups(database, [move.session.id for move in moves], now)
-    return moves
+    await notify_time_changes(database, previous_starts)
+    await reschedule_follow_ups(database, previous_starts.keys(), now)
 
 
 def compute_new_times(
@@ -111,12 +102,13 @@ async def update_sessions(
     if any(times.starts_at <= now for times in new_times.values()):
         raise InvalidFieldError("date" if date_shift else "startTime", "must be in the future")
     enlarged_sessions = apply_capacity(sessions, changes.capacity) if changes.capacity else []
-    return SessionEdit(sessions, await apply_times(database, new_times, now), enlarged_sessions)
+    await apply_times(database, new_times, now)
+    return SessionEdit(sessions, enlarged_sessions)
 
 
 async def move_sessions_to_zone(
     database: AsyncSession, activity: Activity, previous_zone: ZoneInfo, now: datetime
-) -> list[SessionMove]:
+) -> None:
     """Give the future sessions the venue time that they had in `previous_zone`."""
     new_times = {
         session: shift_session_times(
@@ -126,7 +118,7 @@ async def move_sessions_to_zone(
     }
     if any(session.booked and times.starts_at <= now for session, times in new_times.items()):
         raise InvalidFieldError("timeZone", "must not move a booked session into the past")
-    return await apply_times(database, new_times, now)
+    await apply_times(database, new_times, now)
 
 
 async def remove_sessions(

@@ -13,7 +13,13 @@ from puddlehop.audit.places import record_activity_change
 from puddlehop.dependencies import CurrentTime, Database
 from puddlehop.pagination import Page
 from puddlehop.providers.dependencies import CurrentProvider
-from puddlehop.publishing import access, scheduling, session_editing, session_views
+from puddlehop.publishing import (
+    access,
+    scheduling,
+    session_cancellation,
+    session_editing,
+    session_views,
+)
 from puddlehop.publishing.access import LockedActivity, ReadableActivity
 from puddlehop.publishing.context import RequestViewContext
 from puddlehop.publishing.session_schemas import (
@@ -22,6 +28,7 @@ from puddlehop.publishing.session_schemas import (
     NewSchedule,
     NewSession,
     SchedulePreview,
+    SessionCancellation,
     SessionChanges,
     SessionPeriod,
     SessionSchedule,
@@ -47,8 +54,7 @@ async def list_own_sessions(
 async def get_own_session(
     session_id: UUID, user: CurrentUser, context: RequestViewContext
 ) -> ManagedSession:
-    session = await access.get_session(context.database, session_id)
-    activity = await access.get_managed_activity(session.activity_id, user, context.database)
+    activity, session = await access.get_managed_session(context.database, user, session_id)
     return build_managed_session(context, session, activity)
 
 
@@ -116,3 +122,15 @@ async def remove_sessions(
     activity, session = await access.lock_managed_session(database, user, session_id)
     record_activity_change(database, user, activity, AuditAction.UPDATE, now)
     await session_editing.remove_sessions(database, session, scope, now)
+
+
+@router.post("/sessions/{session_id}/cancel", status_code=HTTPStatus.NO_CONTENT)
+async def cancel_session(
+    session_id: UUID,
+    body: SessionCancellation,
+    user: CurrentUser,
+    database: Database,
+    now: CurrentTime,
+) -> None:
+    """Stop sales, and refund and notify each family. Possible until the session starts."""
+    await session_cancellation.cancel_session(database, user, session_id, body.reason, now)

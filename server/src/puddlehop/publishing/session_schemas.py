@@ -11,6 +11,8 @@ from puddlehop.activities.recurrence import WeeklySchedule
 from puddlehop.activities.schemas import SessionSummary
 from puddlehop.schemas import ApiModel, CalendarDate, RequestModel, Timestamp
 
+MAX_REASON_LENGTH = 500
+
 
 class NewSession(RequestModel):
     starts_at: Timestamp
@@ -62,6 +64,10 @@ class SessionChanges(RequestModel):
         if self.start_time is not None and self.start_time == self.end_time:
             raise ValueError(f"endTime must differ from startTime, both are {self.start_time}")
         return self
+
+
+class SessionCancellation(RequestModel):
+    reason: str = Field(min_length=1, max_length=MAX_REASON_LENGTH, description="Families read it")
 
 
 class ScheduledDate(ApiModel):

@@ -1,8 +1,9 @@
 """Sessions as their provider sees them."""
 
+from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, select, tuple_
+from sqlalchemy import ColumnElement, Row, Select, select, tuple_
 
 from puddlehop.activities.cards import build_cover_url
 from puddlehop.activities.enums import ActivityStatus
@@ -50,9 +51,9 @@ async def load_sessions(context: ViewContext, query: SessionQuery) -> list[Manag
     return [build_managed_session(context, session, activity) for session, activity in rows]
 
 
-async def list_sessions(
+async def fetch_session_page(
     context: ViewContext, query: SessionQuery, period: SessionPeriod, cursor: str | None
-) -> Page[ManagedSession]:
+) -> tuple[Sequence[Row[ActivitySession, Activity]], str | None]:
     """Page `query`, nearest to the present first. A session is upcoming until it ends."""
     is_upcoming = period is SessionPeriod.UPCOMING
     sort_columns = (ActivitySession.starts_at, ActivitySession.id)
@@ -65,8 +66,13 @@ async def list_sessions(
         position = decode_cursor(cursor, TimePosition)
         sort_key, cursor_key = tuple_(*sort_columns), (position.time, position.id)
         query = query.where(sort_key > cursor_key if is_upcoming else sort_key < cursor_key)
-    items, next_cursor = split_page(
-        await load_sessions(context, query.limit(PAGE_SIZE + 1)),
-        lambda session: TimePosition(time=session.starts_at, id=session.id),
-    )
-    return Page(items=list(items), next_cursor=next_cursor)
+    rows = await context.database.execute(query.limit(PAGE_SIZE + 1))
+    return split_page(rows.all(), lambda row: TimePosition(time=row[0].starts_at, id=row[0].id))
+
+
+async def list_sessions(
+    context: ViewContext, query: SessionQuery, period: SessionPeriod, cursor: str | None
+) -> Page[ManagedSession]:
+    rows, next_cursor = await fetch_session_page(context, query, period, cursor)
+    items = [build_managed_session(context, session, activity) for session, activity in rows]
+    return Page(items=items, next_cursor=next_cursor)

@@ -21,6 +21,7 @@ async function renderDashboard(overrides: Partial<ProviderDashboard> = {}) {
     checklist: completeChecklist,
     activityCounts: { published: 1, draft: 1, archived: 0 },
     seats: { sessionCount: 1, booked: 9, capacity: 12, filledPercent: 75 },
+    bookingCount: 5,
     ratingAvg: null,
     ratingCount: 0,
     todaySessions: [],
