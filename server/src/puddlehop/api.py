@@ -10,6 +10,7 @@ from puddlehop.blocks.router import router as blocks_router
 from puddlehop.body_limit import BodyLimitMiddleware
 from puddlehop.bookings.router import router as bookings_router
 from puddlehop.curation.router import router as curation_router
+from puddlehop.earnings.router import router as earnings_router
 from puddlehop.editor.router import router as editor_router
 from puddlehop.errors import ErrorResponse, register_error_handlers
 from puddlehop.geo.router import router as geo_router
@@ -26,6 +27,7 @@ from puddlehop.publishing.router import router as publishing_router
 from puddlehop.realtime.router import frame_documentation
 from puddlehop.realtime.router import router as realtime_router
 from puddlehop.reviews.router import router as reviews_router
+from puddlehop.roster.router import router as roster_router
 from puddlehop.saved.router import router as saved_router
 from puddlehop.search.router import router as search_router
 from puddlehop.workflows.account_router import router as account_deletion_router
@@ -47,6 +49,8 @@ ROUTERS = [
     activities_router,
     publishing_router,
     bookings_router,
+    roster_router,
+    earnings_router,
     curation_router,
     blocks_router,
     messaging_router,

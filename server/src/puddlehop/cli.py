@@ -9,6 +9,7 @@ import uvicorn
 
 from puddlehop.accounts.commands import grant_editor
 from puddlehop.api import create_api
+from puddlehop.earnings.commands import export_payouts, record_payout
 from puddlehop.geo.commands import import_postal_codes
 from puddlehop.importing.commands import import_activities
 from puddlehop.main import create_production_app
@@ -20,6 +21,8 @@ cli = typer.Typer(no_args_is_help=True, add_completion=False, pretty_exceptions_
 cli.command()(grant_editor)
 cli.command()(import_activities)
 cli.command()(import_postal_codes)
+cli.command()(export_payouts)
+cli.command()(record_payout)
 
 
 @cli.command()

@@ -12,6 +12,8 @@ from puddlehop.activities.models import Activity
 from puddlehop.audit.models import AuditAction, AuditTargetType
 from puddlehop.audit.service import RequestEditorContext
 from puddlehop.dependencies import CurrentTime, Database
+from puddlehop.earnings.balances import load_balances
+from puddlehop.earnings.schemas import Balance
 from puddlehop.pagination import Page
 from puddlehop.providers.models import Provider
 from puddlehop.providers.schemas import ProviderProfile
@@ -29,6 +31,7 @@ router = APIRouter()
 
 class UnverifiedProvider(ProviderProfile):
     published_activity_count: int
+    balances: list[Balance]
     created_at: datetime
 
 
@@ -38,7 +41,7 @@ class OperatorProviders(ApiModel):
 
 @router.get("/unverified-providers")
 async def list_unverified_providers(
-    database: Database, cursor: str | None = None
+    database: Database, now: CurrentTime, cursor: str | None = None
 ) -> Page[UnverifiedProvider]:
     """List the providers that await verification, newest first."""
     providers, next_cursor = await fetch_newest_page(
@@ -51,10 +54,12 @@ async def list_unverified_providers(
         .group_by(Activity.provider_id)
     )
     activity_counts = dict(rows.all())
+    balances = await load_balances(database, provider_ids, now)
     items = [
         UnverifiedProvider(
             **dict(ProviderProfile.model_validate(provider)),
             published_activity_count=activity_counts.get(provider.id, 0),
+            balances=balances[provider.id],
             created_at=provider.created_at,
         )
         for provider in providers
