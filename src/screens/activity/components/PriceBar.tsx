@@ -4,7 +4,9 @@ import type { ActivityCard } from '../../../api';
 import { ActionBar } from '../../../components/ActionBar';
 import { Button } from '../../../components/Button';
 import { Text } from '../../../components/Text';
+import { useIsOnline } from '../../../hooks/useIsOnline';
 import { useOpenUrl } from '../../../hooks/useOpenUrl';
+import { useRequireSignIn } from '../../../hooks/useRequireSignIn';
 import { spacing } from '../../../theme';
 import { formatAvailability } from '../../../utils/availability';
 import { formatPrice } from '../../../utils/price';
@@ -12,15 +14,20 @@ import { formatPrice } from '../../../utils/price';
 interface PriceBarProps {
   activity: ActivityCard;
   listingUrl?: string | null;
+  isBookable?: boolean;
 }
 
-export function PriceBar({ activity, listingUrl }: PriceBarProps) {
+export function PriceBar({ activity, listingUrl, isBookable }: PriceBarProps) {
   const { priceCents, currency, availability } = activity;
   const openUrl = useOpenUrl();
+  const requireSignIn = useRequireSignIn();
+  const isOnline = useIsOnline();
+  const showsBook = isBookable && availability.kind === 'session';
+  const hasButton = showsBook || Boolean(listingUrl);
 
   return (
     <ActionBar style={styles.bar}>
-      <View accessible style={[styles.summary, !listingUrl && styles.fullWidthSummary]}>
+      <View accessible style={[styles.summary, !hasButton && styles.fullWidthSummary]}>
         <Text variant="heading" maxFontSizeMultiplier={1.5}>
           {formatPrice(priceCents, currency)}
           {priceCents > 0 && (
@@ -30,15 +37,28 @@ export function PriceBar({ activity, listingUrl }: PriceBarProps) {
           )}
         </Text>
         <Text
-          variant={listingUrl ? 'caption' : 'label'}
+          variant={hasButton ? 'caption' : 'label'}
           color="textSecondary"
           maxFontSizeMultiplier={1.5}
         >
           {availability.kind === 'session' && 'Next: '}
           {formatAvailability(availability)}
         </Text>
+        {showsBook && !isOnline && (
+          <Text variant="caption" weight="medium" color="warning" maxFontSizeMultiplier={1.5}>
+            Connect to book
+          </Text>
+        )}
       </View>
-      {listingUrl ? (
+      {showsBook && (
+        <Button
+          label="Book"
+          disabled={!isOnline}
+          onPress={() => requireSignIn({ name: 'Booking', params: { activityId: activity.id } })}
+          style={styles.bookButton}
+        />
+      )}
+      {listingUrl && !showsBook ? (
         <Button label="View listing" onPress={() => openUrl(listingUrl)} style={styles.button} />
       ) : null}
     </ActionBar>
@@ -55,5 +75,6 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: spacing.md,
   },
+  bookButton: { width: '42%' },
   button: { maxWidth: '50%' },
 });

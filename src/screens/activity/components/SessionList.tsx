@@ -5,19 +5,32 @@ import { Notice } from '../../../components/Notice';
 import type { PagedQuery } from '../../../components/PagedList';
 import { QueryView } from '../../../components/QueryView';
 import { Skeleton, SkeletonGroup } from '../../../components/Skeleton';
+import { useIsOnline } from '../../../hooks/useIsOnline';
+import { useRequireSignIn } from '../../../hooks/useRequireSignIn';
 import { radii, spacing } from '../../../theme';
 import { getPagedItems } from '../../../utils/paging';
 import { SessionTile } from './SessionTile';
 
 interface SessionListProps {
   query: PagedQuery<SessionSummary>;
+  activityId: string;
+  isBookable?: boolean;
 }
 
-export function SessionList({ query }: SessionListProps) {
-  function loadNextPage() {
-    if (query.hasNextPage) {
-      void query.fetchNextPage({ cancelRefetch: false });
-    }
+export function loadLaterSessions(query: PagedQuery<SessionSummary>): void {
+  if (query.hasNextPage) {
+    void query.fetchNextPage({ cancelRefetch: false });
+  }
+}
+
+export function SessionList({ query, activityId, isBookable }: SessionListProps) {
+  const requireSignIn = useRequireSignIn();
+  const canBook = useIsOnline() && isBookable;
+
+  function renderSession(session: SessionSummary) {
+    const params = { activityId, sessionId: session.id };
+    const openBooking = () => requireSignIn({ name: 'Booking', params });
+    return <SessionTile session={session} onPress={canBook ? openBooking : undefined} />;
   }
 
   return (
@@ -28,23 +41,27 @@ export function SessionList({ query }: SessionListProps) {
             horizontal
             aria-label="Upcoming sessions"
             data={getPagedItems(data)}
-            renderItem={({ item }) => <SessionTile session={item} />}
-            onEndReached={loadNextPage}
+            renderItem={({ item }) => renderSession(item)}
+            onEndReached={() => loadLaterSessions(query)}
             showsHorizontalScrollIndicator={false}
             style={styles.list}
             contentContainerStyle={styles.content}
           />
-          {query.isFetchNextPageError && (
-            <Notice
-              tone="error"
-              message="Couldn’t load later dates."
-              action={{ label: 'Retry', onPress: loadNextPage }}
-            />
-          )}
+          <LaterDatesError query={query} />
         </>
       )}
     </QueryView>
   );
+}
+
+export function LaterDatesError({ query }: Pick<SessionListProps, 'query'>) {
+  return query.isFetchNextPageError ? (
+    <Notice
+      tone="error"
+      message="Couldn’t load later dates."
+      action={{ label: 'Retry', onPress: () => loadLaterSessions(query) }}
+    />
+  ) : null;
 }
 
 function SessionListSkeleton() {

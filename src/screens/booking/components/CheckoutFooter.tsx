@@ -1,0 +1,45 @@
+import { FormError } from '../../../components/form/FormError';
+import { SubmitButton } from '../../../components/form/SubmitButton';
+import { Notice } from '../../../components/Notice';
+import { Text } from '../../../components/Text';
+import { formatCount } from '../../../utils/text';
+import type { BookingFormState } from '../useBookingForm';
+
+interface CheckoutFooterProps {
+  state: BookingFormState;
+  /** Decides the button's label until the quote has loaded. */
+  listedPriceCents: number;
+}
+
+export function CheckoutFooter({ state, listedPriceCents }: CheckoutFooterProps) {
+  const { form, quoteQuery, canSubmit } = state;
+  const quote = quoteQuery.data;
+  const isFree = (quote?.priceCents ?? listedPriceCents) === 0;
+  // The fields are at the end of the form, so their error is usually scrolled out of view.
+  const phoneError = form.getFieldError('phone');
+  const noteError = form.getFieldError('note');
+  const fieldError = (phoneError && `Phone: ${phoneError}`) ?? (noteError && `Note: ${noteError}`);
+
+  return (
+    <>
+      {fieldError ? (
+        <Notice tone="error" message={fieldError} />
+      ) : (
+        <FormError error={form.submitError} />
+      )}
+      {quote && !isFree && (
+        <Text variant="caption" color="textSecondary" align="center">
+          We hold your seats for {formatCount(quote.holdMinutes, 'minute')} while you pay.
+        </Text>
+      )}
+      <SubmitButton
+        label={isFree ? 'Confirm free booking' : 'Pay with PayPal'}
+        icon={isFree ? 'check' : 'lock-outline'}
+        offlineMessage="You’re offline. Connect to book."
+        loading={form.isSubmitting}
+        disabled={!canSubmit}
+        onPress={form.submitForm}
+      />
+    </>
+  );
+}

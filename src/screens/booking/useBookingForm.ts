@@ -1,0 +1,60 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { z } from 'zod';
+
+import { useBookingQuote, useCreateBooking } from '../../hooks/useCheckout';
+import { useForm } from '../../hooks/useForm';
+import { createTextSchema } from '../../utils/textSchema';
+
+export const MAX_NOTE_LENGTH = 1000;
+
+const detailsSchema = z.object({
+  phone: z.string().trim(),
+  note: createTextSchema(MAX_NOTE_LENGTH),
+});
+
+export function useBookingForm(initialSessionId: string) {
+  const navigation = useNavigation();
+  const createMutation = useCreateBooking();
+  const [sessionId, setSessionId] = useState(initialSessionId);
+  const [childIds, setChildIds] = useState<string[]>([]);
+  const [chosenQty, setChosenQty] = useState<number>();
+  const quoteQuery = useBookingQuote(sessionId);
+
+  // The count follows the selected children until the user sets it, and never exceeds the seats.
+  const requestedQty = chosenQty ?? Math.max(1, childIds.length);
+  const options = quoteQuery.data?.options ?? [];
+  const option = options.find(({ qty }) => qty === requestedQty) ?? options.at(-1);
+
+  const form = useForm({
+    schema: detailsSchema,
+    initialValues: { phone: '', note: '' },
+    onSubmit: async (details) => {
+      if (!option) {
+        return;
+      }
+      const { id: bookingId, approvalUrl } = await createMutation.mutateAsync({
+        ...details,
+        sessionId,
+        childIds,
+        qty: option.qty,
+        expectedTotalCents: option.totalCents,
+      });
+      navigation.dispatch(StackActions.replace('Payment', { bookingId, approvalUrl }));
+    },
+  });
+
+  return {
+    form,
+    quoteQuery,
+    option,
+    canSubmit: option !== undefined && quoteQuery.isSuccess && !quoteQuery.isPlaceholderData,
+    sessionId,
+    setSessionId,
+    childIds,
+    setChildIds,
+    setChosenQty,
+  };
+}
+
+export type BookingFormState = ReturnType<typeof useBookingForm>;

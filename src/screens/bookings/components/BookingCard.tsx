@@ -1,0 +1,32 @@
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet } from 'react-native';
+
+import { Card } from '../../../components/Card';
+import type { Booking } from '../../../services/bookingCache';
+import { spacing } from '../../../theme';
+import { isPayable } from '../../../utils/bookingProgress';
+import { BookingSummary } from './BookingSummary';
+import { HoldActions } from './HoldActions';
+
+interface BookingCardProps {
+  booking: Booking;
+}
+
+export function BookingCard({ booking }: BookingCardProps) {
+  const navigation = useNavigation();
+
+  return (
+    <Card padding={spacing.md} style={styles.card}>
+      <BookingSummary
+        booking={booking}
+        onPress={() => navigation.navigate('BookingDetail', { bookingId: booking.id })}
+      />
+      {/* The key keeps an open dialog from passing to another booking when the list recycles the card. */}
+      {isPayable(booking) && <HoldActions key={booking.id} booking={booking} compact />}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.md },
+});

@@ -1,0 +1,33 @@
+import { useNavigation } from '@react-navigation/native';
+
+import type { BookedProvider } from '../../../api';
+import { ListGroup } from '../../../components/ListGroup';
+import { ListRow } from '../../../components/ListRow';
+import { useOpenUrl } from '../../../hooks/useOpenUrl';
+import { buildPhoneUrl } from '../../provider/phoneUrl';
+
+interface ProviderContactProps {
+  provider: BookedProvider;
+}
+
+export function ProviderContact({ provider: { id, name, phone } }: ProviderContactProps) {
+  const navigation = useNavigation();
+  const openUrl = useOpenUrl();
+
+  return (
+    <ListGroup title="Provider">
+      <ListRow
+        icon="storefront-outline"
+        title={name}
+        onPress={() => navigation.navigate('Provider', { providerId: id })}
+      />
+      {phone ? (
+        <ListRow
+          icon="phone-outline"
+          title={`Call ${phone}`}
+          onPress={() => openUrl(buildPhoneUrl(phone), 'This device can’t make calls.')}
+        />
+      ) : null}
+    </ListGroup>
+  );
+}

@@ -1,0 +1,75 @@
+import { StyleSheet, View } from 'react-native';
+
+import type { BookingDetail } from '../../../api';
+import { Button } from '../../../components/Button';
+import { useShowToast } from '../../../components/Toast';
+import { useServices } from '../../../contexts/ServicesContext';
+import { useOpenUrl } from '../../../hooks/useOpenUrl';
+import type { CalendarEvent } from '../../../services/calendar';
+import { spacing } from '../../../theme';
+import { formatCount } from '../../../utils/text';
+import { buildDirectionsUrl } from '../../activity/directions';
+
+interface VisitActionsProps {
+  booking: BookingDetail;
+}
+
+function buildCalendarEvent({
+  activity,
+  provider,
+  startsAt,
+  endsAt,
+  qty,
+}: BookingDetail): CalendarEvent {
+  return {
+    title: activity.title,
+    startDate: new Date(startsAt),
+    endDate: new Date(endsAt),
+    timeZone: activity.timeZone,
+    location: activity.address,
+    notes: `${formatCount(qty, 'ticket')} with ${provider.name}, booked on Puddlehop.`,
+  };
+}
+
+export function VisitActions({ booking }: VisitActionsProps) {
+  const { lat, lng } = booking.activity;
+  const { addCalendarEvent } = useServices();
+  const openUrl = useOpenUrl();
+  const showToast = useShowToast();
+
+  function addToCalendar() {
+    addCalendarEvent(buildCalendarEvent(booking)).catch(() =>
+      showToast('We couldn’t open your calendar.', 'error'),
+    );
+  }
+
+  return (
+    <View style={styles.row}>
+      <Button
+        label="Add to calendar"
+        icon="calendar-plus"
+        variant="tinted"
+        compact
+        onPress={addToCalendar}
+        style={styles.button}
+      />
+      {lat !== null && lng !== null && (
+        <Button
+          label="Directions"
+          icon="directions"
+          variant="tinted"
+          compact
+          onPress={() =>
+            openUrl(buildDirectionsUrl({ lat, lng }), 'We couldn’t open your maps app.')
+          }
+          style={styles.button}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  button: { flexGrow: 1 },
+});
