@@ -1,4 +1,4 @@
-"""How many tickets a party needs, read from the wording of `ticket_covers`."""
+"""How many tickets a party needs, by the wording of `ticket_covers`, and what they cost."""
 
 from typing import NamedTuple
 
@@ -15,6 +15,10 @@ PER_FAMILY_PATTERN = r"\m(family|household)\M"
 class Party(NamedTuple):
     child_count: int
     adult_count: int
+
+
+def compute_total_cents(activity: Activity, qty: int) -> int:
+    return activity.price_cents * qty
 
 
 def build_ticket_count() -> ColumnElement[int]:

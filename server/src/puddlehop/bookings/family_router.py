@@ -4,7 +4,8 @@ from uuid import UUID
 from fastapi import APIRouter
 
 from puddlehop.accounts.dependencies import CurrentUser
-from puddlehop.bookings import holds, loading, offers, transitions, views
+from puddlehop.activities.dependencies import ViewerCardContext
+from puddlehop.bookings import alternatives, holds, loading, offers, transitions, views
 from puddlehop.bookings.orders import create_order_if_missing
 from puddlehop.bookings.reconciliation import capture_payment
 from puddlehop.bookings.return_page import ReturnPageUrl
@@ -16,6 +17,7 @@ from puddlehop.bookings.schemas import (
     NewBooking,
 )
 from puddlehop.dependencies import AppAdapters, CurrentTime, Database, PublicUrl
+from puddlehop.matching.schemas import Alternatives
 from puddlehop.pagination import Page
 
 router = APIRouter(tags=["bookings"])
@@ -95,3 +97,13 @@ async def get_booking_quote(
     session_id: UUID, user: CurrentUser, database: Database, now: CurrentTime
 ) -> BookingQuote:
     return await offers.build_quote(database, user.id, session_id, now)
+
+
+@router.get("/bookings/{booking_id}/alternatives")
+async def list_booking_alternatives(
+    booking_id: UUID, user: CurrentUser, database: Database, context: ViewerCardContext
+) -> Alternatives:
+    """List up to three other activities for a cancelled booking. Distances are from its venue."""
+    booking = await loading.get_booking(database, booking_id, user.id)
+    items = await alternatives.list_booking_alternatives(database, booking, context)
+    return Alternatives(items=items)

@@ -9,11 +9,12 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from puddlehop.accounts.models import Child, User
 from puddlehop.activities.models import Activity, ActivitySession
+from puddlehop.activities.tickets import compute_total_cents
 from puddlehop.bookings.enums import BookingStatus, FailureReason, PaymentStatus
 from puddlehop.bookings.errors import HoldLimitError, PaymentInProgressError, PriceChangedError
 from puddlehop.bookings.loading import lock_booking
 from puddlehop.bookings.models import Booking, Payment
-from puddlehop.bookings.offers import HOLD_DURATION, compute_total_cents, lock_bookable_session
+from puddlehop.bookings.offers import HOLD_DURATION, lock_bookable_session
 from puddlehop.bookings.reconciliation import schedule_hold_expiry
 from puddlehop.bookings.schemas import BookedChild, NewBooking
 from puddlehop.bookings.seats import reserve_seats

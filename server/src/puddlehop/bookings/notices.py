@@ -1,6 +1,9 @@
 """What a family is told about its booking. A notice never names a child or another family."""
 
+from collections.abc import Sequence
+
 from babel.dates import format_datetime
+from babel.lists import format_list
 from babel.numbers import format_currency
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -74,7 +77,15 @@ def notify_failure(database: AsyncSession, booking: Booking) -> None:
     notify_family(database, booking, "Booking failed", summary, describe_money_back(booking))
 
 
-def notify_cancellation(database: AsyncSession, booking: Booking) -> None:
+def describe_alternatives(titles: Sequence[str]) -> str:
+    if not titles:
+        return ""
+    return f"Nearby at about the same time: {format_list(titles, 'or', LOCALE)}."
+
+
+def notify_cancellation(
+    database: AsyncSession, booking: Booking, alternative_titles: Sequence[str] = ()
+) -> None:
     if booking.cancellation_reason is CancellationReason.PROVIDER:
         provider_name = booking.activity.provider.name
         summary = f"{provider_name} cancelled the session on {format_start(booking)}."
@@ -82,7 +93,10 @@ def notify_cancellation(database: AsyncSession, booking: Booking) -> None:
         summary = f"Your booking of {describe_tickets(booking)} is cancelled."
     message = booking.cancellation_message and f"They said: “{booking.cancellation_message}”"
     money_back = describe_money_back(booking)
-    notify_family(database, booking, "Booking cancelled", summary, money_back, message)
+    alternatives = describe_alternatives(alternative_titles)
+    notify_family(
+        database, booking, "Booking cancelled", summary, money_back, message, alternatives
+    )
 
 
 def notify_refund(database: AsyncSession, booking: Booking) -> None:

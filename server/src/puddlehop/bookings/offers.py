@@ -8,6 +8,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from puddlehop.activities.models import Activity, ActivitySession
 from puddlehop.activities.service import lock_bookable_activity
+from puddlehop.activities.tickets import compute_total_cents
 from puddlehop.bookings.enums import BookingStatus
 from puddlehop.bookings.errors import SessionNotBookableError
 from puddlehop.bookings.models import MAX_QTY, Booking
@@ -28,10 +29,6 @@ async def lock_bookable_session(
     if session.cancelled_at is not None or session.starts_at <= now:
         raise SessionNotBookableError(f"session_id={session_id} is cancelled or has started")
     return session, activity
-
-
-def compute_total_cents(activity: Activity, qty: int) -> int:
-    return activity.price_cents * qty
 
 
 async def build_quote(

@@ -7,6 +7,7 @@ from sqlalchemy import ColumnElement
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from puddlehop.bookings import notices
+from puddlehop.bookings.alternatives import provider_cancellation_job
 from puddlehop.bookings.enums import (
     ACTIVE_STATUSES,
     BookingStatus,
@@ -17,6 +18,7 @@ from puddlehop.bookings.errors import CancellationClosedError
 from puddlehop.bookings.follow_ups import ERASED_DETAILS, schedule_follow_ups
 from puddlehop.bookings.loading import lock_booking, lock_bookings
 from puddlehop.bookings.models import Booking
+from puddlehop.bookings.payloads import BookingPayload
 from puddlehop.bookings.refunds import start_refund
 from puddlehop.bookings.seats import release_seats
 from puddlehop.bookings.statuses import change_status
@@ -78,7 +80,9 @@ async def cancel_booking(
         cancellation_reason=reason,
         cancellation_message=message,
     )
-    if is_ended and not is_abandoned_hold:
+    if is_ended and reason is CancellationReason.PROVIDER:
+        provider_cancellation_job.enqueue(database, BookingPayload(booking_id=booking.id))
+    elif is_ended and not is_abandoned_hold:
         notices.notify_cancellation(database, booking)
 
 

@@ -22,7 +22,6 @@ from puddlehop.activities.schemas import FitStatus
 from puddlehop.activities.service import get_published_activity
 from puddlehop.activities.tickets import Party
 from puddlehop.activities.time_windows import TimeWindow
-from puddlehop.bookings.models import Booking
 from puddlehop.errors import NotFoundError
 from puddlehop.matching.prices import load_party_matches
 from puddlehop.matching.schemas import AlternativeParameters, PartyMatch
@@ -47,16 +46,6 @@ async def list_session_alternatives(
         raise NotFoundError(f"session_id={session_id} does not exist")
     activity = await get_published_activity(database, session.activity_id)
     return await find_alternatives(database, activity, session.starts_at, parameters, context)
-
-
-async def list_booking_alternatives(
-    database: AsyncSession, booking: Booking, context: CardContext
-) -> list[PartyMatch]:
-    """`context.family` must be that of the booking's user: cancelling erases `booking.children`."""
-    parameters = AlternativeParameters(qty=booking.qty)
-    return await find_alternatives(
-        database, booking.activity, booking.session.starts_at, parameters, context
-    )
 
 
 async def find_alternatives(

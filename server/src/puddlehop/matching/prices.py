@@ -9,8 +9,7 @@ from sqlalchemy.orm import load_only
 
 from puddlehop.activities.models import Activity
 from puddlehop.activities.schemas import ActivityCard
-from puddlehop.activities.tickets import Party, build_ticket_count
-from puddlehop.bookings.offers import compute_total_cents
+from puddlehop.activities.tickets import Party, build_ticket_count, compute_total_cents
 from puddlehop.matching.schemas import PartyMatch
 
 TICKET_COUNTS = (

@@ -5,9 +5,7 @@ from uuid import UUID
 
 from fastapi import APIRouter, Query
 
-from puddlehop.accounts.dependencies import CurrentUser
 from puddlehop.activities.dependencies import ViewerCardContext, ViewerFamily
-from puddlehop.bookings.loading import get_booking
 from puddlehop.dependencies import CurrentTime, Database
 from puddlehop.matching import alternatives, suggestions, today
 from puddlehop.matching.schemas import (
@@ -52,14 +50,4 @@ async def list_session_alternatives(
 ) -> Alternatives:
     """List up to three other activities for a full session. Distances are from its venue."""
     items = await alternatives.list_session_alternatives(database, session_id, parameters, context)
-    return Alternatives(items=items)
-
-
-@router.get("/bookings/{booking_id}/alternatives")
-async def list_booking_alternatives(
-    booking_id: UUID, user: CurrentUser, database: Database, context: ViewerCardContext
-) -> Alternatives:
-    """List up to three other activities for a cancelled booking. Distances are from its venue."""
-    booking = await get_booking(database, booking_id, user.id)
-    items = await alternatives.list_booking_alternatives(database, booking, context)
     return Alternatives(items=items)

@@ -3,9 +3,9 @@ from typing import Annotated, Self
 
 from pydantic import Field, model_validator
 
+from puddlehop.accounts.children import MAX_CHILD_COUNT
 from puddlehop.activities.opening_hours import VenueTime
 from puddlehop.activities.schemas import ActivityCard
-from puddlehop.bookings.models import MAX_QTY
 from puddlehop.errors import InvalidFieldError
 from puddlehop.geo.coordinates import Latitude, Longitude
 from puddlehop.schemas import ApiModel, RequestModel
@@ -18,11 +18,12 @@ from puddlehop.search.schemas import (
 )
 
 DEFAULT_WITHIN_HOURS = 4
+MAX_ADULT_COUNT = 10
 DEFAULT_RADIUS_OPTIONS_KM = [5.0, 10.0, 25.0, 50.0, 100.0]
 MAX_RADIUS_OPTION_COUNT = 8
 
 AdultCount = Annotated[
-    int, Field(ge=1, le=MAX_QTY, description="Counts where a ticket is for one person")
+    int, Field(ge=1, le=MAX_ADULT_COUNT, description="Counts where a ticket is for one person")
 ]
 
 
@@ -51,7 +52,9 @@ class TodayParameters(RequestModel):
 
 class AlternativeParameters(RequestModel):
     child_id: ChildIds = Field(default=[])
-    qty: int = Field(default=1, ge=1, le=MAX_QTY, description="The child count, without childId")
+    qty: int = Field(
+        default=1, ge=1, le=MAX_CHILD_COUNT, description="The child count, without childId"
+    )
 
 
 class PartyMatch(ApiModel):
