@@ -17,6 +17,7 @@ export function createFakeServices(overrides: Partial<Services> = {}): Services 
     openSocket: new FakeSocketServer().openSocket,
     subscribeToLinks: () => () => undefined,
     shareLink: async () => undefined,
+    addCalendarEvent: async () => undefined,
     reportError: console.error,
     ...overrides,
   };

@@ -1,5 +1,8 @@
+import { maybeCompleteAuthSession } from 'expo-web-browser';
+
 import { registerApp } from '../../src/registerApp';
 import { openWebSocket } from '../../src/services/socket/openWebSocket';
+import type { Services } from '../../src/services/types';
 import { getDevApiUrl } from '../getDevApiUrl';
 import { adaptBrowser } from './adaptBrowser';
 import { BrowserDatePicker } from './BrowserDatePicker';
@@ -7,8 +10,7 @@ import { createBrowserPush, shareInBrowser, subscribeToBrowserLinks } from './br
 import { browserTokenStore } from './browserTokenStore';
 import { SchematicMapView } from './map/SchematicMapView';
 
-adaptBrowser();
-registerApp({
+const services: Services = {
   apiUrl: window.puddlehopApiUrl ?? getDevApiUrl(window.location.hostname),
   tokenStore: browserTokenStore,
   appleSignIn: null,
@@ -19,6 +21,18 @@ registerApp({
   openSocket: openWebSocket,
   subscribeToLinks: subscribeToBrowserLinks,
   shareLink: shareInBrowser,
+  addCalendarEvent: async ({ title }) =>
+    window.alert(`On a phone, this adds “${title}” to the calendar.`),
   // As an uncaught error, it also fails an end-to-end test.
   reportError: (error) => window.reportError(error),
-});
+};
+
+// In the payment popup, this hands the return link to the opener, which closes the popup.
+const isPaymentPopup =
+  Boolean(window.opener) &&
+  maybeCompleteAuthSession({ skipRedirectCheck: true }).type === 'success';
+
+if (!isPaymentPopup) {
+  adaptBrowser();
+  registerApp(services);
+}

@@ -11,6 +11,7 @@ import { useTheme } from '../theme';
 import { informationScreens, profileScreens, signInScreens } from './accountScreens';
 import { activityEditorScreens } from './activityEditorScreens';
 import { businessScreens } from './businessScreens';
+import { BookingSync, bookingScreens } from './bookingScreens';
 import { collectionScreens } from './collectionScreens';
 import { deviceScreens } from './deviceScreens';
 import { activityScreens, searchScreen } from './discoveryScreens';
@@ -50,6 +51,7 @@ export function RootNavigator() {
           {isSignedIn ? profileScreens : signInScreens}
           {isSignedIn && activityEditorScreens}
           {isSignedIn && businessScreens}
+          {isSignedIn && bookingScreens}
           {informationScreens}
           {location && searchScreen}
           {activityScreens}
@@ -58,6 +60,7 @@ export function RootNavigator() {
         </Stack.Navigator>
         {isReady && <SignInNavigation />}
         {isReady && <LinkNavigation />}
+        {isReady && isSignedIn && <BookingSync />}
       </BottomSheetModalProvider>
     </NavigationContainer>
   );

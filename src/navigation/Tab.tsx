@@ -7,6 +7,7 @@ import { Icon, type IconName } from '../components/Icon';
 
 export type TabParamList = {
   Home: undefined;
+  Bookings: undefined;
   Profile: undefined;
   Dashboard: undefined;
   Activities: undefined;

@@ -3,6 +3,7 @@ import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area
 
 import { useAppMode } from '../contexts/AppModeContext';
 import { useOptionalSearchLocation } from '../contexts/SearchLocationContext';
+import { BookingsScreen } from '../screens/bookings/BookingsScreen';
 import { ProviderGate } from '../screens/business/ProviderGate';
 import { HomeScreen } from '../screens/home/HomeScreen';
 import { FirstLaunchScreen } from '../screens/location/FirstLaunchScreen';
@@ -17,6 +18,11 @@ const familyTabs = (
       name="Home"
       component={HomeScreen}
       options={createTabOptions('home-variant', 'home-variant-outline')}
+    />
+    <Tab.Screen
+      name="Bookings"
+      component={BookingsScreen}
+      options={createTabOptions('ticket-confirmation', 'ticket-confirmation-outline')}
     />
     <Tab.Screen
       name="Profile"

@@ -2,7 +2,7 @@ import type { SignInTarget } from '../hooks/useRequireSignIn';
 
 export interface LinkRoute {
   /** `id` is the path's third segment, lower-cased if it is a UUID. */
-  getTarget: (id: string) => SignInTarget;
+  getTarget: (id: string, url: string) => SignInTarget;
   /** A guest signs in first, and the target opens afterwards. */
   requiresSignIn?: boolean;
   /** Defaults to a UUID. */
@@ -17,6 +17,14 @@ export interface ResolvedLink {
 /** The route of each `/links/{kind}/{id}`, for links by scheme, by https and in notifications. */
 const LINK_ROUTES = {
   activities: { getTarget: (activityId) => ({ name: 'ActivityDetail', params: { activityId } }) },
+  bookings: {
+    // PayPal's return link has a `payment` parameter.
+    getTarget: (bookingId, url) => ({
+      name: /[?&]payment=/.test(url) ? 'Payment' : 'BookingDetail',
+      params: { bookingId },
+    }),
+    requiresSignIn: true,
+  },
   lists: { getTarget: (listId) => ({ name: 'BestOfList', params: { listId } }) },
   campaigns: { getTarget: (campaignId) => ({ name: 'Campaign', params: { campaignId } }) },
 } satisfies Record<string, LinkRoute>;
@@ -43,5 +51,5 @@ export function resolveLink(url: string): ResolvedLink | null {
   if (!idPattern.test(id)) {
     return UNKNOWN_LINK;
   }
-  return { target: getTarget(UUID_PATTERN.test(id) ? id.toLowerCase() : id), requiresSignIn };
+  return { target: getTarget(UUID_PATTERN.test(id) ? id.toLowerCase() : id, url), requiresSignIn };
 }

@@ -3,6 +3,7 @@ import type { StackScreenProps } from '@react-navigation/stack';
 import type { AccountParamList } from './accountScreens';
 import type { ActivityEditorParamList } from './activityEditorScreens';
 import type { BusinessParamList } from './businessScreens';
+import type { BookingParamList } from './bookingScreens';
 import type { CollectionParamList } from './collectionScreens';
 import type { DeviceParamList } from './deviceScreens';
 import type { DiscoveryParamList } from './discoveryScreens';
@@ -12,6 +13,7 @@ export type RootStackParamList = HomeParamList &
   AccountParamList &
   ActivityEditorParamList &
   BusinessParamList &
+  BookingParamList &
   CollectionParamList &
   DeviceParamList &
   DiscoveryParamList;

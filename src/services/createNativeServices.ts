@@ -1,5 +1,6 @@
 import { nativeAppleSignIn } from './appleSignIn/nativeAppleSignIn';
 import { secureTokenStore } from './auth/secureTokenStore';
+import { addCalendarEvent } from './calendar';
 import { NativeDatePicker } from './datePicker/NativeDatePicker';
 import { GoogleMapView } from './map/NativeMapView';
 import { createJpegPart } from './photos/createJpegPart';
@@ -22,5 +23,6 @@ export function createNativeServices(apiUrl: string): Omit<Services, 'reportErro
     openSocket: openWebSocket,
     subscribeToLinks,
     shareLink,
+    addCalendarEvent,
   };
 }

@@ -33,6 +33,9 @@ export const OFFLINE_QUERIES: OfflineQuery[] = [
     maxCount: MAX_RECENT_ACTIVITY_COUNT,
     maxPageCount: 1,
   },
+  { queryKey: getOperationKey('getBookingOverview'), maxCount: 1 },
+  { queryKey: getOperationKey('listBookings'), maxCount: 2, maxPageCount: 3 },
+  { queryKey: getOperationKey('getBooking'), maxCount: 120 },
   { queryKey: getOperationKey('getHighlights'), maxCount: 2 },
   {
     queryKey: [...getOperationKey('searchActivities'), NEARBY_KEY_SUFFIX],

@@ -2,6 +2,7 @@ import type { ComponentType } from 'react';
 
 import type { AppleSignIn } from './appleSignIn/types';
 import type { TokenStore } from './auth/tokenStore';
+import type { CalendarEvent } from './calendar';
 import type { DatePickerProps } from './datePicker/types';
 import type { MapViewProps } from './map/types';
 import type { PushService } from './push/types';
@@ -23,5 +24,6 @@ export interface Services {
   /** Reports the launch URL and each later one, once. Returns the unsubscribe function. */
   subscribeToLinks: (listener: (url: string) => void) => () => void;
   shareLink: (link: SharedLink) => Promise<void>;
+  addCalendarEvent: (event: CalendarEvent) => Promise<void>;
   reportError: (error: Error) => void;
 }

@@ -48,7 +48,9 @@ export function ActivityDetailScreen({ route }: RootScreenProps<'ActivityDetail'
           <SaveButton activity={card} />
         </>
       }
-      footer={<PriceBar activity={card} listingUrl={activity?.url} />}
+      footer={
+        <PriceBar activity={card} listingUrl={activity?.url} isBookable={activity?.isBookable} />
+      }
       onRefresh={() => Promise.all([activityQuery.refetch(), sessionsQuery.refetch()])}
     >
       <ActivityHeading activity={card} />

@@ -11,6 +11,7 @@ import { useHighlights } from '../../hooks/useCuration';
 import { useFollowDevice } from '../../hooks/useDeviceLocation';
 import { useNearbyActivities } from '../../hooks/useNearbyActivities';
 import { createStyles, spacing } from '../../theme';
+import { NextBooking } from '../bookings/components/NextBooking';
 import { OfflineShortcut } from '../recent/OfflineShortcut';
 import { Greeting } from './components/Greeting';
 import { Highlights } from './components/Highlights';
@@ -62,6 +63,7 @@ function HomeFeed() {
             <StaleDataNotice query={activitiesQuery} />
             <OfflineShortcut />
             {showsShortcuts && <QuickFilters />}
+            <NextBooking />
             <Highlights query={highlightsQuery} showsCategories={showsShortcuts} />
             {showsShortcuts && (
               <View style={styles.nearbyHeader}>

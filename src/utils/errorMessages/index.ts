@@ -2,6 +2,7 @@ import { ApiError } from '../../services/httpClient';
 import { accountErrorMessages } from './accounts';
 import { activityEditorErrorMessages } from './activityEditor';
 import { businessErrorMessages } from './business';
+import { bookingErrorMessages } from './bookings';
 import { commonErrorMessages } from './common';
 import { discoveryErrorMessages } from './discovery';
 import { photoErrorMessages } from './photos';
@@ -11,6 +12,7 @@ const errorMessages: Record<string, string> = {
   ...accountErrorMessages,
   ...activityEditorErrorMessages,
   ...businessErrorMessages,
+  ...bookingErrorMessages,
   ...discoveryErrorMessages,
   ...photoErrorMessages,
 };

@@ -6,7 +6,7 @@ import { Section } from './Section';
 import { SessionList } from './SessionList';
 
 interface ScheduleSectionProps {
-  activity: Pick<ActivityDetail, 'availability' | 'openingHours'>;
+  activity: Pick<ActivityDetail, 'id' | 'availability' | 'openingHours'> & { isBookable?: boolean };
   sessionsQuery: PagedQuery<SessionSummary>;
 }
 
@@ -16,7 +16,11 @@ export function ScheduleSection({ activity, sessionsQuery }: ScheduleSectionProp
     case 'fullyBooked':
       return (
         <Section title="Sessions">
-          <SessionList query={sessionsQuery} />
+          <SessionList
+            query={sessionsQuery}
+            activityId={activity.id}
+            isBookable={activity.isBookable}
+          />
         </Section>
       );
     case 'openNow':

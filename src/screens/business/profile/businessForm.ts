@@ -2,20 +2,10 @@ import { z } from 'zod';
 
 import type { ProviderProfile } from '../../../api';
 import { nameFormSchema } from '../../../utils/accountSchemas';
-import { formatNumber } from '../../../utils/text';
+import { createTextSchema } from '../../../utils/textSchema';
 
 export const MAX_DESCRIPTION_LENGTH = 5000;
 const MAX_NAME_LENGTH = 120;
-
-function createTextSchema(maxLength: number) {
-  return z
-    .string()
-    .trim()
-    .refine(
-      (text) => [...text].length <= maxLength,
-      `Keep it to ${formatNumber(maxLength)} characters or fewer.`,
-    );
-}
 
 /** The server validates and normalizes `phone` and `website`; its messages appear inline. */
 export const businessFormSchema = z.object({
