@@ -19,7 +19,7 @@ from puddlehop.bookings.enums import BookingStatus, CancellationReason, PaymentS
 from puddlehop.bookings.follow_ups import schedule_follow_ups
 from puddlehop.bookings.holds import build_hold, copy_children
 from puddlehop.bookings.models import Booking, Refund
-from puddlehop.bookings.schemas import NewBooking
+from puddlehop.bookings.terms import HOLD_DURATION
 
 # The nicknames of each family's children, by its display name.
 CUSTOMERS = {
@@ -96,7 +96,7 @@ class BookingSeeder:
         """Add a confirmed booking. The caller accounts for its seats."""
         age = timedelta(hours=self.random.randint(2, 120))
         paid_at = min(self.now, session.starts_at) - age
-        booking = build_hold(NewBooking(session_id=session.id, qty=qty), session, activity, paid_at)
+        booking = build_hold(session, activity, qty, paid_at, HOLD_DURATION)
         booking.user_id, booking.children = family.user.id, family.children[:qty]
         booking.status, booking.confirmed_at = BookingStatus.CONFIRMED, paid_at
         booking.note = NOTES.get(family.user.display_name, "")

@@ -106,7 +106,12 @@ async def test_overview_has_the_next_booking_and_the_payment_to_resume(
 
     overview = (await family.get("/me/booking-overview")).json()
 
-    assert overview == {"nextBooking": next_booking, "pendingBookings": [hold], "upcomingCount": 3}
+    assert overview == {
+        "nextBooking": next_booking,
+        "pendingBookings": [hold],
+        "openOffers": [],
+        "upcomingCount": 3,
+    }
 
 
 async def test_quote_counts_the_callers_own_hold_as_available(family, provider, create_session):

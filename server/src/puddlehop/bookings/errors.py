@@ -32,3 +32,11 @@ class HoldLimitError(ConflictError):
 
 class CancellationClosedError(ConflictError):
     code = "cancellation_closed"
+
+
+class BookingNotMovableError(ConflictError):
+    code = "booking_not_movable"
+
+
+class OfferClosedError(ConflictError):
+    code = "offer_closed"

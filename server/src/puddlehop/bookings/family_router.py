@@ -5,12 +5,14 @@ from fastapi import APIRouter
 
 from puddlehop.accounts.dependencies import CurrentUser
 from puddlehop.activities.dependencies import ViewerCardContext
-from puddlehop.bookings import alternatives, holds, loading, offers, transitions, views
+from puddlehop.bookings import alternatives, holds, loading, moves, terms, transitions, views
 from puddlehop.bookings.orders import create_order_if_missing
 from puddlehop.bookings.reconciliation import capture_payment
 from puddlehop.bookings.return_page import ReturnPageUrl
 from puddlehop.bookings.schemas import (
+    AttendeeDetails,
     BookingDetail,
+    BookingMove,
     BookingOverview,
     BookingPeriod,
     BookingQuote,
@@ -64,6 +66,38 @@ async def cancel_booking(
     return views.build_booking_detail(booking, now, public_url)
 
 
+@router.post("/bookings/{booking_id}/accept")
+async def accept_waitlist_offer(
+    booking_id: UUID,
+    user: CurrentUser,
+    database: Database,
+    adapters: AppAdapters,
+    public_url: PublicUrl,
+    return_page_url: ReturnPageUrl,
+    body: AttendeeDetails | None = None,
+) -> BookingDetail:
+    """Confirm a free offer, or create a paid offer's order for checkout. Safe to repeat."""
+    booking = await loading.lock_booking(database, booking_id, user.id)
+    now = adapters.clock.now()
+    await holds.accept_offer(database, booking, body, now)
+    await create_order_if_missing(database, adapters.paypal_client, booking, return_page_url, now)
+    return views.build_booking_detail(booking, now, public_url)
+
+
+@router.post("/bookings/{booking_id}/move")
+async def move_booking(
+    booking_id: UUID,
+    body: BookingMove,
+    user: CurrentUser,
+    database: Database,
+    now: CurrentTime,
+    public_url: PublicUrl,
+) -> BookingDetail:
+    """Move a confirmed booking without a new payment. After an error it keeps its seats."""
+    booking = await moves.move_booking(database, user.id, booking_id, body.session_id, now)
+    return views.build_booking_detail(booking, now, public_url)
+
+
 @router.get("/bookings")
 async def list_bookings(
     user: CurrentUser,
@@ -96,7 +130,7 @@ async def get_booking_overview(
 async def get_booking_quote(
     session_id: UUID, user: CurrentUser, database: Database, now: CurrentTime
 ) -> BookingQuote:
-    return await offers.build_quote(database, user.id, session_id, now)
+    return await terms.build_quote(database, user.id, session_id, now)
 
 
 @router.get("/bookings/{booking_id}/alternatives")

@@ -1,33 +1,35 @@
 """Creating a booking: a hold on its seats, which is confirmed at once if it is free."""
 
-from datetime import datetime
+from datetime import datetime, timedelta
 from typing import Any
 from uuid import UUID, uuid4
 
 from sqlalchemy import bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from puddlehop.accounts.models import Child, User
+from puddlehop.accounts.models import Child
 from puddlehop.activities.models import Activity, ActivitySession
 from puddlehop.activities.tickets import compute_total_cents
 from puddlehop.bookings.enums import BookingStatus, FailureReason, PaymentStatus
-from puddlehop.bookings.errors import HoldLimitError, PaymentInProgressError, PriceChangedError
-from puddlehop.bookings.loading import lock_booking
+from puddlehop.bookings.errors import (
+    HoldLimitError,
+    OfferClosedError,
+    PaymentInProgressError,
+    PriceChangedError,
+)
+from puddlehop.bookings.loading import lock_booking, lock_bookings, lock_user
 from puddlehop.bookings.models import Booking, Payment
-from puddlehop.bookings.offers import HOLD_DURATION, lock_bookable_session
 from puddlehop.bookings.reconciliation import schedule_hold_expiry
-from puddlehop.bookings.schemas import BookedChild, NewBooking
+from puddlehop.bookings.schemas import AttendeeDetails, BookedChild, NewBooking
 from puddlehop.bookings.seats import reserve_seats
+from puddlehop.bookings.terms import HOLD_DURATION, lock_bookable_session
 from puddlehop.bookings.transitions import confirm_booking, fail_booking
-from puddlehop.errors import InvalidFieldError, UnauthorizedError
+from puddlehop.errors import InvalidFieldError
 
 MAX_HOLD_COUNT = 3
 
-LOCKED_USER_ID = (
-    select(User.id).where(User.id == bindparam("user_id")).with_for_update(key_share=True)
-)
 HOLDS_AND_REPEATED_REQUEST = select(
-    Booking.id, Booking.session_id, Booking.client_request_id
+    Booking.id, Booking.session_id, Booking.client_request_id, Booking.is_waitlist_offer
 ).where(
     Booking.user_id == bindparam("user_id"),
     (Booking.status == BookingStatus.PENDING)
@@ -38,9 +40,7 @@ HOLDS_AND_REPEATED_REQUEST = select(
 async def create_booking(
     database: AsyncSession, user_id: UUID, request: NewBooking, now: datetime
 ) -> Booking:
-    # One user's requests take turns, which keeps repeats, replacements and the limit exact.
-    if await database.scalar(LOCKED_USER_ID, {"user_id": user_id}) is None:
-        raise UnauthorizedError(f"user_id={user_id} has been deleted")
+    await lock_user(database, user_id)
     parameters = {"user_id": user_id, "client_request_id": request.client_request_id}
     earlier_bookings = (await database.execute(HOLDS_AND_REPEATED_REQUEST, parameters)).all()
     for earlier in earlier_bookings:
@@ -48,15 +48,21 @@ async def create_booking(
             return await lock_booking(database, earlier.id)
 
     session, activity = await lock_bookable_session(database, request.session_id, now)
-    children = await copy_children(database, user_id, request.child_ids)
-    replaced_ids = [hold.id for hold in earlier_bookings if hold.session_id == session.id]
-    if activity.price_cents and len(earlier_bookings) - len(replaced_ids) >= MAX_HOLD_COUNT:
+    other_hold_count = sum(
+        hold.session_id != session.id and not hold.is_waitlist_offer for hold in earlier_bookings
+    )
+    if activity.price_cents and other_hold_count >= MAX_HOLD_COUNT:
         raise HoldLimitError(f"an account has at most {MAX_HOLD_COUNT} unpaid holds")
-    for hold_id in replaced_ids:
-        await replace_hold(database, hold_id, now)
+    booking = build_hold(session, activity, request.qty, now, HOLD_DURATION)
+    if request.expected_total_cents not in (None, booking.total_cents):
+        raise PriceChangedError(
+            f"expectedTotalCents={request.expected_total_cents} differs from {booking.total_cents}"
+        )
+    booking.user_id, booking.client_request_id = user_id, request.client_request_id
+    await apply_attendee_details(database, booking, request)
+    replaced_ids = [hold.id for hold in earlier_bookings if hold.session_id == session.id]
+    await replace_holds(database, replaced_ids, now)
 
-    booking = build_hold(request, session, activity, now)
-    booking.user_id, booking.children = user_id, children
     database.add(booking)
     if booking.payment:
         schedule_hold_expiry(database, booking)
@@ -67,41 +73,57 @@ async def create_booking(
 
 
 def build_hold(
-    request: NewBooking, session: ActivitySession, activity: Activity, now: datetime
+    session: ActivitySession, activity: Activity, qty: int, now: datetime, duration: timedelta
 ) -> Booking:
-    total_cents = compute_total_cents(activity, request.qty)
-    if request.expected_total_cents not in (None, total_cents):
-        raise PriceChangedError(
-            f"expectedTotalCents={request.expected_total_cents} differs from {total_cents}"
-        )
+    total_cents = compute_total_cents(activity, qty)
     return Booking(
         id=uuid4(),
         session=session,
         activity=activity,
-        client_request_id=request.client_request_id,
         status=BookingStatus.PENDING,
-        qty=request.qty,
+        qty=qty,
         total_cents=total_cents,
         currency=activity.currency,
-        phone=request.phone,
-        note=request.note,
         created_at=now,
-        hold_expires_at=min(now + HOLD_DURATION, session.starts_at),
+        hold_expires_at=min(now + duration, session.starts_at),
         payment=Payment(status=PaymentStatus.AWAITING_APPROVAL) if total_cents else None,
         refund=None,
     )
 
 
-async def replace_hold(database: AsyncSession, hold_id: UUID, now: datetime) -> None:
-    hold = await lock_booking(database, hold_id)
-    # A hold that was confirmed a moment ago is refused too, or the family would pay twice.
-    if hold.has_unresolved_capture or hold.status is BookingStatus.CONFIRMED:
-        raise PaymentInProgressError(f"booking_id={hold_id} is being paid for")
-    await fail_booking(database, hold, FailureReason.REPLACED, now)
+async def replace_holds(database: AsyncSession, hold_ids: list[UUID], now: datetime) -> None:
+    if not hold_ids:
+        return
+    for hold in await lock_bookings(database, Booking.id.in_(hold_ids)):
+        # A hold that was confirmed a moment ago is refused too, or the family would pay twice.
+        if hold.has_unresolved_capture or hold.status is BookingStatus.CONFIRMED:
+            raise PaymentInProgressError(f"booking_id={hold.id} is being paid for")
+        await fail_booking(database, hold, FailureReason.REPLACED, now)
+
+
+async def accept_offer(
+    database: AsyncSession, booking: Booking, details: AttendeeDetails | None, now: datetime
+) -> None:
+    """Store `details` on the locked offer, and confirm it if it is free."""
+    if booking.is_waitlist_offer and booking.status is BookingStatus.CONFIRMED:
+        return
+    if not (booking.is_waitlist_offer and booking.has_valid_hold(now)):
+        raise OfferClosedError(f"booking_id={booking.id} is not an offer, or has ended")
+    if details:
+        await apply_attendee_details(database, booking, details)
+    if booking.payment is None:
+        await confirm_booking(database, booking, now)
+
+
+async def apply_attendee_details(
+    database: AsyncSession, booking: Booking, details: AttendeeDetails
+) -> None:
+    booking.children = await copy_children(database, booking.user_id, details.child_ids)
+    booking.phone, booking.note = details.phone, details.note
 
 
 async def copy_children(
-    database: AsyncSession, user_id: UUID, child_ids: list[UUID]
+    database: AsyncSession, user_id: UUID | None, child_ids: list[UUID]
 ) -> list[dict[str, Any]]:
     if not child_ids:
         return []

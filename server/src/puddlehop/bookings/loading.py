@@ -11,9 +11,11 @@ from sqlalchemy import ColumnElement, bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import contains_eager, joinedload
 
+from puddlehop.accounts.models import User
 from puddlehop.activities.models import Activity, ActivitySession
 from puddlehop.bookings.errors import BookingNotFoundError
 from puddlehop.bookings.models import Booking
+from puddlehop.errors import UnauthorizedError
 
 BOOKINGS = (
     select(Booking)
@@ -30,6 +32,15 @@ BOOKINGS = (
 LOCKED_IDS = select(Booking.id).with_for_update(key_share=True, of=Booking)
 BOOKING_BY_ID = BOOKINGS.where(Booking.id == bindparam("id"))
 LOCKED_ID_BY_ID = LOCKED_IDS.where(Booking.id == bindparam("id"))
+LOCKED_USER_ID = (
+    select(User.id).where(User.id == bindparam("user_id")).with_for_update(key_share=True)
+)
+
+
+async def lock_user(database: AsyncSession, user_id: UUID) -> None:
+    """Serialise one user's requests, which keeps repeats, replacements and limits exact."""
+    if await database.scalar(LOCKED_USER_ID, {"user_id": user_id}) is None:
+        raise UnauthorizedError(f"user_id={user_id} has been deleted")
 
 
 async def get_booking(

@@ -3,7 +3,7 @@ from decimal import Decimal
 from typing import Any
 from uuid import UUID, uuid4
 
-from sqlalchemy import CheckConstraint, ForeignKey, Index, UniqueConstraint, text
+from sqlalchemy import CheckConstraint, ForeignKey, Index, UniqueConstraint, false, text
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
@@ -77,6 +77,7 @@ class Booking(Base):
     session_id: Mapped[UUID] = mapped_column(ForeignKey("activity_sessions.id"), index=True)
     activity_id: Mapped[UUID] = mapped_column(ForeignKey("activities.id"), index=True)
     client_request_id: Mapped[UUID | None]
+    is_waitlist_offer: Mapped[bool] = mapped_column(default=False, server_default=false())
     status: Mapped[BookingStatus]
     qty: Mapped[int]
     total_cents: Mapped[int]
@@ -111,6 +112,12 @@ class Booking(Base):
     def is_charged(self) -> bool:
         return self.payment is not None and self.payment.status is PaymentStatus.CAPTURED
 
+    @property
+    def is_open_offer(self) -> bool:
+        """Accepting an offer confirms it if it is free, and otherwise creates its order."""
+        has_order = self.payment is not None and self.payment.order_id is not None
+        return self.is_waitlist_offer and self.status is BookingStatus.PENDING and not has_order
+
     def has_valid_hold(self, now: datetime) -> bool:
         # The session's start counts as well, because it can move while the seats are held.
         deadline = min(self.hold_expires_at, self.session.starts_at)
@@ -118,3 +125,6 @@ class Booking(Base):
 
     def is_cancellable(self, now: datetime) -> bool:
         return self.status in ACTIVE_STATUSES and now < self.session.starts_at
+
+    def is_movable(self, now: datetime) -> bool:
+        return self.status is BookingStatus.CONFIRMED and now < self.session.starts_at

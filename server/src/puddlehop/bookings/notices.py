@@ -7,6 +7,7 @@ from babel.lists import format_list
 from babel.numbers import format_currency
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from puddlehop.activities.models import Activity, ActivitySession
 from puddlehop.activities.prices import convert_to_major_units
 from puddlehop.bookings.enums import CancellationReason
 from puddlehop.bookings.models import Booking
@@ -17,9 +18,12 @@ from puddlehop.notifications.service import notify_user
 LOCALE = "en_US"
 
 
+def format_session_start(session: ActivitySession, activity: Activity) -> str:
+    return format_datetime(session.starts_at, "EEE, MMM d 'at' h:mm a", activity.venue_zone, LOCALE)
+
+
 def format_start(booking: Booking) -> str:
-    zone = booking.activity.venue_zone
-    return format_datetime(booking.session.starts_at, "EEE, MMM d 'at' h:mm a", zone, LOCALE)
+    return format_session_start(booking.session, booking.activity)
 
 
 def describe_tickets(booking: Booking) -> str:
@@ -70,6 +74,19 @@ def notify_family(
 def notify_confirmation(database: AsyncSession, booking: Booking) -> None:
     receipt = f"You paid {format_charge(booking)} with PayPal." if booking.is_charged else ""
     notify_family(database, booking, "Booking confirmed", describe_visit(booking), receipt)
+
+
+def notify_offer(database: AsyncSession, booking: Booking) -> None:
+    zone = booking.activity.venue_zone
+    deadline = format_datetime(booking.hold_expires_at, "h:mm a", zone, LOCALE)
+    action = f"Pay {format_charge(booking)}" if booking.payment else "Accept"
+    summary = f"We’re holding {describe_tickets(booking)}."
+    notify_family(database, booking, "A spot opened up", summary, f"{action} by {deadline} to go.")
+
+
+def notify_move(database: AsyncSession, booking: Booking, previous_start: str) -> None:
+    summary = f"You now have {describe_visit(booking)}"
+    notify_family(database, booking, "Booking moved", summary, f"It was on {previous_start}.")
 
 
 def notify_failure(database: AsyncSession, booking: Booking) -> None:

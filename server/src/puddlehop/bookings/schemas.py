@@ -1,6 +1,7 @@
 from datetime import datetime
 from decimal import Decimal
 from enum import StrEnum
+from typing import Annotated
 from uuid import UUID
 
 from pydantic import Field
@@ -13,19 +14,30 @@ from puddlehop.schemas import ApiModel, RequestModel
 
 MAX_NOTE_LENGTH = 1000
 
+TicketCount = Annotated[int, Field(ge=1, le=MAX_QTY, strict=True)]
 
-class NewBooking(RequestModel):
-    session_id: UUID
-    qty: int = Field(ge=1, le=MAX_QTY, strict=True)
-    client_request_id: UUID | None = Field(
-        default=None, description="A repeat returns the booking of the first request"
-    )
+
+class AttendeeDetails(RequestModel):
+    """What the family tells the provider."""
+
     child_ids: list[UUID] = Field(default_factory=list, max_length=MAX_CHILD_COUNT)
     phone: Phone = None
     note: str = Field(default="", max_length=MAX_NOTE_LENGTH)
+
+
+class NewBooking(AttendeeDetails):
+    session_id: UUID
+    qty: TicketCount
+    client_request_id: UUID | None = Field(
+        default=None, description="A repeat returns the booking of the first request"
+    )
     expected_total_cents: int | None = Field(
         default=None, description="The total on screen; any other total gets 409 price_changed"
     )
+
+
+class BookingMove(RequestModel):
+    session_id: UUID = Field(description="Another session of the same activity")
 
 
 class BookingPeriod(StrEnum):
@@ -98,12 +110,16 @@ class BookingDetail(ApiModel):
     cancellation_message: str = Field(description="From the provider; may be empty")
     cancellable_until: datetime | None = Field(description="Null if it cannot be cancelled now")
     is_cancellable: bool
+    is_movable: bool
+    is_waitlist_offer: bool = Field(description="It came from a waitlist, whatever its status")
+    is_open_offer: bool = Field(description="The family has yet to accept it, or cancel to decline")
     checked_in_at: datetime | None
 
 
 class BookingOverview(ApiModel):
     next_booking: BookingDetail | None = Field(description="The next one that is confirmed")
     pending_bookings: list[BookingDetail] = Field(description="Payments to resume, newest first")
+    open_offers: list[BookingDetail] = Field(description="Waitlist offers to answer, newest first")
     upcoming_count: int = Field(description="Pending and confirmed bookings that have not ended")
 
 

@@ -79,6 +79,8 @@ def build_booking_detail(booking: Booking, now: datetime, public_url: str) -> Bo
         refunded_at=refund.completed_at if refund else None,
         cancellable_until=starts_at if booking.is_cancellable(now) else None,
         is_cancellable=booking.is_cancellable(now),
+        is_movable=booking.is_movable(now),
+        is_open_offer=booking.is_open_offer,
     )
 
 
@@ -137,9 +139,11 @@ async def load_overview(
         BOOKINGS.where(is_own, is_shown).order_by(Booking.created_at.desc(), Booking.id)
     )
     details = [build_booking_detail(booking, now, public_url) for booking in bookings]
+    holds = [each for each in details if each.status == BookingStatus.PENDING]
     counts = await database.scalars(select(func.count()).select_from(upcoming_ids.subquery()))
     return BookingOverview(
         next_booking=next((each for each in details if each.status != BookingStatus.PENDING), None),
-        pending_bookings=[each for each in details if each.status == BookingStatus.PENDING],
+        pending_bookings=[each for each in holds if not each.is_open_offer],
+        open_offers=[each for each in holds if each.is_open_offer],
         upcoming_count=counts.one(),
     )

@@ -46,6 +46,15 @@ class JobContext:
 JobHandler = Callable[[JobContext, PayloadT], Awaitable[None]]
 
 
+def enqueue_job(
+    database: AsyncSession, name: str, payload: BaseModel, run_at: datetime = IMMEDIATELY
+) -> None:
+    """Add the job to the caller's transaction, so that it exists only if that commits."""
+    database.add(Job(name=name, payload=payload.model_dump(mode="json"), run_at=run_at))
+    if run_at == IMMEDIATELY:
+        database.info[HAS_DUE_JOB] = True
+
+
 @dataclass(frozen=True)
 class JobDefinition(Generic[PayloadT]):
     name: str
@@ -56,10 +65,7 @@ class JobDefinition(Generic[PayloadT]):
     def enqueue(
         self, database: AsyncSession, payload: PayloadT, run_at: datetime = IMMEDIATELY
     ) -> None:
-        """Add the job to the caller's transaction, so that it exists only if that commits."""
-        database.add(Job(name=self.name, payload=payload.model_dump(mode="json"), run_at=run_at))
-        if run_at == IMMEDIATELY:
-            database.info[HAS_DUE_JOB] = True
+        enqueue_job(database, self.name, payload, run_at)
 
 
 JOB_DEFINITIONS: dict[str, JobDefinition[Any]] = {}

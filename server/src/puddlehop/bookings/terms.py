@@ -13,6 +13,7 @@ from puddlehop.bookings.enums import BookingStatus
 from puddlehop.bookings.errors import SessionNotBookableError
 from puddlehop.bookings.models import MAX_QTY, Booking
 from puddlehop.bookings.schemas import BookingQuote, TicketOption
+from puddlehop.bookings.seats import count_available_seats
 from puddlehop.errors import NotFoundError
 
 HOLD_DURATION = timedelta(minutes=15)
@@ -43,7 +44,7 @@ async def build_quote(
             Booking.status == BookingStatus.PENDING,
         )
     )
-    max_qty = min(MAX_QTY, session.capacity - session.booked + (own_seat_count or 0))
+    max_qty = min(MAX_QTY, await count_available_seats(database, session, own_seat_count or 0))
     return BookingQuote(
         price_cents=activity.price_cents,
         currency=activity.currency,

@@ -1,0 +1,29 @@
+"""Enqueueing the job that makes offers.
+
+It is enqueued by name, because its handler imports the booking code that imports this module.
+"""
+
+from collections.abc import Collection
+from uuid import UUID
+
+from pydantic import BaseModel
+from sqlalchemy import select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from puddlehop.jobs.definitions import enqueue_job
+from puddlehop.waitlists.models import WaitlistEntry
+
+OFFER_JOB_NAME = "offer_waitlist_seats"
+
+
+class WaitlistPayload(BaseModel):
+    session_id: UUID
+
+
+async def schedule_offers(database: AsyncSession, session_ids: Collection[UUID]) -> None:
+    """Call this after the locked sessions gain free seats."""
+    waitlisted_ids = await database.scalars(
+        select(WaitlistEntry.session_id).where(WaitlistEntry.session_id.in_(session_ids)).distinct()
+    )
+    for session_id in waitlisted_ids:
+        enqueue_job(database, OFFER_JOB_NAME, WaitlistPayload(session_id=session_id))
