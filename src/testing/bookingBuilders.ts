@@ -41,6 +41,9 @@ export function buildBooking(overrides: Partial<BookingDetail> = {}): BookingDet
     cancellationMessage: '',
     cancellableUntil: startsAt,
     isCancellable: true,
+    isMovable: true,
+    isWaitlistOffer: false,
+    isOpenOffer: false,
     checkedInAt: null,
     ...overrides,
   };
