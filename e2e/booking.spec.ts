@@ -1,3 +1,5 @@
+import { addDays } from 'date-fns';
+
 import { openTab, signInByEmail } from './support/accounts';
 import {
   advanceClock,
@@ -120,6 +122,29 @@ test('a free booking is confirmed without PayPal', async ({ api, page, signIn })
     paymentOrderId: null,
     note: 'Nut allergy',
   });
+});
+
+test('a double tap books once', async ({ api, page, signIn }) => {
+  await signIn();
+  const { activityId } = await createBookableSession(api, { priceCents: 0 });
+  await openBookingScreen(page, activityId);
+
+  await page.getByRole('button', { name: 'Confirm free booking' }).dblclick();
+
+  await expect(page.getByText(CONFIRMED_TITLE)).toBeVisible();
+  expect(await getSessions(api, activityId)).toMatchObject([{ booked: 1 }]);
+});
+
+test('a session tile opens Booking on that session', async ({ api, page, signIn }) => {
+  await signIn();
+  const { activityId } = await createBookableSession(api);
+  const startsAt = addDays(new Date(), 40).toISOString();
+  await api.post('/dev/sessions', { data: { activityId, startsAt, capacity: 7 } });
+  await page.goto(`/links/activities/${activityId}`);
+
+  await page.getByRole('button', { name: /7 seats left/ }).click();
+
+  await expect(page.getByRole('radio', { name: /7 seats left/ })).toBeChecked();
 });
 
 test('a guest who presses Book signs in and continues', async ({ api, page }) => {

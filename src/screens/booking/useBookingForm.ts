@@ -40,12 +40,16 @@ export function useBookingForm(initialSessionId: string) {
         qty: option.qty,
         expectedTotalCents: option.totalCents,
       });
-      navigation.dispatch(StackActions.replace('Payment', { bookingId, approvalUrl }));
+      // After a double tap or Back, `replace` would remove whichever screen is on top by now.
+      if (navigation.isFocused()) {
+        navigation.dispatch(StackActions.replace('Payment', { bookingId, approvalUrl }));
+      }
     },
   });
 
   return {
     form,
+    submitError: createMutation.variables?.sessionId === sessionId ? form.submitError : undefined,
     quoteQuery,
     option,
     canSubmit: option !== undefined && quoteQuery.isSuccess && !quoteQuery.isPlaceholderData,

@@ -85,5 +85,5 @@ function BookingList({ period }: { period: BookingPeriod }) {
 }
 
 const styles = StyleSheet.create({
-  periods: { marginHorizontal: spacing.gutter },
+  periods: { marginHorizontal: spacing.gutter, marginVertical: spacing.xs },
 });

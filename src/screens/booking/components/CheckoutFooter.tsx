@@ -12,7 +12,7 @@ interface CheckoutFooterProps {
 }
 
 export function CheckoutFooter({ state, listedPriceCents }: CheckoutFooterProps) {
-  const { form, quoteQuery, canSubmit } = state;
+  const { form, quoteQuery, canSubmit, submitError } = state;
   const quote = quoteQuery.data;
   const isFree = (quote?.priceCents ?? listedPriceCents) === 0;
   // The fields are at the end of the form, so their error is usually scrolled out of view.
@@ -25,7 +25,7 @@ export function CheckoutFooter({ state, listedPriceCents }: CheckoutFooterProps)
       {fieldError ? (
         <Notice tone="error" message={fieldError} />
       ) : (
-        <FormError error={form.submitError} />
+        <FormError error={submitError} />
       )}
       {quote && !isFree && (
         <Text variant="caption" color="textSecondary" align="center">

@@ -1,5 +1,6 @@
 import { useEffect } from 'react';
 
+import type { BookingDetail } from '../../../api';
 import { Card } from '../../../components/Card';
 import { EmptyState } from '../../../components/EmptyState';
 import { QueryNotice } from '../../../components/QueryNotice';
@@ -17,6 +18,14 @@ import { PaymentWait } from './PaymentWait';
 
 interface PaymentResultProps {
   bookingId: string;
+}
+
+function getImage({ status, paymentProgress }: BookingDetail): number {
+  if (status === 'confirmed') {
+    return stateImages.bookingConfirmed;
+  }
+  const isUnderReview = status === 'pending' && paymentProgress === 'underReview';
+  return isUnderReview ? stateImages.noBookings : stateImages.bookingFailed;
 }
 
 export function PaymentResult({ bookingId }: PaymentResultProps) {
@@ -48,12 +57,7 @@ export function PaymentResult({ bookingId }: PaymentResultProps) {
       scrollable
       footer={<PaymentResultActions booking={booking} />}
     >
-      <EmptyState
-        compact
-        image={isConfirmed ? stateImages.bookingConfirmed : stateImages.bookingFailed}
-        title={title}
-        message={message}
-      />
+      <EmptyState compact image={getImage(booking)} title={title} message={message} />
       <Card>
         <BookingSummary booking={booking} />
       </Card>

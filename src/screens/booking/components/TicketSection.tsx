@@ -48,7 +48,7 @@ export function TicketSection({ state, ticketCovers }: TicketSectionProps) {
             <Text weight="semibold">Tickets</Text>
             {ticketCovers ? (
               <Text variant="caption" color="textSecondary">
-                One covers: {ticketCovers}
+                Each covers: {ticketCovers}
               </Text>
             ) : null}
           </View>

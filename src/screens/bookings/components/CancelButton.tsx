@@ -19,7 +19,7 @@ function describeConsequences(booking: Booking): string {
   }
   return booking.paymentProgress === 'paid'
     ? `${release} We’ll refund ${formatTotal(booking)} through PayPal.`
-    : `${release} There will be nothing to pay.`;
+    : `${release} Anything PayPal has taken will be refunded.`;
 }
 
 export function CancelButton({ booking, ...buttonProps }: CancelButtonProps) {

@@ -39,5 +39,5 @@ export function HoldActions({ booking, compact }: HoldActionsProps) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  button: { flexGrow: 1 },
+  button: { flexGrow: 1, minWidth: '45%' },
 });
