@@ -116,6 +116,15 @@ test('a payment under review', async ({ api, capture, page, signIn }) => {
   await capture('under-review');
 });
 
+test('a declined payment', async ({ api, capture, page, signIn }) => {
+  const booking = await holdSeat(api, await signIn(), (await createBookableSession(api)).sessionId);
+  await approveOrder(api, booking);
+  await api.post('/dev/paypal/faults', { data: { operation: 'capture', fault: 'declined' } });
+  await page.goto('/');
+  await page.getByText('Payment declined').waitFor();
+  await capture('declined');
+});
+
 test('an unreachable server, then an expired hold', async ({ api, capture, page, signIn }) => {
   await holdSeat(api, await signIn(), (await createBookableSession(api)).sessionId);
   await page.route(CAPTURE_REQUEST, (route) => route.abort());
