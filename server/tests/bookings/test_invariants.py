@@ -35,11 +35,14 @@ ACTIONS = st.one_of(
 )
 # The actions of one step run concurrently.
 HISTORIES = st.lists(st.lists(ACTIONS, min_size=1, max_size=3), min_size=8, max_size=16)
+# The step in which the provider cancels the session. It is late, since no booking can follow it.
+CANCELLATION_INDEXES = st.none() | st.integers(4, 7)
 
 
 @dataclass
 class Simulation:
     app: object
+    provider: object
     families: list
     session: ActivitySession
     send_webhook: object
@@ -88,6 +91,11 @@ class Simulation:
         self.add_fault(Operation.REFUND, fault)
         await self.post_to_booking(index, "cancel")
 
+    async def cancel_session(self):
+        path = f"/sessions/{self.session.id}/cancel"
+        response = await self.provider.post(path, json={"reason": "Rain"})
+        assert response.status_code in (204, 409)
+
     async def deliver_webhook(self, index, is_approval):
         if order := self.find_order(index):
             order.approve()
@@ -129,9 +137,10 @@ async def load_bookings(database, session):
 
 async def check_seats(database, session):
     bookings = await load_bookings(database, session)
-    booked = await database.scalar(select(ActivitySession.booked).filter_by(id=session.id))
+    columns = select(ActivitySession.booked, ActivitySession.cancelled_at).filter_by(id=session.id)
+    booked, cancelled_at = (await database.execute(columns)).one()
     assert booked == sum(each.qty for each in bookings if each.status in ACTIVE_STATUSES)
-    assert booked <= session.capacity
+    assert booked <= (0 if cancelled_at else session.capacity)
 
 
 async def check_money(database, session, paypal):
@@ -152,16 +161,26 @@ async def check_money(database, session, paypal):
 
 
 @settings(max_examples=25, suppress_health_check=[HealthCheck.function_scoped_fixture])
-@given(history=HISTORIES)
+@given(history=HISTORIES, cancellation_index=CANCELLATION_INDEXES)
 async def test_money_and_seats_agree_after_any_history(
-    app, database, clock, create_user_client, create_session, send_webhook, run_during, history
+    app,
+    database,
+    clock,
+    provider,
+    create_user_client,
+    create_session,
+    send_webhook,
+    run_during,
+    history,
+    cancellation_index,
 ):
     families = [await create_user_client() for _ in range(FAMILY_COUNT)]
     session = await create_session(capacity=7, starts_at=clock.now() + timedelta(days=4))
-    simulation = Simulation(app, families, session, send_webhook, run_during)
+    simulation = Simulation(app, provider, families, session, send_webhook, run_during)
 
-    for actions in history:
-        await asyncio.gather(*(simulation.run_action(*action) for action in actions))
+    for step_index, actions in enumerate(history):
+        step = [*actions, ("cancel_session",)] if step_index == cancellation_index else actions
+        await asyncio.gather(*(simulation.run_action(*action) for action in step))
         await check_seats(database, session)
     await simulation.finish_jobs(database)
 

@@ -101,7 +101,7 @@ async def test_pages_list_each_session_once(provider, sell_tickets, clock):
     first_page = await list_session_earnings(provider)
     last_page = await list_session_earnings(provider, cursor=first_page["nextCursor"])
 
-    listed_ids = [item["sessionId"] for item in first_page["items"] + last_page["items"]]
+    listed_ids = [item["id"] for item in first_page["items"] + last_page["items"]]
     assert sorted(listed_ids) == sorted(expected_ids)
 
 

@@ -2,6 +2,7 @@ from datetime import timedelta
 
 import pytest
 
+from dev.factories import CHICAGO
 from tests.bookings.steps import cancel_booking, create_booking
 
 NEW_TIMES = {"startTime": "14:00", "endTime": "15:30"}
@@ -69,3 +70,14 @@ async def test_new_address_skips_finished_sessions(
     response = await provider.patch(f"/activities/{free_session.activity_id}", json=NEW_ADDRESS)
 
     assert (response.status_code, sent_emails) == (200, [])
+
+
+@pytest.mark.parametrize(("lat_shift", "expected_count"), [(0.0005, 0), (0.01, 1)])
+async def test_pin_is_a_new_location_from_200_metres(
+    provider, free_session, booking, sent_emails, lat_shift, expected_count
+):
+    position = {"lat": CHICAGO.lat + lat_shift, "lng": CHICAGO.lng}
+
+    await provider.patch(f"/activities/{free_session.activity_id}", json=position)
+
+    assert len(sent_emails) == expected_count

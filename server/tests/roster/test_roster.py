@@ -15,14 +15,16 @@ def build_check_in_path(session, booking):
 
 async def test_entry_has_what_the_booking_includes(provider, create_user_client, factory, session):
     family = await create_user_client(display_name="Sofia Reyes")
-    child = await factory.create_child(family.user_id, nickname="Mateo")
+    child = await factory.create_child(
+        family.user_id, nickname="Mateo", birth_year=2022, birth_month=8
+    )
     details = {"childIds": [str(child.id)], "phone": "555-0100", "note": "Peanut allergy"}
     await create_paid_booking(family, session, qty=2, **details)
 
     [entry] = (await get_roster(provider, session))["entries"]
 
     assert entry["family"]["displayName"] == "Sofia Reyes"
-    assert [child["nickname"] for child in entry["children"]] == ["Mateo"]
+    assert entry["children"] == [{"nickname": "Mateo", "ageMonths": 53}]
     assert (entry["qty"], entry["phone"], entry["note"]) == (2, "555-0100", "Peanut allergy")
 
 

@@ -43,7 +43,7 @@ class SessionAmount(ApiModel):
 
 
 class SessionEarnings(ApiModel):
-    session_id: UUID
+    id: UUID = Field(description="The session's")
     activity_title: str
     starts_at: datetime = Field(description="With the venue's offset")
     booked: int

@@ -42,7 +42,7 @@ async def list_session_earnings(
         amounts[row.session_id].append(SessionAmount.model_validate(row))
     items = [
         SessionEarnings(
-            session_id=session.id,
+            id=session.id,
             activity_title=activity.title,
             starts_at=session.starts_at.astimezone(activity.venue_zone),
             booked=session.booked,

@@ -25,7 +25,7 @@ from puddlehop.publishing.change_notices import notify_address_change
 from puddlehop.publishing.completeness import complete_activity
 from puddlehop.publishing.errors import ActivityHasSessionsError
 from puddlehop.publishing.session_editing import move_sessions_to_zone
-from puddlehop.publishing.venues import choose_time_zone, get_position
+from puddlehop.publishing.venues import choose_time_zone, get_position, has_pin_moved
 
 # The request fields that are stored as they are, in the column of the same name.
 VERBATIM_FIELDS = {
@@ -100,7 +100,7 @@ async def update_activity(
 
     if previous_zone and previous_zone != activity.time_zone:
         await move_sessions_to_zone(database, activity, ZoneInfo(previous_zone), now)
-    if activity.address != previous_address or get_position(activity) != previous_position:
+    if activity.address != previous_address or has_pin_moved(activity, previous_position):
         await notify_address_change(database, activity.id, now)
 
 

@@ -5,17 +5,26 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from puddlehop.activities.models import Activity
 from puddlehop.errors import InvalidFieldError
-from puddlehop.geo.coordinates import Coordinates
+from puddlehop.geo.coordinates import Coordinates, compute_distance_km
 from puddlehop.geo.nearest import get_time_zone
 from puddlehop.publishing.activity_schemas import ActivityChanges
 
 DATABASE_TIME_ZONES = table("pg_timezone_names", column("name"))
+# A shorter move refines the pin within one venue.
+MIN_MOVE_KM = 0.2
 
 
 def get_position(activity: Activity) -> Coordinates | None:
     if activity.lat is None or activity.lng is None:
         return None
     return Coordinates(activity.lat, activity.lng)
+
+
+def has_pin_moved(activity: Activity, previous_position: Coordinates | None) -> bool:
+    position = get_position(activity)
+    if position is None or previous_position is None:
+        return False
+    return compute_distance_km(previous_position, position) >= MIN_MOVE_KM
 
 
 async def check_database_time_zone(database: AsyncSession, name: str) -> None:

@@ -4,10 +4,14 @@ from uuid import UUID
 from pydantic import Field
 
 from puddlehop.accounts.schemas import PublicUser
-from puddlehop.bookings.schemas import BookedChild
 from puddlehop.earnings.schemas import Money
 from puddlehop.publishing.session_schemas import ManagedSession
 from puddlehop.schemas import ApiModel
+
+
+class RosterChild(ApiModel):
+    nickname: str
+    age_months: int = Field(description="On the session's date; an estimate without a birth month")
 
 
 class RosterEntry(ApiModel):
@@ -16,7 +20,7 @@ class RosterEntry(ApiModel):
     booking_id: UUID
     family: PublicUser | None = Field(description="Null after the account is deleted")
     qty: int
-    children: list[BookedChild]
+    children: list[RosterChild]
     phone: str | None
     note: str
     checked_in_at: datetime | None

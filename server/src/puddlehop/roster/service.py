@@ -2,30 +2,39 @@
 
 from collections import Counter
 from collections.abc import Iterable
-from datetime import datetime
+from datetime import date, datetime
 from uuid import UUID
 
 from sqlalchemy import func, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from puddlehop.accounts.models import User
+from puddlehop.accounts.models import Child, User
 from puddlehop.accounts.users import build_public_user
+from puddlehop.activities.fit import compute_age_months
 from puddlehop.activities.models import Activity, ActivitySession
 from puddlehop.bookings.enums import ACTIVE_STATUSES, BookingStatus
 from puddlehop.bookings.errors import BookingNotFoundError
 from puddlehop.bookings.models import Booking
+from puddlehop.bookings.schemas import BookedChild
 from puddlehop.earnings.schemas import Money
 from puddlehop.publishing.context import ViewContext
 from puddlehop.publishing.session_views import build_managed_session
-from puddlehop.roster.schemas import Roster, RosterEntry
+from puddlehop.roster.schemas import Roster, RosterChild, RosterEntry
 
 
-def build_entry(booking: Booking, user: User | None, public_url: str) -> RosterEntry:
+def build_child(child: BookedChild, day: date) -> RosterChild:
+    ages = compute_age_months(
+        Child(birth_year=child.birth_year, birth_month=child.birth_month), day
+    )
+    return RosterChild(nickname=child.nickname, age_months=(ages.first + ages.last) // 2)
+
+
+def build_entry(booking: Booking, user: User | None, day: date, public_url: str) -> RosterEntry:
     return RosterEntry(
         booking_id=booking.id,
         family=build_public_user(user, public_url) if user else None,
         qty=booking.qty,
-        children=booking.children,
+        children=[build_child(BookedChild(**child), day) for child in booking.children],
         phone=booking.phone,
         note=booking.note,
         checked_in_at=booking.checked_in_at,
@@ -50,10 +59,11 @@ async def load_roster(context: ViewContext, session: ActivitySession, activity: 
     users_by_booking = dict(result.all())
     confirmed = [each for each in users_by_booking if each.status is BookingStatus.CONFIRMED]
     holds = [each for each in users_by_booking if each.status is BookingStatus.PENDING]
+    day = session.starts_at.astimezone(activity.venue_zone).date()
     return Roster(
         session=build_managed_session(context, session, activity),
         entries=[
-            build_entry(booking, users_by_booking[booking], context.public_url)
+            build_entry(booking, users_by_booking[booking], day, context.public_url)
             for booking in confirmed
         ],
         family_count=len({booking.user_id or booking.id for booking in confirmed}),
