@@ -1,0 +1,81 @@
+import { useNavigation } from '@react-navigation/native';
+import { useQueryClient } from '@tanstack/react-query';
+import { StyleSheet, View } from 'react-native';
+
+import { Button } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
+import { GuestState } from '../../components/GuestState';
+import { PagedList } from '../../components/PagedList';
+import { Screen } from '../../components/Screen';
+import { useAppMode } from '../../contexts/AppModeContext';
+import { useAuth } from '../../contexts/AuthContext';
+import { refreshInbox, useConversations, useUnreadTotal } from '../../hooks/useConversations';
+import { spacing, stateImages } from '../../theme';
+import { formatCount } from '../../utils/text';
+import { ConversationRow } from './components/ConversationRow';
+
+export function MessagesScreen() {
+  const { isSignedIn } = useAuth();
+  const unreadCount = useUnreadTotal();
+  const subtitle = unreadCount > 0 ? formatCount(unreadCount, 'unread message') : 'Keep in touch';
+
+  return (
+    <Screen largeTitle title="Messages" subtitle={subtitle} scrollable={!isSignedIn}>
+      {isSignedIn ? (
+        <ConversationList />
+      ) : (
+        <GuestState
+          image={stateImages.noMessages}
+          title="Chat with other families"
+          message="Sign in to swap ideas, arrange play dates and ask providers a question."
+        />
+      )}
+    </Screen>
+  );
+}
+
+function ConversationList() {
+  const queryClient = useQueryClient();
+
+  return (
+    <PagedList
+      query={useConversations()}
+      renderItem={(conversation) => <ConversationRow conversation={conversation} />}
+      ItemSeparatorComponent={RowGap}
+      emptyState={<NoConversations />}
+      offlineMessage="New messages will arrive when you’re connected again."
+      onRefresh={() => refreshInbox(queryClient)}
+    />
+  );
+}
+
+function NoConversations() {
+  const navigation = useNavigation();
+  const isProvider = useAppMode().mode === 'provider';
+
+  return (
+    <EmptyState
+      image={stateImages.noMessages}
+      title="No messages yet"
+      message={
+        isProvider
+          ? 'Questions from families arrive here. You can also write to families who have booked a session.'
+          : 'Send an activity to someone in your plans, or ask a provider a question from their page.'
+      }
+    >
+      {isProvider ? (
+        <Button label="See your sessions" onPress={() => navigation.navigate('OwnSessions')} />
+      ) : (
+        <Button label="Find an activity" onPress={() => navigation.navigate('Search')} />
+      )}
+    </EmptyState>
+  );
+}
+
+function RowGap() {
+  return <View style={styles.rowGap} />;
+}
+
+const styles = StyleSheet.create({
+  rowGap: { height: spacing.md },
+});

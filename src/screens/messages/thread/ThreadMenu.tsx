@@ -1,0 +1,47 @@
+import { useState } from 'react';
+
+import type { ConversationSummary } from '../../../api';
+import { IconButton } from '../../../components/IconButton';
+import { ListGroup } from '../../../components/ListGroup';
+import { ListRow } from '../../../components/ListRow';
+import { OfflineNotice } from '../../../components/OfflineNotice';
+import { Sheet } from '../../../components/Sheet';
+import { useIsOnline } from '../../../hooks/useIsOnline';
+import { BlockDialog } from '../components/BlockDialog';
+
+interface ThreadMenuProps {
+  conversation: ConversationSummary;
+}
+
+type Overlay = 'menu' | 'block' | 'unblock';
+
+export function ThreadMenu({ conversation: { otherUser, isBlocked } }: ThreadMenuProps) {
+  const isOnline = useIsOnline();
+  const [overlay, setOverlay] = useState<Overlay | null>(null);
+  const closeOverlay = () => setOverlay(null);
+
+  return (
+    <>
+      <IconButton
+        icon="dots-horizontal"
+        label="Conversation options"
+        onPress={() => setOverlay('menu')}
+      />
+      <Sheet visible={overlay === 'menu'} title={otherUser.displayName} onClose={closeOverlay}>
+        <OfflineNotice message="Connect to make changes." />
+        <ListGroup plain>
+          <ListRow
+            icon={isBlocked ? 'account-check-outline' : 'account-cancel-outline'}
+            title={isBlocked ? 'Unblock' : 'Block'}
+            destructive={!isBlocked}
+            disabled={!isOnline}
+            onPress={() => setOverlay(isBlocked ? 'unblock' : 'block')}
+          />
+        </ListGroup>
+      </Sheet>
+      {(overlay === 'block' || overlay === 'unblock') && (
+        <BlockDialog user={otherUser} action={overlay} onClose={closeOverlay} />
+      )}
+    </>
+  );
+}

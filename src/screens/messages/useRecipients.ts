@@ -1,0 +1,40 @@
+import type { PublicUser } from '../../api';
+import { useAuth } from '../../contexts/AuthContext';
+import { useBlockedUsers } from '../../hooks/useBlocks';
+import { useConversations, useRecipientPlans } from '../../hooks/useConversations';
+import { getPagedItems } from '../../utils/paging';
+import { describeRelation } from './messageTexts';
+
+export interface Recipient {
+  user: PublicUser;
+  relation: string | undefined;
+}
+
+/** The people in the user's conversations, and the other members of the user's plans. */
+export function useRecipients() {
+  const { userId } = useAuth();
+  const conversationsQuery = useConversations();
+  const plansQuery = useRecipientPlans();
+  const blockedUsers = getPagedItems(useBlockedUsers().data);
+
+  const recentRecipients = getPagedItems(conversationsQuery.data).map(
+    (conversation): Recipient => ({
+      user: conversation.otherUser,
+      relation: describeRelation(conversation),
+    }),
+  );
+  const excludedIds = new Set([
+    userId,
+    ...blockedUsers.map(({ id }) => id),
+    ...recentRecipients.map(({ user }) => user.id),
+  ]);
+  const planRecipients: Recipient[] = [];
+  for (const plan of getPagedItems(plansQuery.data)) {
+    for (const member of plan.members.filter(({ id }) => !excludedIds.has(id))) {
+      excludedIds.add(member.id);
+      planRecipients.push({ user: member, relation: `In ${plan.title}` });
+    }
+  }
+
+  return { recentRecipients, planRecipients, conversationsQuery, plansQuery };
+}
