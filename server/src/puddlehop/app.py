@@ -1,4 +1,5 @@
 import asyncio
+import gc
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 
@@ -24,6 +25,8 @@ def create_app(settings: Settings, adapters: Adapters) -> FastAPI:
 
     @asynccontextmanager
     async def manage_resources(_app: FastAPI) -> AsyncIterator[None]:
+        # Keeps start-up's objects out of full collections, which otherwise pause requests 100 ms.
+        gc.freeze()
         tasks = [
             asyncio.create_task(job_runner.poll_forever()),
             asyncio.create_task(hub.listen_forever()),
