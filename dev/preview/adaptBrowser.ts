@@ -6,6 +6,8 @@ export function adaptBrowser(): void {
   style.textContent = [
     // A phone draws no focus ring inside a text field; TextField highlights its own border.
     'input:focus, textarea:focus { outline: none; }',
+    // A phone's multiline input starts at one line and grows with its text.
+    'textarea { field-sizing: content; }',
     // react-native-web ignores thumbColor on a switch that is on.
     'div:has(+ input[role="switch"]) { background-color: white !important; }',
   ].join('\n');

@@ -8,6 +8,7 @@ import { ToastProvider } from '../components/Toast';
 import type { Services } from '../services/types';
 import { AppModeProvider } from './AppModeContext';
 import { AuthProvider } from './AuthContext';
+import { MessagingProvider } from './messaging/MessagingProvider';
 import { NotificationOfferProvider } from './NotificationOfferContext';
 import { PushRegistration } from './PushRegistration';
 import { SearchLocationProvider } from './SearchLocationContext';
@@ -37,7 +38,9 @@ export function AppProviders({ services, queryClient, children }: AppProvidersPr
                       <AppModeProvider>
                         <SignInFlowProvider>
                           <NotificationOfferProvider>
-                            <SocketProvider>{children}</SocketProvider>
+                            <SocketProvider>
+                              <MessagingProvider>{children}</MessagingProvider>
+                            </SocketProvider>
                           </NotificationOfferProvider>
                         </SignInFlowProvider>
                       </AppModeProvider>

@@ -17,6 +17,7 @@ import { deviceScreens } from './deviceScreens';
 import { activityScreens, searchScreen } from './discoveryScreens';
 import { locationEntryScreen, locationPickerScreen } from './homeScreens';
 import { LinkNavigation } from './LinkNavigation';
+import { messageScreens } from './messageScreens';
 import { SignInNavigation } from './SignInNavigation';
 import { Stack } from './Stack';
 import { TabNavigator } from './TabNavigator';
@@ -52,6 +53,7 @@ export function RootNavigator() {
           {isSignedIn && activityEditorScreens}
           {isSignedIn && businessScreens}
           {isSignedIn && bookingScreens}
+          {isSignedIn && messageScreens}
           {informationScreens}
           {location && searchScreen}
           {activityScreens}

@@ -8,6 +8,7 @@ import { Icon, type IconName } from '../components/Icon';
 export type TabParamList = {
   Home: undefined;
   Bookings: undefined;
+  Messages: undefined;
   Profile: undefined;
   Dashboard: undefined;
   Activities: undefined;
@@ -19,12 +20,10 @@ export const Tab = createBottomTabNavigator<TabParamList>();
 export function createTabOptions(
   focusedIcon: IconName,
   icon: IconName,
-  badgeCount = 0,
 ): BottomTabNavigationOptions {
   return {
     tabBarIcon: ({ focused }) => (
       <Icon name={focused ? focusedIcon : icon} color={focused ? 'primary' : 'textMuted'} />
     ),
-    tabBarBadge: badgeCount || undefined,
   };
 }

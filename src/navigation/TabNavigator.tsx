@@ -8,6 +8,7 @@ import { ProviderGate } from '../screens/business/ProviderGate';
 import { HomeScreen } from '../screens/home/HomeScreen';
 import { FirstLaunchScreen } from '../screens/location/FirstLaunchScreen';
 import { ProfileScreen } from '../screens/profile/ProfileScreen';
+import { messagesTab } from './messageScreens';
 import { providerTabs } from './providerTabs';
 import { createTabOptions, Tab } from './Tab';
 import { useTabScreenOptions } from './useTabScreenOptions';
@@ -24,6 +25,7 @@ const familyTabs = (
       component={BookingsScreen}
       options={createTabOptions('ticket-confirmation', 'ticket-confirmation-outline')}
     />
+    {messagesTab}
     <Tab.Screen
       name="Profile"
       component={ProfileScreen}

@@ -27,6 +27,10 @@ const LINK_ROUTES = {
   },
   lists: { getTarget: (listId) => ({ name: 'BestOfList', params: { listId } }) },
   campaigns: { getTarget: (campaignId) => ({ name: 'Campaign', params: { campaignId } }) },
+  conversations: {
+    getTarget: (conversationId) => ({ name: 'Conversation', params: { conversationId } }),
+    requiresSignIn: true,
+  },
 } satisfies Record<string, LinkRoute>;
 
 export type LinkKind = keyof typeof LINK_ROUTES;

@@ -1,6 +1,7 @@
 import { OwnActivitiesScreen } from '../screens/business/activities/OwnActivitiesScreen';
 import { DashboardScreen } from '../screens/business/dashboard/DashboardScreen';
 import { BusinessProfileScreen } from '../screens/business/profile/BusinessProfileScreen';
+import { messagesTab } from './messageScreens';
 import { createTabOptions, Tab } from './Tab';
 
 export const providerTabs = (
@@ -15,6 +16,7 @@ export const providerTabs = (
       component={OwnActivitiesScreen}
       options={createTabOptions('calendar-month', 'calendar-month-outline')}
     />
+    {messagesTab}
     <Tab.Screen
       name="BusinessProfile"
       component={BusinessProfileScreen}

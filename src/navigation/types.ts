@@ -8,6 +8,7 @@ import type { CollectionParamList } from './collectionScreens';
 import type { DeviceParamList } from './deviceScreens';
 import type { DiscoveryParamList } from './discoveryScreens';
 import type { HomeParamList } from './homeScreens';
+import type { MessageParamList } from './messageScreens';
 
 export type RootStackParamList = HomeParamList &
   AccountParamList &
@@ -16,6 +17,7 @@ export type RootStackParamList = HomeParamList &
   BookingParamList &
   CollectionParamList &
   DeviceParamList &
+  MessageParamList &
   DiscoveryParamList;
 
 export type RootScreenProps<Name extends keyof RootStackParamList> = StackScreenProps<

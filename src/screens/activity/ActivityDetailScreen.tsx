@@ -7,6 +7,7 @@ import { useActivity, useActivitySessions } from '../../hooks/useActivity';
 import { useOpenedActivityCard } from '../../hooks/useOpenActivity';
 import type { RootScreenProps } from '../../navigation/types';
 import { isNotFoundError } from '../../utils/errorMessages';
+import { SendActivityButton } from '../messages/components/SendActivityButton';
 import { ActivityHeading } from './components/ActivityHeading';
 import { ActivityNotFound } from './components/ActivityNotFound';
 import { ActivitySkeleton, SectionSkeleton } from './components/ActivitySkeleton';
@@ -44,6 +45,7 @@ export function ActivityDetailScreen({ route }: RootScreenProps<'ActivityDetail'
       photoUrls={activity?.photoUrls ?? [card.photoUrl]}
       actions={
         <>
+          <SendActivityButton activityId={card.id} />
           <ShareButton kind="activities" targetId={card.id} title={card.title} />
           <SaveButton activity={card} />
         </>

@@ -5,6 +5,7 @@ import { businessErrorMessages } from './business';
 import { bookingErrorMessages } from './bookings';
 import { commonErrorMessages } from './common';
 import { discoveryErrorMessages } from './discovery';
+import { messagingErrorMessages } from './messaging';
 import { photoErrorMessages } from './photos';
 
 const errorMessages: Record<string, string> = {
@@ -14,6 +15,7 @@ const errorMessages: Record<string, string> = {
   ...businessErrorMessages,
   ...bookingErrorMessages,
   ...discoveryErrorMessages,
+  ...messagingErrorMessages,
   ...photoErrorMessages,
 };
 

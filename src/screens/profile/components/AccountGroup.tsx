@@ -14,6 +14,11 @@ export function AccountGroup({ email }: AccountGroupProps) {
   return (
     <ListGroup title="Account">
       {email ? <ListRow icon="email-outline" title="Email" subtitle={email} /> : null}
+      <ListRow
+        icon="shield-account-outline"
+        title="Privacy and blocking"
+        onPress={() => navigation.navigate('Privacy')}
+      />
       <SignOutRow />
       <ListRow
         icon="trash-can-outline"

@@ -6,6 +6,8 @@ import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { StatusPill } from '../../../components/StatusPill';
 import { Text } from '../../../components/Text';
+import { useAuth } from '../../../contexts/AuthContext';
+import { useOpenConversation } from '../../../hooks/useOpenConversation';
 import { useOpenUrl } from '../../../hooks/useOpenUrl';
 import { spacing } from '../../../theme';
 import { ExpandableText } from '../../activity/components/ExpandableText';
@@ -16,8 +18,11 @@ interface ProviderSummaryProps {
 }
 
 export function ProviderSummary({ provider }: ProviderSummaryProps) {
-  const { name, verified, description, phone, website } = provider;
+  const { ownerId, name, verified, description, phone, website } = provider;
   const openUrl = useOpenUrl();
+  const openConversation = useOpenConversation();
+  const { userId } = useAuth();
+  const canMessage = ownerId !== null && ownerId !== userId;
 
   return (
     <Card style={styles.card}>
@@ -31,8 +36,17 @@ export function ProviderSummary({ provider }: ProviderSummaryProps) {
         </View>
       </View>
       <ExpandableText text={description} />
-      {phone || website ? (
+      {canMessage || phone || website ? (
         <View style={styles.actions}>
+          {canMessage && (
+            <Button
+              compact
+              icon="message-outline"
+              label="Message"
+              onPress={() => openConversation(ownerId)}
+              style={styles.action}
+            />
+          )}
           {phone ? (
             <Button
               compact
