@@ -50,6 +50,7 @@ export function buildManagedSession(overrides: Partial<ManagedSession> = {}): Ma
     photoUrl: null,
     timeZone: 'America/Chicago',
     isEditable: true,
+    waitlistLength: 0,
     ...overrides,
   };
 }

@@ -1,7 +1,6 @@
 """Changing and removing the future sessions of a locked activity."""
 
 from collections.abc import Sequence
-from dataclasses import dataclass
 from datetime import UTC, datetime, timedelta
 from zoneinfo import ZoneInfo
 
@@ -19,13 +18,7 @@ from puddlehop.publishing.errors import (
     SessionStartedError,
 )
 from puddlehop.publishing.session_schemas import SessionChanges, SessionScope
-
-
-@dataclass(frozen=True)
-class SessionEdit:
-    sessions: Sequence[ActivitySession]
-    # The sessions whose capacity grew.
-    enlarged_sessions: list[ActivitySession]
+from puddlehop.waitlists.scheduling import schedule_offers
 
 
 async def lock_sessions_in_scope(
@@ -93,7 +86,7 @@ async def update_sessions(
     session: ActivitySession,
     changes: SessionChanges,
     now: datetime,
-) -> SessionEdit:
+) -> Sequence[ActivitySession]:
     sessions = await lock_sessions_in_scope(database, session, changes.scope, now)
     zone = activity.venue_zone
     current_date = session.starts_at.astimezone(zone).date()
@@ -103,7 +96,8 @@ async def update_sessions(
         raise InvalidFieldError("date" if date_shift else "startTime", "must be in the future")
     enlarged_sessions = apply_capacity(sessions, changes.capacity) if changes.capacity else []
     await apply_times(database, new_times, now)
-    return SessionEdit(sessions, enlarged_sessions)
+    await schedule_offers(database, [each.id for each in enlarged_sessions])
+    return sessions
 
 
 async def move_sessions_to_zone(

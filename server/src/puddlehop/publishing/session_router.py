@@ -34,7 +34,7 @@ from puddlehop.publishing.session_schemas import (
     SessionSchedule,
     SessionScope,
 )
-from puddlehop.publishing.session_views import build_managed_session
+from puddlehop.publishing.session_views import load_managed_session, load_managed_sessions
 
 router = APIRouter()
 
@@ -55,7 +55,7 @@ async def get_own_session(
     session_id: UUID, user: CurrentUser, context: RequestViewContext
 ) -> ManagedSession:
     activity, session = await access.get_managed_session(context.database, user, session_id)
-    return build_managed_session(context, session, activity)
+    return await load_managed_session(context, session, activity)
 
 
 @router.get("/me/activities/{activity_id}/sessions")
@@ -74,7 +74,7 @@ async def create_session(
     body: NewSession, activity: LockedActivity, context: RequestViewContext
 ) -> ManagedSession:
     session = await scheduling.create_session(context.database, activity, body, context.now)
-    return build_managed_session(context, session, activity)
+    return await load_managed_session(context, session, activity)
 
 
 @router.post("/activities/{activity_id}/schedules/preview")
@@ -92,9 +92,8 @@ async def create_scheduled_sessions(
     sessions = await scheduling.create_scheduled_sessions(
         context.database, activity, body, context.now
     )
-    return ManagedSessions(
-        items=[build_managed_session(context, session, activity) for session in sessions]
-    )
+    rows = [(each, activity) for each in sessions]
+    return ManagedSessions(items=await load_managed_sessions(context, rows))
 
 
 @router.patch("/sessions/{session_id}")
@@ -103,12 +102,11 @@ async def update_sessions(
 ) -> ManagedSessions:
     activity, session = await access.lock_managed_session(context.database, user, session_id)
     record_activity_change(context.database, user, activity, AuditAction.UPDATE, context.now)
-    edit = await session_editing.update_sessions(
+    sessions = await session_editing.update_sessions(
         context.database, activity, session, body, context.now
     )
-    return ManagedSessions(
-        items=[build_managed_session(context, session, activity) for session in edit.sessions]
-    )
+    rows = [(each, activity) for each in sessions]
+    return ManagedSessions(items=await load_managed_sessions(context, rows))
 
 
 @router.delete("/sessions/{session_id}", status_code=HTTPStatus.NO_CONTENT)

@@ -90,6 +90,7 @@ class ManagedSession(SessionSummary):
     photo_url: str | None
     time_zone: str
     is_editable: bool = Field(description="False once the session has started")
+    waitlist_length: int = Field(description="The families who are waiting for seats")
 
 
 class ManagedSessions(ApiModel):

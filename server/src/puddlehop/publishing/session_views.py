@@ -12,21 +12,34 @@ from puddlehop.activities.sessions import build_session_summary
 from puddlehop.pagination import PAGE_SIZE, Page, TimePosition, decode_cursor, split_page
 from puddlehop.publishing.context import ViewContext
 from puddlehop.publishing.session_schemas import ManagedSession, SessionPeriod
+from puddlehop.waitlists.views import load_waitlist_lengths
 
 SessionQuery = Select[ActivitySession, Activity]
 
 
-def build_managed_session(
+async def load_managed_sessions(
+    context: ViewContext, rows: Sequence[tuple[ActivitySession, Activity]]
+) -> list[ManagedSession]:
+    session_ids = [session.id for session, _ in rows]
+    waitlist_lengths = await load_waitlist_lengths(context.database, session_ids, context.now)
+    return [
+        ManagedSession(
+            **dict(build_session_summary(session, activity.venue_zone)),
+            series_id=session.series_id,
+            activity_title=activity.title,
+            photo_url=build_cover_url(context.public_url, next(iter(activity.photo_ids), None)),
+            time_zone=activity.venue_zone.key,
+            is_editable=session.starts_at > context.now,
+            waitlist_length=waitlist_lengths.get(session.id, 0),
+        )
+        for session, activity in rows
+    ]
+
+
+async def load_managed_session(
     context: ViewContext, session: ActivitySession, activity: Activity
 ) -> ManagedSession:
-    return ManagedSession(
-        **dict(build_session_summary(session, activity.venue_zone)),
-        series_id=session.series_id,
-        activity_title=activity.title,
-        photo_url=build_cover_url(context.public_url, next(iter(activity.photo_ids), None)),
-        time_zone=activity.venue_zone.key,
-        is_editable=session.starts_at > context.now,
-    )
+    return (await load_managed_sessions(context, [(session, activity)]))[0]
 
 
 def select_sessions(*conditions: ColumnElement[bool]) -> SessionQuery:
@@ -48,7 +61,7 @@ def select_provider_sessions(provider_id: UUID, period: SessionPeriod) -> Sessio
 
 async def load_sessions(context: ViewContext, query: SessionQuery) -> list[ManagedSession]:
     rows = await context.database.execute(query)
-    return [build_managed_session(context, session, activity) for session, activity in rows]
+    return await load_managed_sessions(context, rows.all())
 
 
 async def fetch_session_page(
@@ -74,5 +87,5 @@ async def list_sessions(
     context: ViewContext, query: SessionQuery, period: SessionPeriod, cursor: str | None
 ) -> Page[ManagedSession]:
     rows, next_cursor = await fetch_session_page(context, query, period, cursor)
-    items = [build_managed_session(context, session, activity) for session, activity in rows]
+    items = await load_managed_sessions(context, rows)
     return Page(items=items, next_cursor=next_cursor)

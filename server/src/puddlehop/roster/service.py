@@ -18,7 +18,7 @@ from puddlehop.bookings.models import Booking
 from puddlehop.bookings.schemas import BookedChild
 from puddlehop.earnings.schemas import Money
 from puddlehop.publishing.context import ViewContext
-from puddlehop.publishing.session_views import build_managed_session
+from puddlehop.publishing.session_views import load_managed_session
 from puddlehop.roster.schemas import Roster, RosterChild, RosterEntry
 
 
@@ -61,7 +61,7 @@ async def load_roster(context: ViewContext, session: ActivitySession, activity: 
     holds = [each for each in users_by_booking if each.status is BookingStatus.PENDING]
     day = session.starts_at.astimezone(activity.venue_zone).date()
     return Roster(
-        session=build_managed_session(context, session, activity),
+        session=await load_managed_session(context, session, activity),
         entries=[
             build_entry(booking, users_by_booking[booking], day, context.public_url)
             for booking in confirmed
