@@ -19,7 +19,7 @@ interface MessageInputProps {
 }
 
 const COUNTER_THRESHOLD_RATIO = 0.9;
-const MAX_INPUT_HEIGHT = 140;
+const MAX_INPUT_HEIGHT = 136;
 const SEND_BUTTON_SIZE = 40;
 
 /** A growing text field with a send button, for a screen's `footer`. */
@@ -91,8 +91,10 @@ const useStyles = createStyles(({ colors }) => ({
     flex: 1,
     minWidth: 0,
     maxHeight: MAX_INPUT_HEIGHT,
-    paddingTop: spacing.lg - 1,
-    paddingBottom: spacing.lg - 1,
+    // The margin keeps scrolled text off the border.
+    marginVertical: spacing.sm - 1,
+    paddingTop: spacing.sm,
+    paddingBottom: spacing.sm,
     paddingHorizontal: 0,
     color: colors.text,
   },

@@ -22,7 +22,7 @@ export function PrivacyScreen() {
           <>
             <Notice
               icon="shield-lock-outline"
-              message="Other families see your name and photo, never your email, children or location. No one can look you up."
+              message="Other families see your name and photo, never your email, children or exact location. No one can look you up."
             />
             <SectionHeader title="Blocked people" />
           </>
