@@ -7,6 +7,7 @@ import { ListGroup } from '../../../components/ListGroup';
 import { ListRow } from '../../../components/ListRow';
 import { useShowToast } from '../../../components/Toast';
 import { type ActivityCommand, useActivityCommand } from '../../../hooks/useOwnListings';
+import { BookedSessionsButton } from '../sessions/BookedSessionsButton';
 import { ActivityActionsSheet } from './ActivityActionsSheet';
 import { commandDetails } from './activityCommands';
 import { getActivityTitle, listMissingDetails } from './activityTexts';
@@ -60,7 +61,9 @@ function CommandDialog({
       error={mutation.error}
       onConfirm={() => mutation.mutate(undefined, { onSuccess: handleSuccess })}
       onCancel={onClose}
-    />
+    >
+      <BookedSessionsButton activityId={activity.id} error={mutation.error} onLeave={onClose} />
+    </ConfirmDialog>
   );
 }
 

@@ -83,3 +83,15 @@ test('commands are disabled offline', async () => {
 
   expect(screen.getByRole('button', { name: 'Publish' })).toBeDisabled();
 });
+
+test('a refusal for booked seats leads to the activity’s sessions', async () => {
+  const refusal = { code: 'activity_has_bookings', message: '' };
+  mockApi.onPost(matchPath('/activities/activity-1/archive')).reply(409, refusal);
+  const { onNavigate } = await openActions({ status: 'published' });
+  pressButton('Archive');
+  pressButton('Archive');
+
+  fireEvent.press(await screen.findByRole('button', { name: 'See who has booked' }));
+
+  expect(onNavigate).toHaveBeenCalledWith('OwnSessions', { activityId: 'activity-1' });
+});

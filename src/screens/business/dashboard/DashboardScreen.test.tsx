@@ -1,11 +1,12 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import type { ProviderDashboard } from '../../../api';
 import { buildUser } from '../../../testing/accountBuilders';
 import { buildProvider } from '../../../testing/activityBuilders';
 import { buildManagedActivity, buildManagedSession } from '../../../testing/listingBuilders';
-import { matchPath, mockApi } from '../../../testing/mockApi';
+import { getQueryParameters, getRequests, matchPath, mockApi } from '../../../testing/mockApi';
 import { renderScreen } from '../../../testing/renderScreen';
+import { buildCurrencyEarnings, buildEarnings } from '../../../testing/rosterBuilders';
 import { DashboardScreen } from './DashboardScreen';
 
 const completeChecklist = {
@@ -15,7 +16,10 @@ const completeChecklist = {
   hasPublishedActivity: true,
 };
 
-async function renderDashboard(overrides: Partial<ProviderDashboard> = {}) {
+async function renderDashboard(
+  overrides: Partial<ProviderDashboard> = {},
+  earnings = buildEarnings(),
+) {
   const dashboard: ProviderDashboard = {
     provider: buildProvider(),
     checklist: completeChecklist,
@@ -30,6 +34,7 @@ async function renderDashboard(overrides: Partial<ProviderDashboard> = {}) {
   };
   mockApi.onGet(matchPath('/me/provider')).reply(200, dashboard.provider);
   mockApi.onGet(matchPath('/me/provider/dashboard')).reply(200, dashboard);
+  mockApi.onGet(matchPath('/me/earnings')).reply(200, earnings);
   mockApi.onGet(matchPath('/me/activities')).reply(200, {
     items: [buildManagedActivity()],
     nextCursor: null,
@@ -57,15 +62,12 @@ test('a session without free seats is marked as full', async () => {
   expect(await screen.findByText('Full')).toBeOnTheScreen();
 });
 
-test('a session opens the sessions of its activity', async () => {
+test('a session opens its roster', async () => {
   const { onNavigate } = await renderDashboard({ todaySessions: [buildManagedSession()] });
 
   fireEvent.press(await screen.findByRole('button', { name: /^Little Dino Diggers/ }));
 
-  expect(onNavigate).toHaveBeenCalledWith('ActivityEditor', {
-    activityId: 'activity-1',
-    step: 'sessions',
-  });
+  expect(onNavigate).toHaveBeenCalledWith('Roster', { sessionId: 'session-1' });
 });
 
 test('the checklist counts the completed items', async () => {
@@ -89,4 +91,37 @@ test('past sessions stay reachable when every activity is archived', async () =>
   });
 
   expect(await screen.findByRole('button', { name: 'See all sessions' })).toBeOnTheScreen();
+});
+
+test('each currency has a balance of its own', async () => {
+  const currencies = [buildCurrencyEarnings({ currency: 'GBP' }), buildCurrencyEarnings()];
+
+  await renderDashboard({}, buildEarnings({ currencies }));
+
+  expect(await screen.findByRole('button', { name: 'Balance, £60.00' })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Balance, $60.00' })).toBeOnTheScreen();
+});
+
+test('an unverified provider learns that the balance accrues', async () => {
+  await renderDashboard({}, buildEarnings({ isVerified: false }));
+
+  expect(await screen.findByText('Payouts start once you’re verified')).toBeOnTheScreen();
+});
+
+test('a screen reader gets the amount of each day', async () => {
+  await renderDashboard();
+
+  expect(await screen.findByLabelText('Mon, Jan 11: $24.00')).toBeOnTheScreen();
+});
+
+test('choosing a period requests its days', async () => {
+  await renderDashboard();
+
+  fireEvent.press(await screen.findByRole('button', { name: /^Earnings period/ }));
+  fireEvent.press(await screen.findByText('Last 30 days'));
+
+  await waitFor(() => expect(getRequests('/me/earnings')).toHaveLength(2));
+  expect(
+    getRequests('/me/earnings').map((each) => getQueryParameters(each).get('dayCount')),
+  ).toEqual(['7', '30']);
 });

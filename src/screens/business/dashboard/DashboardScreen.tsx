@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 
 import { Button } from '../../../components/Button';
 import { IconButton } from '../../../components/IconButton';
@@ -6,19 +7,26 @@ import { LargeTitle } from '../../../components/LargeTitle';
 import { QueryView, StaleDataNotice } from '../../../components/QueryView';
 import { Screen } from '../../../components/Screen';
 import { Skeleton, SkeletonGroup } from '../../../components/Skeleton';
+import { DEFAULT_DAY_COUNT, useEarnings } from '../../../hooks/useEarnings';
 import { useGreeting } from '../../../hooks/useGreeting';
 import { useOwnProvider, useProviderDashboard } from '../../../hooks/useOwnProvider';
 import { radii } from '../../../theme';
 import { ChecklistSection } from './ChecklistSection';
+import { EarningsSection } from './EarningsSection';
 import { SessionsSection } from './SessionsSection';
 import { StatsSection } from './StatsSection';
 
 export function DashboardScreen() {
   const navigation = useNavigation();
   const dashboardQuery = useProviderDashboard();
+  const [dayCount, setDayCount] = useState(DEFAULT_DAY_COUNT);
+  const earningsQuery = useEarnings(dayCount);
 
   return (
-    <Screen scrollable onRefresh={dashboardQuery.refetch}>
+    <Screen
+      scrollable
+      onRefresh={() => Promise.all([dashboardQuery.refetch(), earningsQuery.refetch()])}
+    >
       <DashboardTitle />
       <StaleDataNotice query={dashboardQuery} />
       <QueryView query={dashboardQuery} skeleton={<DashboardSkeleton />}>
@@ -27,6 +35,11 @@ export function DashboardScreen() {
             <>
               <StatsSection dashboard={dashboard} />
               <SessionsSection dashboard={dashboard} />
+              <EarningsSection
+                query={earningsQuery}
+                dayCount={dayCount}
+                onDayCountChange={setDayCount}
+              />
               <Button
                 label="New activity"
                 icon="plus"

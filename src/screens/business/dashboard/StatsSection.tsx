@@ -10,7 +10,8 @@ interface StatsSectionProps {
   dashboard: ProviderDashboard;
 }
 
-export function StatsSection({ dashboard: { seats, ratingAvg } }: StatsSectionProps) {
+export function StatsSection({ dashboard }: StatsSectionProps) {
+  const { bookingCount, seats, ratingAvg } = dashboard;
   const filledText = seats.filledPercent === null ? '–' : `${seats.filledPercent}%`;
 
   return (
@@ -20,15 +21,15 @@ export function StatsSection({ dashboard: { seats, ratingAvg } }: StatsSectionPr
         stats={[
           {
             icon: 'ticket-confirmation-outline',
-            label: 'Booked',
-            value: formatNumber(seats.booked),
+            label: 'Bookings',
+            value: formatNumber(bookingCount),
           },
           { icon: 'account-multiple-outline', label: 'Seats filled', value: filledText },
           { icon: 'star-outline', label: 'Rating', value: ratingAvg?.toFixed(1) ?? 'New' },
         ]}
       />
       <Text variant="caption" color="textMuted">
-        Seats are for the next 7 days.
+        Bookings and seats are for the next 7 days.
       </Text>
     </View>
   );

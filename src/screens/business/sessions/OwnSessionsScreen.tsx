@@ -7,38 +7,26 @@ import { Card } from '../../../components/Card';
 import { EmptyState } from '../../../components/EmptyState';
 import { PagedList } from '../../../components/PagedList';
 import { Screen } from '../../../components/Screen';
-import { SegmentedControl } from '../../../components/SegmentedControl';
 import { useOwnSessions } from '../../../hooks/useOwnListings';
 import type { RootScreenProps } from '../../../navigation/types';
 import { spacing, stateImages } from '../../../theme';
+import { PeriodControl } from './PeriodControl';
 import { SessionRow } from './SessionRow';
-
-const periodOptions = [
-  { value: 'upcoming', label: 'Upcoming' },
-  { value: 'past', label: 'Past' },
-] as const;
 
 const emptyTexts = {
   upcoming: { title: 'No upcoming sessions', message: 'Add dates to a published activity.' },
   past: { title: 'No past sessions', message: 'Sessions move here once they’ve ended.' },
 };
 
-export function OwnSessionsScreen({ navigation }: RootScreenProps<'OwnSessions'>) {
+export function OwnSessionsScreen({ navigation, route }: RootScreenProps<'OwnSessions'>) {
   const [period, setPeriod] = useState<SessionPeriod>('upcoming');
-  const sessionsQuery = useOwnSessions(period);
+  const sessionsQuery = useOwnSessions(period, route.params?.activityId);
 
   return (
     <Screen title="Sessions">
       <PagedList
         query={sessionsQuery}
-        header={
-          <SegmentedControl
-            label="Period"
-            options={periodOptions}
-            value={period}
-            onChange={setPeriod}
-          />
-        }
+        header={<PeriodControl value={period} onChange={setPeriod} />}
         renderItem={(session) => (
           <Card padding={spacing.md}>
             <SessionRow session={session} />

@@ -18,13 +18,13 @@ interface SessionRowProps {
 export function SessionRow({ session, hideDay }: SessionRowProps) {
   const styles = useStyles();
   const navigation = useNavigation();
-  const { activityId, activityTitle, startsAt, booked, capacity } = session;
+  const { activityTitle, startsAt, booked, capacity } = session;
   const isFull = session.seatsLeft === 0;
 
   return (
     <Touchable
       aria-label={`${activityTitle}, ${formatVenueDateTime(startsAt)}, ${booked} of ${capacity} seats booked`}
-      onPress={() => navigation.navigate('ActivityEditor', { activityId, step: 'sessions' })}
+      onPress={() => navigation.navigate('Roster', { sessionId: session.id })}
       style={styles.row}
     >
       <TimeTile timestamp={startsAt} />

@@ -1,0 +1,37 @@
+import type { RosterEntry } from '../../api';
+import { ListGroup } from '../../components/ListGroup';
+import { ListRow } from '../../components/ListRow';
+import { Notice } from '../../components/Notice';
+import { Sheet } from '../../components/Sheet';
+import { useOpenUrl } from '../../hooks/useOpenUrl';
+import { buildPhoneUrl } from '../provider/phoneUrl';
+import { describeParty, getFamilyName } from './rosterTexts';
+
+interface FamilySheetProps {
+  entry: RosterEntry;
+  onMessage: () => void;
+  onClose: () => void;
+}
+
+export function FamilySheet({ entry, onMessage, onClose }: FamilySheetProps) {
+  const openUrl = useOpenUrl();
+  const { family, phone, note } = entry;
+
+  return (
+    <Sheet visible title={getFamilyName(entry)} onClose={onClose}>
+      {note ? <Notice tone="warning" message={note} /> : null}
+      <ListGroup plain>
+        <ListRow icon="account-multiple-outline" title={describeParty(entry)} />
+        {phone ? (
+          <ListRow
+            icon="phone-outline"
+            title="Call"
+            value={phone}
+            onPress={() => openUrl(buildPhoneUrl(phone), 'This device can’t make calls.')}
+          />
+        ) : null}
+        {family && <ListRow icon="message-outline" title="Message" onPress={onMessage} />}
+      </ListGroup>
+    </Sheet>
+  );
+}

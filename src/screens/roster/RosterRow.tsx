@@ -1,0 +1,132 @@
+import { View } from 'react-native';
+
+import type { RosterEntry } from '../../api';
+import { Avatar } from '../../components/Avatar';
+import { Divider } from '../../components/Divider';
+import { Icon } from '../../components/Icon';
+import { Notice } from '../../components/Notice';
+import { Text } from '../../components/Text';
+import { Touchable } from '../../components/Touchable';
+import { useIsOnline } from '../../hooks/useIsOnline';
+import type { CheckInChange } from '../../hooks/useRoster';
+import { createStyles, radii, sizes, spacing } from '../../theme';
+import { describeParty, getFamilyName } from './rosterTexts';
+
+interface CheckInButtonProps {
+  entry: RosterEntry;
+  onCheckInChange: (change: CheckInChange) => void;
+}
+
+interface RosterRowProps extends CheckInButtonProps {
+  /** The first and last rows draw the corners of the card that the rows form. */
+  isFirst: boolean;
+  isLast: boolean;
+  onPress: () => void;
+}
+
+export function RosterRow({ entry, isFirst, isLast, onPress, onCheckInChange }: RosterRowProps) {
+  const styles = useStyles();
+  const name = getFamilyName(entry);
+  const party = describeParty(entry);
+
+  return (
+    <View style={[styles.segment, isFirst && styles.firstSegment, isLast && styles.lastSegment]}>
+      {!isFirst && <Divider />}
+      <View style={styles.content}>
+        <View style={styles.row}>
+          <Touchable aria-label={`${name}, ${party}`} onPress={onPress} style={styles.family}>
+            <Avatar name={name} photoUrl={entry.family?.avatarUrl} size={40} />
+            <View style={styles.titles}>
+              <Text weight="medium" numberOfLines={2}>
+                {name}
+              </Text>
+              <Text variant="caption" color="textMuted">
+                {party}
+              </Text>
+            </View>
+          </Touchable>
+          <CheckInButton entry={entry} onCheckInChange={onCheckInChange} />
+        </View>
+        {entry.note ? <Notice tone="warning" message={entry.note} /> : null}
+      </View>
+    </View>
+  );
+}
+
+function CheckInButton({ entry, onCheckInChange }: CheckInButtonProps) {
+  const styles = useStyles();
+  const isOnline = useIsOnline();
+  const isHere = entry.checkedInAt !== null;
+
+  function toggleCheckIn() {
+    const checkedInAt = isHere ? null : new Date().toISOString();
+    onCheckInChange({ bookingId: entry.bookingId, checkedInAt });
+  }
+
+  return (
+    <Touchable
+      role="checkbox"
+      aria-label={`Check in ${getFamilyName(entry)}`}
+      aria-checked={isHere}
+      disabled={!isOnline}
+      onPress={toggleCheckIn}
+      style={styles.touchArea}
+    >
+      <View style={[styles.pill, isHere && styles.checkedPill]}>
+        {isHere && <Icon name="check" size={16} color="success" />}
+        <Text
+          variant="label"
+          weight="semibold"
+          color={isHere ? 'success' : 'primary'}
+          maxFontSizeMultiplier={1.4}
+        >
+          {isHere ? 'Here' : 'Check in'}
+        </Text>
+      </View>
+    </Touchable>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  segment: {
+    paddingHorizontal: spacing.lg,
+    borderLeftWidth: 1,
+    borderRightWidth: 1,
+    borderColor: colors.divider,
+    backgroundColor: colors.card,
+  },
+  firstSegment: {
+    borderTopWidth: 1,
+    borderTopLeftRadius: radii.card,
+    borderTopRightRadius: radii.card,
+  },
+  lastSegment: {
+    borderBottomWidth: 1,
+    borderBottomLeftRadius: radii.card,
+    borderBottomRightRadius: radii.card,
+  },
+  content: { gap: spacing.sm, paddingVertical: spacing.md },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  family: {
+    flex: 1,
+    minHeight: sizes.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+  },
+  titles: { flex: 1 },
+  touchArea: { minHeight: sizes.touchTarget, justifyContent: 'center' },
+  pill: {
+    minWidth: 88,
+    minHeight: sizes.chip,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.xs,
+    paddingHorizontal: spacing.md,
+    borderWidth: 1,
+    borderColor: colors.chipBorder,
+    borderRadius: radii.pill,
+  },
+  checkedPill: { borderColor: colors.successTint, backgroundColor: colors.successTint },
+}));

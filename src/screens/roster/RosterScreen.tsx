@@ -1,0 +1,104 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Button } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
+import { IconButton } from '../../components/IconButton';
+import { QueryView, StaleDataNotice } from '../../components/QueryView';
+import { Screen } from '../../components/Screen';
+import { ListSkeleton, Skeleton } from '../../components/Skeleton';
+import { useRoster } from '../../hooks/useRoster';
+import type { RootScreenProps } from '../../navigation/types';
+import { radii, spacing, stateImages } from '../../theme';
+import { isNotFoundError } from '../../utils/errorMessages';
+import { RosterList } from './RosterList';
+import { type RosterSheetName, RosterSheets } from './RosterSheets';
+
+export function RosterScreen({ navigation, route }: RootScreenProps<'Roster'>) {
+  const rosterQuery = useRoster(route.params.sessionId);
+  const [sheetName, setSheetName] = useState<RosterSheetName>();
+  const [selectedBookingId, setSelectedBookingId] = useState<string>();
+  const roster = isNotFoundError(rosterQuery.error) ? undefined : rosterQuery.data;
+
+  function showSheet(name: RosterSheetName | undefined) {
+    setSheetName(name);
+    if (name === 'cancellation') {
+      // The confirmation states the refunds, so it needs the latest bookings.
+      void rosterQuery.refetch();
+    }
+  }
+
+  function showFamily(bookingId: string) {
+    setSelectedBookingId(bookingId);
+    showSheet('family');
+  }
+
+  return (
+    <Screen
+      title="Session roster"
+      actions={
+        roster && (
+          <IconButton
+            icon="dots-horizontal"
+            label="Session actions"
+            onPress={() => showSheet('actions')}
+          />
+        )
+      }
+      footer={
+        roster?.entries.some((entry) => entry.family) && (
+          <Button
+            label="Message all families"
+            icon="message-outline"
+            variant="tinted"
+            onPress={() => showSheet('sessionMessage')}
+          />
+        )
+      }
+    >
+      <QueryView
+        query={rosterQuery}
+        skeleton={<RosterSkeleton />}
+        notFoundState={
+          <EmptyState
+            image={stateImages.noBookings}
+            title="This session is off the schedule"
+            message="It has been canceled or removed."
+          >
+            <Button label="Go back" onPress={navigation.goBack} />
+          </EmptyState>
+        }
+      >
+        {(data) => (
+          <>
+            <RosterList
+              roster={data}
+              notice={<StaleDataNotice query={rosterQuery} offlineMessage="Connect to check in." />}
+              onRefresh={rosterQuery.refetch}
+              onSelectBooking={showFamily}
+            />
+            <RosterSheets
+              roster={data}
+              sheetName={sheetName}
+              selectedBookingId={selectedBookingId}
+              onChange={showSheet}
+            />
+          </>
+        )}
+      </QueryView>
+    </Screen>
+  );
+}
+
+function RosterSkeleton() {
+  return (
+    <View style={styles.skeleton}>
+      <Skeleton height={140} radius={radii.card} />
+      <ListSkeleton />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  skeleton: { gap: spacing.xl, paddingHorizontal: spacing.gutter, paddingTop: spacing.sm },
+});
