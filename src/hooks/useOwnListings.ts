@@ -8,6 +8,7 @@ import {
   deleteDraftActivity,
   duplicateActivity,
   listOwnActivities,
+  listOwnActivitySessions,
   listOwnSessions,
   publishActivity,
   restoreActivity,
@@ -51,11 +52,16 @@ export function useOwnActivityCounts(providerId?: string) {
   });
 }
 
-export function useOwnSessions(period: SessionPeriod) {
+/** The sessions of one activity, or of all without `activityId`. */
+export function useOwnSessions(period: SessionPeriod, activityId?: string) {
   return usePagedQuery({
-    queryKey: listOwnSessionsInfiniteQueryKey({ query: { period } }),
-    fetchPage: (cursor, signal) =>
-      listOwnSessions({ query: { period, cursor }, signal, throwOnError: true }),
+    queryKey: [...listOwnSessionsInfiniteQueryKey({ query: { period } }), activityId],
+    fetchPage: (cursor, signal) => {
+      const options = { query: { period, cursor }, signal, throwOnError: true } as const;
+      return activityId
+        ? listOwnActivitySessions({ ...options, path: { activity_id: activityId } })
+        : listOwnSessions(options);
+    },
   });
 }
 

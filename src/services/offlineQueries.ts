@@ -25,6 +25,7 @@ export const OFFLINE_QUERIES: OfflineQuery[] = [
   { queryKey: getOperationKey('getProfile'), maxCount: 1 },
   { queryKey: getOperationKey('getOwnProvider'), maxCount: 1 },
   { queryKey: getOperationKey('getProviderDashboard'), maxCount: 1 },
+  { queryKey: getOperationKey('getEarnings'), maxCount: 3 },
   { queryKey: getOperationKey('listSavedActivityIds'), maxCount: 1 },
   { queryKey: getOperationKey('listSavedActivities'), maxCount: 1, maxPageCount: 10 },
   { queryKey: getOperationKey('getActivity'), maxCount: MAX_RECENT_ACTIVITY_COUNT },

@@ -9,6 +9,7 @@ from dev.seed.curation import seed_curation
 from dev.seed.ideas import seed_ideas
 from dev.seed.listings import seed_listings
 from dev.seed.moderation import seed_moderation_queue
+from dev.seed.payouts import seed_payouts
 from dev.seed.providers import seed_providers
 from dev.seed.reviews import seed_reviews
 from dev.seed.saved import seed_saved_activities
@@ -20,6 +21,7 @@ SEED_STEPS = [
     seed_listings,
     seed_providers,
     seed_bookings,
+    seed_payouts,
     seed_saved_activities,
     seed_social,
     seed_curation,

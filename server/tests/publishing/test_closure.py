@@ -1,7 +1,9 @@
+from datetime import timedelta
+
 from sqlalchemy import select
 
 from puddlehop.activities.enums import ActivityStatus
-from puddlehop.activities.models import Activity
+from puddlehop.activities.models import Activity, ActivitySession
 
 
 async def test_deleted_accounts_provider_is_anonymised(create_provider_client, client):
@@ -48,3 +50,13 @@ async def test_deletion_preview_counts_published_activities(provider, activity):
     preview = (await provider.get("/me/deletion-preview")).json()
 
     assert preview["publishedActivityCount"] == 1
+
+
+async def test_only_future_sessions_are_cancelled(provider, activity, factory, database, clock):
+    for days in (-1, 1):
+        await factory.create_session(activity.id, clock.now() + timedelta(days=days))
+
+    await provider.delete("/me")
+
+    query = select(ActivitySession.cancelled_at).order_by(ActivitySession.starts_at)
+    assert (await database.scalars(query)).all() == [None, clock.now()]

@@ -43,7 +43,7 @@ async def close_bookings(deletion: AccountDeletion) -> None:
 
 
 async def close_own_provider(deletion: AccountDeletion) -> None:
-    await close_provider(deletion.database, deletion.user.id)
+    await close_provider(deletion.database, deletion.user.id, deletion.now)
 
 
 async def leave_plans(deletion: AccountDeletion) -> None:

@@ -16,12 +16,15 @@ import { ApiError } from '../../../services/httpClient';
 import { formatDate } from '../../../utils/dates';
 import { formatCount } from '../../../utils/text';
 import { getVenueDate } from '../../../utils/venueTime';
+import { BookedSessionsButton } from '../../business/sessions/BookedSessionsButton';
 import { SeatsField } from './SeatsField';
 import { TimeFields } from './TimeFields';
 import { useSessionForm } from './useSessionForm';
 
 interface SessionSheetProps {
   session: ManagedSession;
+  /** Offered in place of removal while seats are booked. */
+  bookedAction: { label: string; onPress: () => void };
   onClose: () => void;
 }
 
@@ -34,7 +37,7 @@ const SCOPE_OPTIONS = [
   { value: 'following', label: 'This and later' },
 ] as const;
 
-export function SessionSheet({ session, onClose }: SessionSheetProps) {
+export function SessionSheet({ session, bookedAction, onClose }: SessionSheetProps) {
   const showToast = useShowToast();
   const form = useSessionForm(session, (sessionCount) => {
     showToast(`${formatCount(sessionCount, 'session')} updated`);
@@ -93,12 +96,17 @@ export function SessionSheet({ session, onClose }: SessionSheetProps) {
         times={values}
         onChange={(changes) => form.setValues({ ...values, ...changes })}
       />
-      <RemoveButton session={session} scope={values.scope} onClose={onClose} />
+      <RemoveButton
+        session={session}
+        scope={values.scope}
+        bookedAction={bookedAction}
+        onClose={onClose}
+      />
     </Sheet>
   );
 }
 
-function RemoveButton({ session, scope, onClose }: RemoveButtonProps) {
+function RemoveButton({ session, scope, bookedAction, onClose }: RemoveButtonProps) {
   const showToast = useShowToast();
   const isOnline = useIsOnline();
   const removeMutation = useRemoveSessions();
@@ -124,7 +132,10 @@ function RemoveButton({ session, scope, onClose }: RemoveButtonProps) {
 
   if (session.booked > 0) {
     return (
-      <Notice message="A session with bookings can’t be removed. Cancel it from its roster, which refunds every family." />
+      <Notice
+        message="A session with bookings can’t be removed. Canceling it refunds every family."
+        action={bookedAction}
+      />
     );
   }
   return (
@@ -147,7 +158,13 @@ function RemoveButton({ session, scope, onClose }: RemoveButtonProps) {
         error={removeMutation.error}
         onConfirm={removeSessions}
         onCancel={cancelRemoval}
-      />
+      >
+        <BookedSessionsButton
+          activityId={session.activityId}
+          error={removeMutation.error}
+          onLeave={onClose}
+        />
+      </ConfirmDialog>
     </>
   );
 }

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 
 import type { ManagedSession } from '../../../api';
@@ -21,8 +22,14 @@ interface UpcomingSessionsProps {
 }
 
 export function UpcomingSessions({ query }: UpcomingSessionsProps) {
+  const navigation = useNavigation();
   const [editedSession, setEditedSession] = useState<ManagedSession | null>(null);
   const sessions = getPagedItems(query.data);
+
+  function openRoster(sessionId: string) {
+    setEditedSession(null);
+    navigation.navigate('Roster', { sessionId });
+  }
 
   return (
     <>
@@ -55,7 +62,11 @@ export function UpcomingSessions({ query }: UpcomingSessionsProps) {
         />
       )}
       {editedSession && (
-        <SessionSheet session={editedSession} onClose={() => setEditedSession(null)} />
+        <SessionSheet
+          session={editedSession}
+          bookedAction={{ label: 'Open roster', onPress: () => openRoster(editedSession.id) }}
+          onClose={() => setEditedSession(null)}
+        />
       )}
     </>
   );
