@@ -1,0 +1,61 @@
+import { useEffect } from 'react';
+import { Gesture } from 'react-native-gesture-handler';
+import { clamp, useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+
+export interface ZoomOptions {
+  width: number;
+  height: number;
+  isZoomed: boolean;
+  onZoomChange: (isZoomed: boolean) => void;
+}
+
+const DEFAULT_ZOOM_SCALE = 2.5;
+const MAX_SCALE = 5;
+
+function clampOffset(offset: number, length: number, scale: number): number {
+  'worklet';
+  const maxOffset = (length * (scale - 1)) / 2;
+  return clamp(offset, -maxOffset, maxOffset);
+}
+
+/** Pinch or double-tap to zoom, and drag while zoomed. */
+export function useZoomGesture({ width, height, isZoomed, onZoomChange }: ZoomOptions) {
+  const scale = useSharedValue(1);
+  const offsetX = useSharedValue(0);
+  const offsetY = useSharedValue(0);
+
+  useEffect(() => {
+    if (!isZoomed) {
+      scale.set(withTiming(1));
+      offsetX.set(withTiming(0));
+      offsetY.set(withTiming(0));
+    } else if (scale.get() === 1) {
+      scale.set(withTiming(DEFAULT_ZOOM_SCALE));
+    }
+  }, [isZoomed, offsetX, offsetY, scale]);
+
+  const pinch = Gesture.Pinch()
+    .onChange(({ scaleChange }) => scale.set(clamp(scale.get() * scaleChange, 1, MAX_SCALE)))
+    .onEnd(() => scheduleOnRN(onZoomChange, scale.get() > 1));
+  const pan = Gesture.Pan()
+    .enabled(isZoomed)
+    .onChange(({ changeX, changeY }) => {
+      offsetX.set(clampOffset(offsetX.get() + changeX, width, scale.get()));
+      offsetY.set(clampOffset(offsetY.get() + changeY, height, scale.get()));
+    });
+  const doubleTap = Gesture.Tap()
+    .numberOfTaps(2)
+    .maxDistance(20)
+    .onStart(() => scheduleOnRN(onZoomChange, !isZoomed));
+
+  const zoomStyle = useAnimatedStyle(() => ({
+    transform: [
+      { translateX: clampOffset(offsetX.get(), width, scale.get()) },
+      { translateY: clampOffset(offsetY.get(), height, scale.get()) },
+      { scale: scale.get() },
+    ],
+  }));
+
+  return { gesture: Gesture.Simultaneous(pinch, pan, doubleTap), zoomStyle };
+}
