@@ -17,7 +17,7 @@ export type PagedQuery<Item> = UseInfiniteQueryResult<InfiniteData<Page<Item>>, 
 
 export interface PagedListProps<Item> extends Pick<
   FlashListProps<Item>,
-  'onScroll' | 'ItemSeparatorComponent' | 'testID'
+  'onScroll' | 'ItemSeparatorComponent' | 'numColumns' | 'testID'
 > {
   query: PagedQuery<Item>;
   renderItem: (item: Item) => ReactElement;

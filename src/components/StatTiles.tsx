@@ -3,11 +3,13 @@ import { View } from 'react-native';
 import { createStyles, radii, spacing } from '../theme';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
+import { Touchable } from './Touchable';
 
 export interface Stat {
   label: string;
   value: string;
   icon?: IconName;
+  onPress?: () => void;
 }
 
 interface StatTilesProps {
@@ -21,22 +23,38 @@ export function StatTiles({ stats, large }: StatTilesProps) {
 
   return (
     <View style={styles.row}>
-      {stats.map(({ label, value, icon }) => (
-        <View key={label} accessible aria-label={`${label}: ${value}`} style={styles.tile}>
-          {icon && <Icon name={icon} size={22} color="primary" />}
-          <Text
-            variant={large ? 'heading' : 'label'}
-            weight={large ? undefined : 'semibold'}
-            align="center"
-            maxFontSizeMultiplier={1.5}
-          >
-            {value}
-          </Text>
-          <Text variant="caption" color="textMuted" align="center" maxFontSizeMultiplier={1.5}>
-            {label}
-          </Text>
-        </View>
-      ))}
+      {stats.map(({ label, value, icon, onPress }) => {
+        const tileProps = {
+          accessible: true,
+          'aria-label': `${label}: ${value}`,
+          style: styles.tile,
+        };
+        const content = (
+          <>
+            {icon && <Icon name={icon} size={22} color="primary" />}
+            <Text
+              variant={large ? 'heading' : 'label'}
+              weight={large ? undefined : 'semibold'}
+              align="center"
+              maxFontSizeMultiplier={1.5}
+            >
+              {value}
+            </Text>
+            <Text variant="caption" color="textMuted" align="center" maxFontSizeMultiplier={1.5}>
+              {label}
+            </Text>
+          </>
+        );
+        return onPress ? (
+          <Touchable key={label} onPress={onPress} {...tileProps}>
+            {content}
+          </Touchable>
+        ) : (
+          <View key={label} {...tileProps}>
+            {content}
+          </View>
+        );
+      })}
     </View>
   );
 }

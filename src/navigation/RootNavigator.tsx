@@ -18,6 +18,7 @@ import { activityScreens, searchScreen } from './discoveryScreens';
 import { locationEntryScreen, locationPickerScreen } from './homeScreens';
 import { LinkNavigation } from './LinkNavigation';
 import { messageScreens } from './messageScreens';
+import { createPostScreens } from './postScreens';
 import { SignInNavigation } from './SignInNavigation';
 import { Stack } from './Stack';
 import { TabNavigator } from './TabNavigator';
@@ -58,6 +59,7 @@ export function RootNavigator() {
           {location && searchScreen}
           {activityScreens}
           {collectionScreens}
+          {createPostScreens({ isSignedIn, hasLocation: Boolean(location) })}
           {deviceScreens}
         </Stack.Navigator>
         {isReady && <SignInNavigation />}

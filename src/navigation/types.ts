@@ -9,6 +9,7 @@ import type { DeviceParamList } from './deviceScreens';
 import type { DiscoveryParamList } from './discoveryScreens';
 import type { HomeParamList } from './homeScreens';
 import type { MessageParamList } from './messageScreens';
+import type { PostParamList } from './postScreens';
 
 export type RootStackParamList = HomeParamList &
   AccountParamList &
@@ -16,6 +17,7 @@ export type RootStackParamList = HomeParamList &
   BusinessParamList &
   BookingParamList &
   CollectionParamList &
+  PostParamList &
   DeviceParamList &
   MessageParamList &
   DiscoveryParamList;

@@ -1,13 +1,16 @@
 import { SaveButton } from '../../components/activity/SaveButton';
 import { QueryNotice } from '../../components/QueryNotice';
 import { QueryFallback, StaleDataNotice } from '../../components/QueryView';
+import { ReportActivityButton } from '../../components/report/ReportActivityButton';
 import { Screen } from '../../components/Screen';
 import { ShareButton } from '../../components/ShareButton';
 import { useActivity, useActivitySessions } from '../../hooks/useActivity';
 import { useOpenedActivityCard } from '../../hooks/useOpenActivity';
+import { useRefetchReviews, useReviewSummary } from '../../hooks/useReviews';
 import type { RootScreenProps } from '../../navigation/types';
 import { isNotFoundError } from '../../utils/errorMessages';
 import { SendActivityButton } from '../messages/components/SendActivityButton';
+import { ReviewsSection } from '../reviews/ReviewsSection';
 import { ActivityHeading } from './components/ActivityHeading';
 import { ActivityNotFound } from './components/ActivityNotFound';
 import { ActivitySkeleton, SectionSkeleton } from './components/ActivitySkeleton';
@@ -25,6 +28,8 @@ export function ActivityDetailScreen({ route }: RootScreenProps<'ActivityDetail'
   const { activityId } = route.params;
   const activityQuery = useActivity(activityId);
   const sessionsQuery = useActivitySessions(activityId);
+  const reviewSummary = useReviewSummary(activityId).data;
+  const refetchReviews = useRefetchReviews(activityId);
   const openedCard = useOpenedActivityCard(activityId);
   const activity = activityQuery.data;
   const card = activity ?? openedCard;
@@ -53,7 +58,9 @@ export function ActivityDetailScreen({ route }: RootScreenProps<'ActivityDetail'
       footer={
         <PriceBar activity={card} listingUrl={activity?.url} isBookable={activity?.isBookable} />
       }
-      onRefresh={() => Promise.all([activityQuery.refetch(), sessionsQuery.refetch()])}
+      onRefresh={() =>
+        Promise.all([activityQuery.refetch(), sessionsQuery.refetch(), refetchReviews()])
+      }
     >
       <ActivityHeading activity={card} />
       <StaleDataNotice query={activityQuery} />
@@ -63,9 +70,11 @@ export function ActivityDetailScreen({ route }: RootScreenProps<'ActivityDetail'
         <>
           <ExpandableText text={activity.description} />
           <TicketCovers text={activity.ticketCovers} />
-          <AmenitiesSection amenities={activity.amenities} />
+          <AmenitiesSection amenities={activity.amenities} summary={reviewSummary} />
           <ScheduleSection activity={activity} sessionsQuery={sessionsQuery} />
+          <ReviewsSection activityId={activityId} activityTitle={activity.title} />
           <LocationSection activity={activity} />
+          <ReportActivityButton activityId={activityId} />
         </>
       ) : (
         <QueryNotice

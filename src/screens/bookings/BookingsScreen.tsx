@@ -14,6 +14,7 @@ import { useAuth } from '../../contexts/AuthContext';
 import { useBookingOverview, useBookings } from '../../hooks/useBookings';
 import { spacing, stateImages } from '../../theme';
 import { formatNumber } from '../../utils/text';
+import { LatestReviewPrompt } from '../reviews/components/ReviewPrompt';
 import { BookingCard } from './components/BookingCard';
 
 const PERIOD_OPTIONS = [
@@ -71,6 +72,7 @@ function BookingList({ period }: { period: BookingPeriod }) {
   return (
     <PagedList
       query={bookingsQuery}
+      header={period === 'past' && <LatestReviewPrompt />}
       renderItem={(booking) => <BookingCard booking={booking} />}
       skeleton={<ActivityRowsSkeleton />}
       offlineMessage="Connect to book, pay or cancel."

@@ -9,9 +9,11 @@ import { SectionHeader } from '../../components/SectionHeader';
 import { useSearchLocation } from '../../contexts/SearchLocationContext';
 import { useHighlights } from '../../hooks/useCuration';
 import { useFollowDevice } from '../../hooks/useDeviceLocation';
+import { useIdeas } from '../../hooks/useIdeas';
 import { useNearbyActivities } from '../../hooks/useNearbyActivities';
 import { createStyles, spacing } from '../../theme';
 import { NextBooking } from '../bookings/components/NextBooking';
+import { IdeasRail } from '../ideas/IdeasRail';
 import { OfflineShortcut } from '../recent/OfflineShortcut';
 import { Greeting } from './components/Greeting';
 import { Highlights } from './components/Highlights';
@@ -36,6 +38,10 @@ function HomeFeed() {
   const navigation = useNavigation();
   const activitiesQuery = useNearbyActivities();
   const highlightsQuery = useHighlights();
+  // Ideas wait for the other two, which keeps Home within three parallel requests.
+  const ideasQuery = useIdeas({
+    enabled: !activitiesQuery.isFetching && !highlightsQuery.isFetching,
+  });
   const [searchBarOffset, setSearchBarOffset] = useState(Infinity);
   const [isSearchBarPinned, setIsSearchBarPinned] = useState(false);
   const hasActivities = Boolean(activitiesQuery.data?.pages[0]?.items.length);
@@ -47,7 +53,11 @@ function HomeFeed() {
         query={activitiesQuery}
         hideStaleNotice
         emptyState={<NoNearbyActivities />}
-        onRefresh={() => Promise.all([activitiesQuery.refetch(), highlightsQuery.refetch()])}
+        onRefresh={() =>
+          Promise.all([activitiesQuery.refetch(), highlightsQuery.refetch()]).then(() =>
+            ideasQuery.refetch(),
+          )
+        }
         onScroll={(event) =>
           setIsSearchBarPinned(event.nativeEvent.contentOffset.y > searchBarOffset)
         }
@@ -65,6 +75,7 @@ function HomeFeed() {
             {showsShortcuts && <QuickFilters />}
             <NextBooking />
             <Highlights query={highlightsQuery} showsCategories={showsShortcuts} />
+            {showsShortcuts && <IdeasRail query={ideasQuery} />}
             {showsShortcuts && (
               <View style={styles.nearbyHeader}>
                 <SectionHeader

@@ -9,6 +9,7 @@ import { useAuth } from '../../contexts/AuthContext';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
 import { ProviderModeGroup } from '../business/profile/ProviderModeGroup';
 import { RecentlyViewedRow } from '../recent/RecentlyViewedRow';
+import { ProfileStats } from '../reviews/ProfileStats';
 import { AccountGroup } from './components/AccountGroup';
 import { ActivitiesGroup } from './components/ActivitiesGroup';
 import { AppearanceRow } from './components/AppearanceRow';
@@ -32,6 +33,7 @@ function UserProfile() {
           <>
             <ProfileHeader user={user} />
             <StaleDataNotice query={userQuery} />
+            <ProfileStats />
             <SectionHeader
               title="My family"
               action={{ label: 'Add a child', onPress: () => navigation.navigate('ChildEditor') }}

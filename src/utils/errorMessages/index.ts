@@ -7,6 +7,7 @@ import { commonErrorMessages } from './common';
 import { discoveryErrorMessages } from './discovery';
 import { messagingErrorMessages } from './messaging';
 import { photoErrorMessages } from './photos';
+import { reviewErrorMessages } from './reviews';
 
 const errorMessages: Record<string, string> = {
   ...commonErrorMessages,
@@ -17,6 +18,7 @@ const errorMessages: Record<string, string> = {
   ...discoveryErrorMessages,
   ...messagingErrorMessages,
   ...photoErrorMessages,
+  ...reviewErrorMessages,
 };
 
 const DEFAULT_MESSAGE = 'Something went wrong. Please try again.';

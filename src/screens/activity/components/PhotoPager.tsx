@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { LinearGradient } from 'expo-linear-gradient';
 import { useState } from 'react';
 import { ScrollView, View } from 'react-native';
@@ -5,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Photo } from '../../../components/Photo';
 import { Text } from '../../../components/Text';
+import { Touchable } from '../../../components/Touchable';
 import { createStyles, radii, spacing, useTheme } from '../../../theme';
 
 interface PhotoPagerProps {
@@ -15,6 +17,7 @@ interface PhotoPagerProps {
 
 export function PhotoPager({ photoUrls, width, height }: PhotoPagerProps) {
   const styles = useStyles();
+  const navigation = useNavigation();
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const [pageIndex, setPageIndex] = useState(0);
@@ -32,12 +35,13 @@ export function PhotoPager({ photoUrls, width, height }: PhotoPagerProps) {
         }
       >
         {photoUrls.map((url, photoIndex) => (
-          <Photo
+          <Touchable
             key={photoIndex}
-            url={url}
-            label={`Photo ${photoIndex + 1} of ${photoUrls.length}`}
-            style={[styles.photo, { width, height }]}
-          />
+            aria-label={`Photo ${photoIndex + 1} of ${photoUrls.length}`}
+            onPress={() => navigation.navigate('PhotoViewer', { photoUrls, photoIndex })}
+          >
+            <Photo url={url} style={[styles.photo, { width, height }]} />
+          </Touchable>
         ))}
       </ScrollView>
       <LinearGradient

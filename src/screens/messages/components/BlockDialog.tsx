@@ -7,6 +7,7 @@ interface BlockDialogProps {
   user: PublicUser;
   action: 'block' | 'unblock';
   onClose: () => void;
+  onSuccess?: () => void;
 }
 
 const TEXTS = {
@@ -24,7 +25,7 @@ const TEXTS = {
 };
 
 /** Confirms and performs `action`. It is open for as long as it is rendered. */
-export function BlockDialog({ user, action, onClose }: BlockDialogProps) {
+export function BlockDialog({ user, action, onClose, onSuccess }: BlockDialogProps) {
   const blockMutation = useSetUserBlocked();
   const showToast = useShowToast();
   const { verb, result, message } = TEXTS[action];
@@ -33,6 +34,7 @@ export function BlockDialog({ user, action, onClose }: BlockDialogProps) {
   function handleSuccess() {
     showToast(`${user.displayName} is ${result}`);
     onClose();
+    onSuccess?.();
   }
 
   return (

@@ -1,3 +1,7 @@
+import { useState } from 'react';
+
+import { Button } from '../../../components/Button';
+import { ReportReasonSheet } from '../../../components/report/ReportReasonSheet';
 import { Sheet } from '../../../components/Sheet';
 import { Text } from '../../../components/Text';
 import { formatDayAndTime } from '../messageTexts';
@@ -10,12 +14,25 @@ interface MessageSheetProps {
 
 /** Opens on a long press, with the message's time and its text to select and copy. */
 export function MessageSheet({ row, onClose }: MessageSheetProps) {
+  const [isReporting, setIsReporting] = useState(false);
+
+  if (isReporting && row.message) {
+    return <ReportReasonSheet target={{ type: 'message', id: row.message.id }} onClose={onClose} />;
+  }
   return (
     <Sheet visible title={formatDayAndTime(row.sentAt)} onClose={onClose}>
       <Text selectable>{row.text}</Text>
       <Text variant="caption" color="textMuted">
         Touch and hold the text to copy it.
       </Text>
+      {!row.isOwn && (
+        <Button
+          variant="secondary"
+          icon="flag-outline"
+          label="Report this message"
+          onPress={() => setIsReporting(true)}
+        />
+      )}
     </Sheet>
   );
 }

@@ -5,6 +5,7 @@ import { IconButton } from '../../../components/IconButton';
 import { ListGroup } from '../../../components/ListGroup';
 import { ListRow } from '../../../components/ListRow';
 import { OfflineNotice } from '../../../components/OfflineNotice';
+import { ReportReasonSheet } from '../../../components/report/ReportReasonSheet';
 import { Sheet } from '../../../components/Sheet';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { BlockDialog } from '../components/BlockDialog';
@@ -13,7 +14,7 @@ interface ThreadMenuProps {
   conversation: ConversationSummary;
 }
 
-type Overlay = 'menu' | 'block' | 'unblock';
+type Overlay = 'menu' | 'report' | 'block' | 'unblock';
 
 export function ThreadMenu({ conversation: { otherUser, isBlocked } }: ThreadMenuProps) {
   const isOnline = useIsOnline();
@@ -31,6 +32,12 @@ export function ThreadMenu({ conversation: { otherUser, isBlocked } }: ThreadMen
         <OfflineNotice message="Connect to make changes." />
         <ListGroup plain>
           <ListRow
+            icon="flag-outline"
+            title="Report this person"
+            disabled={!isOnline}
+            onPress={() => setOverlay('report')}
+          />
+          <ListRow
             icon={isBlocked ? 'account-check-outline' : 'account-cancel-outline'}
             title={isBlocked ? 'Unblock' : 'Block'}
             destructive={!isBlocked}
@@ -39,6 +46,9 @@ export function ThreadMenu({ conversation: { otherUser, isBlocked } }: ThreadMen
           />
         </ListGroup>
       </Sheet>
+      {overlay === 'report' && (
+        <ReportReasonSheet target={{ type: 'user', id: otherUser.id }} onClose={closeOverlay} />
+      )}
       {(overlay === 'block' || overlay === 'unblock') && (
         <BlockDialog user={otherUser} action={overlay} onClose={closeOverlay} />
       )}

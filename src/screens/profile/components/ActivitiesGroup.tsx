@@ -18,6 +18,11 @@ export function ActivitiesGroup() {
         value={savedCount ? formatNumber(savedCount) : undefined}
         onPress={() => navigation.navigate('SavedActivities')}
       />
+      <ListRow
+        icon="comment-text-outline"
+        title="My reviews, tips and ideas"
+        onPress={() => navigation.navigate('OwnPosts', { type: 'review' })}
+      />
       <RecentlyViewedRow />
     </ListGroup>
   );
