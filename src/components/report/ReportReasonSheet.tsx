@@ -47,7 +47,7 @@ const reportSchema = z
   })
   .refine(({ reason, details }) => reason !== OTHER_REASON || details !== '', {
     path: ['details'],
-    message: 'Tell us what’s wrong.',
+    error: 'Tell us what’s wrong.',
   });
 
 export function getReportTitle({ type }: ReportTarget): string {

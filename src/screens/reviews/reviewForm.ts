@@ -29,7 +29,7 @@ export const reviewSchema = z
   })
   .refine(({ kind, rating }) => kind === 'tip' || rating !== null, {
     path: ['rating'],
-    message: 'Tap a star to rate your visit.',
+    error: 'Tap a star to rate your visit.',
   })
   .transform((values) => (values.kind === 'tip' ? { ...values, rating: null } : values));
 
