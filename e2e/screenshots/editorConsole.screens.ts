@@ -1,0 +1,148 @@
+import { openTab } from '../support/accounts';
+import { getButton, getInput, openStep } from '../support/activityEditor';
+import {
+  confirmAction,
+  createFailedRefund,
+  createFamily,
+  fileReports,
+  openConsole,
+  openTool,
+} from '../support/editorConsole';
+import { test } from '../support/screenshots';
+
+const EMPTY_PAGE = { items: [], nextCursor: null, openCount: 0 };
+
+test.beforeEach(async ({ signIn }) => {
+  await signIn({ email: 'editor@example.com' });
+});
+
+test('Profile', async ({ capture, page }) => {
+  await page.goto('/');
+  await openTab(page, 'Profile');
+  await page.getByText(/waiting$/).waitFor();
+  await capture('profile');
+});
+
+test('Queue', async ({ api, capture, page }) => {
+  await openConsole(page);
+  await getButton(page, /^Restore Review/).waitFor();
+  await capture('queue');
+  await getButton(page, /^Details of Tip/).click();
+  await capture('case');
+  await getButton(page, 'Close').click();
+  await getButton(page, /^Remove Review/).click();
+  await capture('remove');
+
+  await fileReports(
+    api,
+    'user',
+    (await createFamily(api, 'Maximiliana Featherstonehaugh-Smythe')).id,
+  );
+  await openConsole(page);
+  await getButton(page, /^Suspend Max/).scrollIntoViewIfNeeded();
+  await capture('queue-profile');
+  await getButton(page, /^Suspend Max/).click();
+  await confirmAction(page, 'Suspend');
+});
+
+test('Lists', async ({ capture, page }) => {
+  await openConsole(page, 'Lists');
+  await getButton(page, /^Live/).first().waitFor();
+  await capture('lists');
+  await getButton(page, /^Live/).first().click();
+  await getInput(page, 'Title').waitFor();
+  await capture('list-form');
+  await getButton(page, 'Add activities').scrollIntoViewIfNeeded();
+  await capture('list-activities');
+  await getButton(page, 'Preview').click();
+  await capture('list-preview');
+  await getButton(page, 'Back').click();
+  await getButton(page, 'Add activities').click();
+  await page.getByRole('dialog').getByText(/ mi$/).first().waitFor();
+  await capture('picker');
+  await page.getByRole('radio', { name: 'Trending' }).click();
+  await capture('picker-trending');
+});
+
+test('Campaigns', async ({ capture, page }) => {
+  await openConsole(page, 'Campaigns');
+  await getButton(page, /^Edit /)
+    .first()
+    .waitFor();
+  await capture('campaigns');
+  await getButton(page, 'New campaign').click();
+  await getButton(page, 'Save campaign').click();
+  await capture('campaign-errors');
+  await getButton(page, 'Close').click();
+  await getButton(page, /^Edit /)
+    .first()
+    .click();
+  await getInput(page, 'Title').waitFor();
+  await capture('campaign-form');
+  await getButton(page, 'Preview').click();
+  await capture('campaign-preview');
+});
+
+test('Tools', async ({ api, capture, page }) => {
+  await createFailedRefund(api);
+  await openConsole(page);
+  await getButton(page, /^More tools/).click();
+  await capture('tools');
+  await getButton(page, 'Close').click();
+  for (const title of [
+    'Providers to verify',
+    'Failed refunds',
+    'Suspended accounts',
+    'Audit log',
+  ]) {
+    await openTool(page, title);
+    await page.waitForLoadState('networkidle');
+    await capture(title.toLowerCase().replaceAll(' ', '-'));
+    await getButton(page, 'Back').click();
+  }
+});
+
+test('Drop-in places', async ({ capture, page }) => {
+  await openConsole(page);
+  await openTool(page, 'Drop-in places');
+  await getButton(page, /^Actions for/)
+    .first()
+    .waitFor();
+  await capture('places');
+  await getButton(page, 'New place').click();
+  await getInput(page, 'Title').waitFor();
+  await capture('place-basics');
+  await openStep(page, 'Hours');
+  await capture('place-hours');
+});
+
+test('Empty sections', async ({ capture, page }) => {
+  await page.route(/\/editor\/(queue|lists|campaigns)/, (route) =>
+    route.fulfill({ json: EMPTY_PAGE }),
+  );
+  await openConsole(page);
+  await page.getByText('All clear').waitFor();
+  await capture('queue-empty');
+  for (const section of ['Lists', 'Campaigns']) {
+    await page.getByRole('radio', { name: section }).click();
+    await capture(`${section.toLowerCase()}-empty`);
+  }
+});
+
+test('Loading and error', async ({ capture, page }) => {
+  await page.route('**/editor/queue*', () => undefined);
+  await page.route('**/editor/lists*', (route) => route.abort());
+  await openConsole(page);
+  await capture('queue-loading');
+  await page.getByRole('radio', { name: 'Lists' }).click();
+  await getButton(page, 'Retry').waitFor();
+  await capture('lists-error');
+});
+
+test('Offline', async ({ capture, page }) => {
+  await openConsole(page);
+  await getButton(page, /^Restore Review/).waitFor();
+  await page.context().setOffline(true);
+  await page.getByText(/Connect to make changes/).waitFor();
+  await capture('queue-offline');
+});

@@ -1,0 +1,31 @@
+import { Children, type PropsWithChildren } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Button, type ButtonProps } from '../../../components/Button';
+import { useIsOnline } from '../../../hooks/useIsOnline';
+import { spacing } from '../../../theme';
+
+/** The list's notice that explains the disabled buttons. */
+export const OFFLINE_MESSAGE = 'Connect to make changes.';
+
+/** A card's button for a write, which is disabled offline. */
+export function CommandButton({ disabled, ...buttonProps }: ButtonProps) {
+  const isOnline = useIsOnline();
+
+  return <Button compact variant="secondary" disabled={disabled || !isOnline} {...buttonProps} />;
+}
+
+export function CommandRow({ children }: PropsWithChildren) {
+  return (
+    <View style={styles.row}>
+      {Children.map(children, (button) => (
+        <View style={styles.cell}>{button}</View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  cell: { flexGrow: 1, minWidth: '40%' },
+});
