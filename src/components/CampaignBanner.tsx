@@ -10,7 +10,7 @@ import { Photo } from './Photo';
 import { Text } from './Text';
 
 interface CampaignBannerProps extends PropsWithChildren {
-  campaign: Campaign;
+  campaign: Pick<Campaign, 'title' | 'imageUrl' | 'endsOn' | 'activityCount'>;
 }
 
 export const CAMPAIGN_BANNER_HEIGHT = 156;

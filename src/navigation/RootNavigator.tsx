@@ -6,6 +6,7 @@ import { useState } from 'react';
 
 import { useAuth, useOnSignOut } from '../contexts/AuthContext';
 import { useOptionalSearchLocation } from '../contexts/SearchLocationContext';
+import { useIsEditor } from '../hooks/useEditorConsole';
 import { removeAllDrafts } from '../screens/activityEditor/draftStorage';
 import { useTheme } from '../theme';
 import { informationScreens, profileScreens, signInScreens } from './accountScreens';
@@ -15,6 +16,7 @@ import { BookingSync, bookingScreens } from './bookingScreens';
 import { collectionScreens } from './collectionScreens';
 import { deviceScreens } from './deviceScreens';
 import { activityScreens, searchScreen } from './discoveryScreens';
+import { editorConsoleScreens } from './editorConsoleScreens';
 import { locationEntryScreen, locationPickerScreen } from './homeScreens';
 import { LinkNavigation } from './LinkNavigation';
 import { messageScreens } from './messageScreens';
@@ -29,6 +31,7 @@ export function RootNavigator() {
   const navigationTheme = useNavigationTheme();
   const { location, isLoaded } = useOptionalSearchLocation();
   const { isSignedIn } = useAuth();
+  const isEditor = useIsEditor();
   const [isReady, setIsReady] = useState(false);
   useOnSignOut(removeAllDrafts);
 
@@ -55,6 +58,7 @@ export function RootNavigator() {
           {isSignedIn && businessScreens}
           {isSignedIn && bookingScreens}
           {isSignedIn && messageScreens}
+          {isSignedIn && isEditor && editorConsoleScreens}
           {informationScreens}
           {location && searchScreen}
           {activityScreens}

@@ -7,6 +7,7 @@ import type { BookingParamList } from './bookingScreens';
 import type { CollectionParamList } from './collectionScreens';
 import type { DeviceParamList } from './deviceScreens';
 import type { DiscoveryParamList } from './discoveryScreens';
+import type { EditorConsoleParamList } from './editorConsoleScreens';
 import type { HomeParamList } from './homeScreens';
 import type { MessageParamList } from './messageScreens';
 import type { PostParamList } from './postScreens';
@@ -19,6 +20,7 @@ export type RootStackParamList = HomeParamList &
   CollectionParamList &
   PostParamList &
   DeviceParamList &
+  EditorConsoleParamList &
   MessageParamList &
   DiscoveryParamList;
 

@@ -12,6 +12,7 @@ import { buildActivityChanges, buildSchedule } from './form/requests';
 import {
   type ActivityValues,
   convertActivityToValues,
+  createDefaultPlaceValues,
   createDefaultValues,
   getUnsavedValues,
   hasPendingSchedule,
@@ -29,9 +30,10 @@ interface SavingOptions {
 
 /** The server's copy of the activity, and the mutation that brings it up to date. */
 export function useActivitySaving({ initialActivity, creation, onSessionsAdded }: SavingOptions) {
+  const createValues = creation.providerId ? createDefaultPlaceValues : createDefaultValues;
   const [saved, setSaved] = useState(() => ({
     activity: initialActivity,
-    values: initialActivity ? convertActivityToValues(initialActivity) : createDefaultValues(),
+    values: initialActivity ? convertActivityToValues(initialActivity) : createValues(),
   }));
   const createMutation = useCreateActivity();
   const updateMutation = useUpdateActivity();

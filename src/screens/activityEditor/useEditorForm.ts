@@ -15,6 +15,7 @@ import { useStoreDraft } from './useStoredDraft';
 export interface EditorSource {
   initialActivity?: ManagedActivity;
   storedDraft: StoredDraft | null;
+  /** The operator's provider, under which an editor lists drop-in places. */
   providerId?: string;
 }
 
@@ -61,6 +62,7 @@ export function useEditorForm(
     getFieldError: (name) => baseForm.getFieldError(name) ?? getServerError(name as FieldName),
   };
   const hasUnsavedValues = Object.keys(draft.unsavedValues).length > 0;
+  const isPlace = providerId !== undefined && savedValues.scheduleKind === 'dropIn';
 
-  return { form, activity, isDraft, savedValues, hasUnsavedValues, saveMutation };
+  return { form, activity, isDraft, isPlace, savedValues, hasUnsavedValues, saveMutation };
 }

@@ -8,6 +8,7 @@ import { SectionHeader } from '../../components/SectionHeader';
 import { useAuth } from '../../contexts/AuthContext';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
 import { ProviderModeGroup } from '../business/profile/ProviderModeGroup';
+import { EditorConsoleGroup } from '../editorConsole/EditorConsoleGroup';
 import { RecentlyViewedRow } from '../recent/RecentlyViewedRow';
 import { ProfileStats } from '../reviews/ProfileStats';
 import { AccountGroup } from './components/AccountGroup';
@@ -42,6 +43,7 @@ function UserProfile() {
           </>
         )}
       </QueryView>
+      <EditorConsoleGroup />
       <ActivitiesGroup />
       <ProviderModeGroup />
       <ListGroup title="Preferences">

@@ -1,6 +1,6 @@
 import type { DistanceUnit } from '../../utils/distance';
 
-const MAX_RADIUS_KM = 100;
+export const MAX_RADIUS_KM = 100;
 const WIDENING_STEPS = [5, 10, 25, 50];
 
 /** The largest radius that the server accepts, in whole `unit`s. */

@@ -5,6 +5,7 @@ import { businessErrorMessages } from './business';
 import { bookingErrorMessages } from './bookings';
 import { commonErrorMessages } from './common';
 import { discoveryErrorMessages } from './discovery';
+import { editorConsoleErrorMessages } from './editorConsole';
 import { messagingErrorMessages } from './messaging';
 import { photoErrorMessages } from './photos';
 import { reviewErrorMessages } from './reviews';
@@ -16,6 +17,7 @@ const errorMessages: Record<string, string> = {
   ...businessErrorMessages,
   ...bookingErrorMessages,
   ...discoveryErrorMessages,
+  ...editorConsoleErrorMessages,
   ...messagingErrorMessages,
   ...photoErrorMessages,
   ...reviewErrorMessages,

@@ -10,7 +10,7 @@ import { ScreenHeader } from '../../../components/ScreenHeader';
 import { useDiscardGuard } from '../../../hooks/useDiscardGuard';
 import { spacing } from '../../../theme';
 import { joinDetails } from '../../../utils/text';
-import { EDITOR_STEPS, type EditorStep, stepDetails } from '../form/steps';
+import { EDITOR_STEPS, type EditorStep, getStepDetails } from '../form/steps';
 import { BasicsStep } from '../steps/BasicsStep';
 import { PhotosStep } from '../steps/PhotosStep';
 import { PublishStep } from '../steps/PublishStep';
@@ -60,7 +60,7 @@ export function EditorSteps({ source, initialStep }: EditorStepsProps) {
           isDraft && progress,
           view.step !== 'basics' && form.values.title.trim(),
         )}
-        title={stepDetails[view.step].title}
+        title={getStepDetails(view.step, editor.isPlace).title}
       />
       <OfflineNotice message="What you enter is kept on this phone." />
       {isRestored && view.key === 0 && hasUnsavedValues && (
@@ -80,7 +80,7 @@ function EditorHeader({ editor }: EditorProps) {
   return (
     <View style={styles.header}>
       <ScreenHeader
-        title={editor.isNew ? 'New activity' : 'Edit activity'}
+        title={`${editor.isNew ? 'New' : 'Edit'} ${editor.isPlace ? 'place' : 'activity'}`}
         backButton="close"
         onBack={editor.closeEditor}
         actions={

@@ -7,7 +7,7 @@ import { useEditableSessions } from '../../../hooks/useSessionEditing';
 import { createStyles, radii, sizes, spacing } from '../../../theme';
 import { getPagedItems } from '../../../utils/paging';
 import { describeMissingFields } from '../form/serverErrors';
-import { EDITOR_STEPS, isStepBefore, locateErrors, stepDetails } from '../form/steps';
+import { EDITOR_STEPS, isStepBefore, locateErrors, getStepDetails } from '../form/steps';
 import type { EditorProps } from '../useActivityEditor';
 
 /** On a narrower screen the check marks would truncate the labels. */
@@ -31,7 +31,8 @@ export function StepLinks({ editor }: EditorProps) {
         const isCurrent = step === view.step;
         const isPassed = isDraft && isStepBefore(step, view.step);
         const isComplete = isPassed && activity !== undefined && !incompleteSteps.includes(step);
-        const label = step === 'publish' && !isDraft ? 'Preview' : stepDetails[step].label;
+        const label =
+          step === 'publish' && !isDraft ? 'Preview' : getStepDetails(step, editor.isPlace).label;
         return (
           <Touchable
             key={step}

@@ -27,6 +27,13 @@ export const stepDetails: Record<EditorStep, StepDetails> = {
   publish: { label: 'Publish', title: 'What families will see', fields: [] },
 };
 
+/** A drop-in place has opening hours where an activity has sessions. */
+export function getStepDetails(step: EditorStep, isPlace: boolean): StepDetails {
+  return isPlace && step === 'sessions'
+    ? { ...stepDetails.sessions, label: 'Hours', title: 'When is it open?' }
+    : stepDetails[step];
+}
+
 export interface FieldLocation {
   step: EditorStep;
   field: FieldName;

@@ -1,3 +1,4 @@
+import { createDefaultHours } from './openingHours';
 import { addDays } from 'date-fns';
 import { z } from 'zod';
 
@@ -99,6 +100,10 @@ export function createDefaultValues(): ActivityValues {
     openingHours: [],
     ...createDefaultSchedule(),
   };
+}
+
+export function createDefaultPlaceValues(): ActivityValues {
+  return { ...createDefaultValues(), scheduleKind: 'dropIn', openingHours: createDefaultHours() };
 }
 
 export function convertActivityToValues(activity: ManagedActivity): ActivityValues {

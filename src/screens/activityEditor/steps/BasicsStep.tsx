@@ -36,7 +36,7 @@ export function BasicsStep({ editor }: EditorProps) {
         editor={editor}
         name="title"
         label="Title"
-        placeholder="Name your class or event"
+        placeholder={editor.isPlace ? 'The name of the place' : 'Name your class or event'}
         autoCapitalize="words"
       />
       <SelectField
@@ -69,7 +69,7 @@ function PriceFields({ editor }: EditorProps) {
         <EditorTextField
           editor={editor}
           name="price"
-          label="Price per ticket"
+          label={editor.isPlace ? 'Entry price' : 'Price per ticket'}
           placeholder="Free"
           hint={priceCents ? `Families pay ${formatPrice(priceCents, values.currency)}` : undefined}
           keyboardType="decimal-pad"
@@ -82,12 +82,14 @@ function PriceFields({ editor }: EditorProps) {
           onChange={(currency) => setFieldValue('currency', currency)}
         />
       </FieldRow>
-      <EditorTextField
-        editor={editor}
-        name="ticketCovers"
-        label="What a ticket covers"
-        placeholder="Such as one child and one adult"
-      />
+      {!editor.isPlace && (
+        <EditorTextField
+          editor={editor}
+          name="ticketCovers"
+          label="What a ticket covers"
+          placeholder="Such as one child and one adult"
+        />
+      )}
     </>
   );
 }

@@ -27,6 +27,9 @@ export function SessionsStep({ editor }: EditorProps) {
     void setValues({ ...values, scheduleKind, openingHours });
   }
 
+  if (editor.isPlace) {
+    return <OpeningHoursFields form={editor.form} />;
+  }
   return (
     <>
       <SegmentedControl

@@ -14,20 +14,28 @@ import { getActivityTitle, listMissingDetails } from './activityTexts';
 
 interface ActivityActionsProps {
   activity: ManagedActivity;
+  providerId?: string;
   /** Receives the status whose list should be shown after a command. */
   onMoved: (status: ActivityStatus) => void;
   onClose: () => void;
 }
 
 /** The actions sheet, and then the dialog of the selected command. */
-export function ActivityActions({ activity, onMoved, onClose }: ActivityActionsProps) {
+export function ActivityActions({ activity, providerId, onMoved, onClose }: ActivityActionsProps) {
   const [command, setCommand] = useState<ActivityCommand>();
 
   if (!command) {
-    return <ActivityActionsSheet activity={activity} onSelect={setCommand} onClose={onClose} />;
+    return (
+      <ActivityActionsSheet
+        activity={activity}
+        providerId={providerId}
+        onSelect={setCommand}
+        onClose={onClose}
+      />
+    );
   }
   if (command === 'publish' && activity.missingFields.length > 0) {
-    return <MissingDetailsDialog activity={activity} onClose={onClose} />;
+    return <MissingDetailsDialog activity={activity} providerId={providerId} onClose={onClose} />;
   }
   return (
     <CommandDialog activity={activity} command={command} onMoved={onMoved} onClose={onClose} />
@@ -67,12 +75,16 @@ function CommandDialog({
   );
 }
 
-function MissingDetailsDialog({ activity, onClose }: Omit<ActivityActionsProps, 'onMoved'>) {
+function MissingDetailsDialog({
+  activity,
+  providerId,
+  onClose,
+}: Omit<ActivityActionsProps, 'onMoved'>) {
   const navigation = useNavigation();
 
   function openEditor() {
     onClose();
-    navigation.navigate('ActivityEditor', { activityId: activity.id, step: 'publish' });
+    navigation.navigate('ActivityEditor', { activityId: activity.id, providerId, step: 'publish' });
   }
 
   return (

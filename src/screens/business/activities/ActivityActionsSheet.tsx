@@ -13,31 +13,38 @@ import { getActivityTitle } from './activityTexts';
 
 interface ActivityActionsSheetProps {
   activity: ManagedActivity;
+  providerId?: string;
   onSelect: (command: ActivityCommand) => void;
   onClose: () => void;
 }
 
-export function ActivityActionsSheet({ activity, onSelect, onClose }: ActivityActionsSheetProps) {
+export function ActivityActionsSheet({
+  activity,
+  providerId,
+  onSelect,
+  onClose,
+}: ActivityActionsSheetProps) {
   const navigation = useNavigation();
   const isOnline = useIsOnline();
   const shareLink = useShareLink();
   const title = getActivityTitle(activity);
 
-  function openScreen(name: 'ActivityEditor' | 'ActivityDetail') {
+  function openEditor() {
     onClose();
-    navigation.navigate(name, { activityId: activity.id });
+    navigation.navigate('ActivityEditor', { activityId: activity.id, providerId });
+  }
+
+  function openDetail() {
+    onClose();
+    navigation.navigate('ActivityDetail', { activityId: activity.id });
   }
 
   return (
     <Sheet visible title={title} onClose={onClose}>
       <OfflineNotice message="Connect to make changes." />
       <ListGroup plain>
-        <ListRow icon="pencil-outline" title="Edit" onPress={() => openScreen('ActivityEditor')} />
-        <ListRow
-          icon="eye-outline"
-          title="View as a family"
-          onPress={() => openScreen('ActivityDetail')}
-        />
+        <ListRow icon="pencil-outline" title="Edit" onPress={openEditor} />
+        <ListRow icon="eye-outline" title="View as a family" onPress={openDetail} />
         {activity.status === 'published' && (
           <ListRow
             icon="share-variant-outline"

@@ -13,14 +13,22 @@ import { describeSchedule, getActivityTitle, listMissingDetails } from './activi
 
 interface ManagedActivityCardProps {
   activity: ManagedActivity;
+  providerId?: string;
   onOpenActions: (activity: ManagedActivity) => void;
 }
 
-export function ManagedActivityCard({ activity, onOpenActions }: ManagedActivityCardProps) {
+export function ManagedActivityCard({
+  activity,
+  providerId,
+  onOpenActions,
+}: ManagedActivityCardProps) {
   const navigation = useNavigation();
   const { id, status, priceCents, currency, nextSessionStartsAt } = activity;
   const title = getActivityTitle(activity);
 
+  if (activity.removedAt) {
+    return <RemovedActivityCard activity={activity} />;
+  }
   return (
     <Card padding={spacing.md}>
       <ActivityRow
@@ -33,7 +41,7 @@ export function ManagedActivityCard({ activity, onOpenActions }: ManagedActivity
             : undefined
         }
         badge={status === 'draft' && <ReadinessPill activity={activity} />}
-        onPress={() => navigation.navigate('ActivityEditor', { activityId: id })}
+        onPress={() => navigation.navigate('ActivityEditor', { activityId: id, providerId })}
         trailing={
           <IconButton
             icon="dots-horizontal"
@@ -43,6 +51,20 @@ export function ManagedActivityCard({ activity, onOpenActions }: ManagedActivity
             onPress={() => onOpenActions(activity)}
           />
         }
+      />
+    </Card>
+  );
+}
+
+/** It has no actions, because the server refuses every change to it. */
+function RemovedActivityCard({ activity }: { activity: ManagedActivity }) {
+  return (
+    <Card padding={spacing.md}>
+      <ActivityRow
+        title={getActivityTitle(activity)}
+        photoUrl={activity.photoUrl}
+        badge={<StatusPill tone="error" icon="eye-off-outline" label="Removed by Puddlehop" />}
+        caption="An editor removed it after a report. Upcoming bookings were canceled, and it can’t be restored."
       />
     </Card>
   );

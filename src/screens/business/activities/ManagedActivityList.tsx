@@ -63,18 +63,28 @@ export function ManagedActivityList({ providerId, onCreate }: ManagedActivityLis
           />
         }
         renderItem={(activity) => (
-          <ManagedActivityCard activity={activity} onOpenActions={setSelectedActivity} />
+          <ManagedActivityCard
+            activity={activity}
+            providerId={providerId}
+            onOpenActions={setSelectedActivity}
+          />
         )}
         skeleton={<ActivityRowsSkeleton />}
         emptyState={
           <EmptyState image={stateImages.noActivities} {...emptyTexts[status]}>
-            {status !== 'archived' && <Button label="Create an activity" onPress={onCreate} />}
+            {status !== 'archived' && (
+              <Button
+                label={providerId ? 'Add a place' : 'Create an activity'}
+                onPress={onCreate}
+              />
+            )}
           </EmptyState>
         }
       />
       {selectedActivity && (
         <ActivityActions
           activity={selectedActivity}
+          providerId={providerId}
           onMoved={setChosenStatus}
           onClose={() => setSelectedActivity(undefined)}
         />
