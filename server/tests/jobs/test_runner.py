@@ -108,3 +108,13 @@ async def test_job_of_a_crashed_process_runs_after_its_lease(
     await advance_time(LEASE_DURATION)
 
     assert handler.received_numbers == [1]
+
+
+async def test_requested_runs_leave_no_job_behind(handler, enqueue_jobs, job_runner):
+    await enqueue_jobs(1)
+    first_run = asyncio.create_task(job_runner.request_run())
+
+    await enqueue_jobs(2)
+    await asyncio.gather(first_run, job_runner.request_run())
+
+    assert sorted(handler.received_numbers) == [1, 2]

@@ -3,11 +3,12 @@
 from datetime import datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import func, select
+from sqlalchemy import bindparam, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import joinedload
 
 from puddlehop.activities.models import Activity, ActivitySession
-from puddlehop.activities.service import lock_bookable_activity
+from puddlehop.activities.service import ActivityNotBookableError
 from puddlehop.activities.tickets import compute_total_cents
 from puddlehop.bookings.enums import BookingStatus
 from puddlehop.bookings.errors import SessionNotBookableError
@@ -18,15 +19,31 @@ from puddlehop.errors import NotFoundError
 
 HOLD_DURATION = timedelta(minutes=15)
 
+IS_REQUESTED_SESSION = ActivitySession.id == bindparam("session_id")
+SESSION_BY_ID = (
+    select(ActivitySession).where(IS_REQUESTED_SESSION).execution_options(populate_existing=True)
+)
+LOCKED_ACTIVITY = (
+    select(Activity)
+    .join(ActivitySession, ActivitySession.activity_id == Activity.id)
+    .where(IS_REQUESTED_SESSION)
+    .options(joinedload(Activity.provider, innerjoin=True))
+    .with_for_update(read=True, of=Activity)
+    .execution_options(populate_existing=True)
+)
+
 
 async def lock_bookable_session(
     database: AsyncSession, session_id: UUID, now: datetime
 ) -> tuple[ActivitySession, Activity]:
     """Take the shared lock on the session's activity. The session's own row stays unlocked."""
-    session = await database.get(ActivitySession, session_id)
-    if session is None:
+    activity = await database.scalar(LOCKED_ACTIVITY, {"session_id": session_id})
+    # Read after the lock, so that it has the times of an edit that the lock waited for.
+    session = await database.scalar(SESSION_BY_ID, {"session_id": session_id})
+    if activity is None or session is None:
         raise NotFoundError(f"session_id={session_id} does not exist")
-    activity = await lock_bookable_activity(database, session.activity_id)
+    if not activity.is_bookable:
+        raise ActivityNotBookableError(f"activity_id={activity.id} takes no bookings")
     if session.cancelled_at is not None or session.starts_at <= now:
         raise SessionNotBookableError(f"session_id={session_id} is cancelled or has started")
     return session, activity

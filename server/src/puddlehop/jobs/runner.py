@@ -3,7 +3,7 @@
 import asyncio
 import logging
 from collections.abc import Sequence
-from dataclasses import dataclass
+from dataclasses import dataclass, field
 from datetime import timedelta
 
 from sqlalchemy import ARRAY, Text, any_, bindparam, delete, select, update
@@ -15,6 +15,8 @@ from puddlehop.jobs.definitions import JOB_DEFINITIONS, JobContext, RetryLaterEr
 from puddlehop.jobs.models import Job
 
 BATCH_SIZE = 20
+# Jobs have a connection pool of their own, so that a backlog cannot starve requests.
+JOB_POOL_SIZE = 4
 POLL_INTERVAL_SECONDS = 1
 HANDLER_TIMEOUT_SECONDS = 60
 # A claim postpones the job by this long, so that another process retries it if this one dies.
@@ -39,8 +41,8 @@ CLAIM_DUE_JOBS = (
     .returning(Job)
     .execution_options(synchronize_session=False)
 )
-DELETE_JOB = (
-    delete(Job).where(Job.id == bindparam("id")).execution_options(synchronize_session=False)
+DELETE_JOBS = (
+    delete(Job).where(Job.id.in_(bindparam("ids"))).execution_options(dml_strategy="core_only")
 )
 
 logger = logging.getLogger(__name__)
@@ -51,12 +53,14 @@ def compute_retry_delay(attempt_count: int) -> timedelta:
     return timedelta(seconds=min(seconds, MAX_RETRY_DELAY_SECONDS))
 
 
-@dataclass(frozen=True)
+@dataclass
 class JobRunner:
     session_factory: SessionFactory
     adapters: Adapters
     push_sender: PushSender
     public_url: str
+    is_run_requested: bool = field(default=False, init=False)
+    is_serving_requests: bool = field(default=False, init=False)
 
     async def poll_forever(self) -> None:
         async with asyncio.TaskGroup() as tasks:
@@ -65,11 +69,24 @@ class JobRunner:
                 tasks.create_task(self.run_due_jobs())
                 await asyncio.sleep(POLL_INTERVAL_SECONDS)
 
+    async def request_run(self) -> None:
+        """Run the jobs that a request has enqueued. Concurrent calls share one loop's batches."""
+        self.is_run_requested = True
+        if self.is_serving_requests:
+            return
+        self.is_serving_requests = True
+        try:
+            while self.is_run_requested:
+                self.is_run_requested = False
+                await self.run_due_jobs()
+        finally:
+            self.is_serving_requests = False
+
     async def run_due_jobs(self) -> None:
         """Run jobs until none is due. After a database failure the next poll takes over."""
         try:
             while jobs := await self.claim_due_jobs():
-                await asyncio.gather(*map(self.run_job, jobs))
+                await self.run_batch(jobs)
         except Exception:
             logger.exception("Could not process the job table")
 
@@ -79,7 +96,14 @@ class JobRunner:
         async with self.session_factory.begin() as database:
             return (await database.scalars(CLAIM_DUE_JOBS, parameters)).all()
 
-    async def run_job(self, job: Job) -> None:
+    async def run_batch(self, jobs: Sequence[Job]) -> None:
+        results = await asyncio.gather(*map(self.run_job, jobs))
+        if finished_ids := [job_id for job_id in results if job_id is not None]:
+            async with self.session_factory.begin() as database:
+                await database.execute(DELETE_JOBS, {"ids": finished_ids})
+
+    async def run_job(self, job: Job) -> int | None:
+        """Delete the job in its handler's last transaction, or return its id if none is open."""
         definition = JOB_DEFINITIONS[job.name]
         try:
             async with self.session_factory() as database:
@@ -87,19 +111,22 @@ class JobRunner:
                 payload = definition.payload_class.model_validate(job.payload)
                 async with asyncio.timeout(HANDLER_TIMEOUT_SECONDS):
                     await definition.handler(context, payload)
-                await database.execute(DELETE_JOB, {"id": job.id})
+                if not database.in_transaction():
+                    return job.id
+                await database.execute(DELETE_JOBS, {"ids": [job.id]})
                 await database.commit()
         except RetryLaterError:
             await self.record_failure(job, definition.max_attempts)
         except Exception:
             logger.exception("Job %s id=%d failed attempt %d", job.name, job.id, job.attempt_count)
             await self.record_failure(job, definition.max_attempts)
+        return None
 
     async def record_failure(self, job: Job, max_attempts: int | None) -> None:
         async with self.session_factory.begin() as database:
             if max_attempts is not None and job.attempt_count >= max_attempts:
                 logger.error("Job %s id=%d reached max_attempts=%d", job.name, job.id, max_attempts)
-                await database.execute(DELETE_JOB, {"id": job.id})
+                await database.execute(DELETE_JOBS, {"ids": [job.id]})
             else:
                 run_at = self.adapters.clock.now() + compute_retry_delay(job.attempt_count)
                 await database.execute(update(Job).where(Job.id == job.id).values(run_at=run_at))

@@ -2,7 +2,7 @@ from dataclasses import dataclass
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import delete, select
+from sqlalchemy import bindparam, delete, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -13,6 +13,13 @@ from puddlehop.database import SessionFactory
 from puddlehop.notifications.models import DeviceToken
 
 MAX_DEVICES_PER_USER = 10
+
+CURRENT_DEVICES = (
+    select(DeviceToken.token, DeviceToken.platform)
+    .join(AuthSession)
+    .where(AuthSession.user_id == bindparam("user_id"), AuthSession.expires_at > bindparam("now"))
+    .order_by(DeviceToken.token)
+)
 
 
 async def register_token(
@@ -47,10 +54,7 @@ class DatabaseDeviceRegistry:
     async def list_devices(self, user_id: UUID) -> list[PushDevice]:
         async with self.session_factory() as database:
             rows = await database.execute(
-                select(DeviceToken.token, DeviceToken.platform)
-                .join(AuthSession)
-                .where(AuthSession.user_id == user_id, AuthSession.expires_at > self.clock.now())
-                .order_by(DeviceToken.token)
+                CURRENT_DEVICES, {"user_id": user_id, "now": self.clock.now()}
             )
             return [PushDevice(token, platform) for token, platform in rows]
 

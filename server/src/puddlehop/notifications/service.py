@@ -3,7 +3,7 @@
 from uuid import UUID
 
 from pydantic import BaseModel
-from sqlalchemy import exists, select
+from sqlalchemy import bindparam, exists, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from puddlehop.accounts.models import User
@@ -14,6 +14,15 @@ from puddlehop.notifications.models import NotificationKind, NotificationOptOut
 # Together well below the 4096 bytes that APNs and FCM accept, in any script.
 MAX_PUSH_TITLE_LENGTH = 120
 MAX_PUSH_BODY_LENGTH = 300
+
+EMAIL_ADDRESS = select(User.email).where(User.id == bindparam("user_id"))
+PUSH_RECIPIENT_ID = select(User.id).where(
+    User.id == bindparam("user_id"),
+    User.suspended_at.is_(None),
+    ~exists().where(
+        NotificationOptOut.user_id == User.id, NotificationOptOut.kind == bindparam("kind")
+    ),
+)
 
 
 class Notification(BaseModel):
@@ -49,13 +58,8 @@ def truncate_text(text: str, max_length: int) -> str:
 
 @define_job("send_push", Notification)
 async def push_job(context: JobContext, notification: Notification) -> None:
-    has_opted_out = exists().where(
-        NotificationOptOut.user_id == User.id, NotificationOptOut.kind == notification.kind
-    )
     recipient_id = await context.database.scalar(
-        select(User.id).where(
-            User.id == notification.user_id, User.suspended_at.is_(None), ~has_opted_out
-        )
+        PUSH_RECIPIENT_ID, {"user_id": notification.user_id, "kind": notification.kind}
     )
     await context.database.commit()
     if recipient_id is not None:
@@ -69,9 +73,7 @@ async def push_job(context: JobContext, notification: Notification) -> None:
 
 @define_job("send_notification_email", Notification)
 async def email_job(context: JobContext, notification: Notification) -> None:
-    address = await context.database.scalar(
-        select(User.email).where(User.id == notification.user_id)
-    )
+    address = await context.database.scalar(EMAIL_ADDRESS, {"user_id": notification.user_id})
     await context.database.commit()
     if address is not None:
         link = f"{context.public_url}{notification.path}"

@@ -14,6 +14,7 @@ import httpx
 from pydantic import BaseModel, ValidationError
 
 from puddlehop.adapters.clock import Clock
+from puddlehop.adapters.paypal.connections import ConnectionPool
 from puddlehop.adapters.paypal.resources import (
     AccessToken,
     ErrorBody,
@@ -26,8 +27,6 @@ from puddlehop.errors import ServiceUnavailableError
 
 # For a whole operation, including its token request. Shorter than the app's request timeout.
 OPERATION_TIMEOUT_SECONDS = 10
-# With httpx's default of 20, each request of a busy checkout would open a TLS connection.
-CONNECTION_LIMITS = httpx.Limits(max_connections=100, max_keepalive_connections=100)
 TOKEN_EXPIRY_MARGIN = timedelta(minutes=1)
 MAX_DESCRIPTION_LENGTH = 127
 SIGNATURE_HEADERS = {
@@ -117,10 +116,7 @@ class PayPalClient:
         self.settings = settings
         self.clock = clock
         self.http_client = httpx.AsyncClient(
-            base_url=settings.paypal_api_url,
-            timeout=None,
-            limits=CONNECTION_LIMITS,
-            transport=transport,
+            base_url=settings.paypal_api_url, timeout=None, transport=transport or ConnectionPool()
         )
         self.access_token = ""
         self.token_expires_at = datetime.min.replace(tzinfo=UTC)
