@@ -20,6 +20,7 @@ from puddlehop.bookings.follow_ups import schedule_follow_ups
 from puddlehop.bookings.holds import build_hold, copy_children
 from puddlehop.bookings.models import Booking, Refund
 from puddlehop.bookings.terms import HOLD_DURATION
+from puddlehop.waitlists.entries import join_waitlist
 
 # The nicknames of each family's children, by its display name.
 CUSTOMERS = {
@@ -38,6 +39,7 @@ HISTORY_DAY_COUNT = 28
 NORA_UPCOMING_TITLES = ["Teddy Bear Story Time", HISTORY_TITLE]
 NORA_PAST_TITLES = ["Duckling Swim Club", "Teddy Bear Story Time"]
 NORA_REFUNDED_TITLE = "Duckling Swim Club"
+WAITLISTED_TITLE = HISTORY_TITLE
 
 
 @dataclass(frozen=True)
@@ -142,6 +144,14 @@ class BookingSeeder:
         session, activity = await self.get_next_empty_session(NORA_REFUNDED_TITLE)
         mark_refunded(self.add_booking(nora, session, activity, qty=1), self.now)
 
+    async def add_waitlist(self, families: list[Family]) -> None:
+        """Fill a session, and put Nora second on its waitlist."""
+        session, activity = await self.get_next_empty_session(WAITLISTED_TITLE)
+        session.booked = session.capacity
+        self.fill_session(families[1:], session, activity)
+        for user in (families[0].user, await get_seed_user(self.factory, NORA_EMAIL)):
+            await join_waitlist(self.factory.database, user.id, session.id, 2, self.now)
+
 
 def mark_refunded(booking: Booking, now: datetime) -> None:
     booking.status, booking.ended_at, booking.children = BookingStatus.REFUNDED, now, []
@@ -167,3 +177,4 @@ async def seed_bookings(factory: Factory) -> None:
         seeder.fill_session(families, session, activity)
     await seeder.add_provider_history(families)
     await seeder.add_nora_bookings()
+    await seeder.add_waitlist(families)

@@ -4,6 +4,7 @@ from sqlalchemy import select
 from dev.app import create_dev_app
 from dev.fakes.paypal.webhooks import build_delivery
 from puddlehop.activities.models import ActivitySession
+from tests.bookings.steps import create_paid_booking
 
 
 @pytest.fixture
@@ -80,3 +81,14 @@ async def sent_pushes(family, fakes):
     """Register a device for `family`, and return the pushes that any user receives."""
     await family.post("/me/device-tokens", json={"token": "family-phone", "platform": "ios"})
     return fakes.push_service.sent_pushes
+
+
+@pytest.fixture
+async def other_family(create_user_client):
+    return await create_user_client()
+
+
+@pytest.fixture
+async def blocking_booking(other_family, session):
+    """The booking of `other_family` that fills `session`."""
+    return await create_paid_booking(other_family, session, qty=session.capacity)

@@ -64,3 +64,27 @@ class ServerCrashError(Exception):
 
 async def crash_server():
     raise ServerCrashError
+
+
+async def request_waitlist_entry(client, session, qty=1):
+    return await client.post(f"/sessions/{session.id}/waitlist", json={"qty": qty})
+
+
+async def join_waitlist(client, session, qty=1):
+    return (await request_waitlist_entry(client, session, qty)).raise_for_status().json()
+
+
+async def list_waitlist_entries(client):
+    return (await client.get("/me/waitlist")).raise_for_status().json()["items"]
+
+
+async def list_offers(client):
+    return (await client.get("/me/booking-overview")).raise_for_status().json()["openOffers"]
+
+
+async def request_acceptance(client, offer, **fields):
+    return await client.post(f"/bookings/{offer['id']}/accept", json=fields)
+
+
+async def request_move(client, booking, session):
+    return await client.post(f"/bookings/{booking['id']}/move", json={"sessionId": str(session.id)})

@@ -1,10 +1,10 @@
-"""Random histories of bookings, faults, clock jumps and crashes keep money and seats in step."""
+"""Random histories keep money and seats in step, and respect the waitlist's priority."""
 
 import asyncio
 from collections import Counter
-from contextlib import suppress
-from dataclasses import dataclass, field
+from dataclasses import dataclass
 from datetime import timedelta
+from itertools import product
 
 from hypothesis import HealthCheck, given, settings
 from hypothesis import strategies as st
@@ -12,13 +12,13 @@ from sqlalchemy import select
 
 from dev.fakes.paypal.api import Fault, Operation
 from puddlehop.activities.models import ActivitySession
-from puddlehop.bookings.enums import ACTIVE_STATUSES, BookingStatus, RefundStatus
-from puddlehop.bookings.loading import BOOKINGS
+from puddlehop.bookings.enums import ACTIVE_STATUSES, BookingStatus
 from puddlehop.bookings.models import Booking
-from puddlehop.bookings.refunds import retry_refund
-from tests.bookings import steps
+from puddlehop.waitlists.models import WaitlistEntry
+from tests.bookings.simulation import Simulation, load_bookings
 
-FAMILY_COUNT = 3
+FAMILY_COUNT = 4
+SESSION_INDEXES = st.integers(0, 1)
 FAMILY_INDEXES = st.integers(0, FAMILY_COUNT - 1)
 FAULTS = st.none() | st.sampled_from(Fault)
 DURATIONS = st.sampled_from([timedelta(seconds=each) for each in (5, 130, 901, 7200, 90_000)])
@@ -28,127 +28,81 @@ ACTIONS = st.one_of(
     st.tuples(st.just("book_and_pay"), FAMILY_INDEXES, st.integers(1, 3), FAULTS),
     st.tuples(st.just("pay_booking"), FAMILY_INDEXES, FAULTS),
     st.tuples(st.just("cancel_booking"), FAMILY_INDEXES, FAULTS),
+    st.tuples(st.just("book_or_wait"), FAMILY_INDEXES, st.integers(1, 3)),
+    st.tuples(st.just("join_waitlist"), FAMILY_INDEXES, SESSION_INDEXES, st.integers(1, 4)),
+    st.tuples(st.just("leave_waitlist"), FAMILY_INDEXES),
+    st.tuples(st.just("answer_offers"), FAMILY_INDEXES, st.booleans(), FAULTS),
+    st.tuples(st.just("move_booking"), FAMILY_INDEXES, SESSION_INDEXES),
+    st.tuples(st.just("change_capacity"), SESSION_INDEXES, st.integers(2, 8)),
     st.tuples(st.just("deliver_webhook"), FAMILY_INDEXES, st.booleans()),
     st.tuples(st.just("end_review"), FAMILY_INDEXES, st.booleans()),
     st.tuples(st.just("jump_clock"), DURATIONS, FAULTS),
     st.tuples(st.just("crash_and_restart"), st.sampled_from(Operation)),
 )
 # The actions of one step run concurrently.
-HISTORIES = st.lists(st.lists(ACTIONS, min_size=1, max_size=3), min_size=8, max_size=16)
+HISTORIES = st.lists(st.lists(ACTIONS, min_size=1, max_size=4), min_size=10, max_size=16)
+# Fills most of the session, so that waitlists and moves matter from the first step.
+FIRST_STEP = [("book_or_wait", index, 2) for index in range(FAMILY_COUNT - 1)]
 # The step in which the provider cancels the session. It is late, since no booking can follow it.
-CANCELLATION_INDEXES = st.none() | st.integers(4, 7)
+CANCELLATION_INDEXES = st.none() | st.integers(6, 9)
 
 
 @dataclass
-class Simulation:
-    app: object
-    provider: object
-    families: list
-    session: ActivitySession
-    send_webhook: object
-    run_during: object
-    # The latest booking of each family, by its index.
-    bookings: dict = field(default_factory=dict)
-
-    @property
-    def paypal(self):
-        return self.app.state.fakes.paypal
-
-    async def run_action(self, name, *arguments):
-        with suppress(steps.ServerCrashError):
-            await getattr(self, name)(*arguments)
-
-    def add_fault(self, operation, fault):
-        if fault:
-            self.paypal.add_fault(operation, fault)
-
-    def find_order(self, index):
-        return self.paypal.orders.get(self.bookings.get(index, {}).get("paymentOrderId"))
-
-    async def post_to_booking(self, index, action):
-        if booking := self.bookings.get(index):
-            response = await self.families[index].post(f"/bookings/{booking['id']}/{action}")
-            assert response.status_code in (200, 409, 503)
-
-    async def hold_seats(self, index, qty, fault):
-        self.add_fault(Operation.CREATE, fault)
-        response = await steps.request_booking(self.families[index], self.session, qty)
-        assert response.status_code in (201, 409, 503)
-        if response.is_success:
-            self.bookings[index] = response.json()
-
-    async def pay_booking(self, index, fault):
-        if order := self.find_order(index):
-            order.approve()
-            self.add_fault(Operation.CAPTURE, fault)
-            await self.post_to_booking(index, "capture")
-
-    async def book_and_pay(self, index, qty, fault):
-        await self.hold_seats(index, qty, None)
-        await self.pay_booking(index, fault)
-
-    async def cancel_booking(self, index, fault):
-        self.add_fault(Operation.REFUND, fault)
-        await self.post_to_booking(index, "cancel")
-
-    async def cancel_session(self):
-        path = f"/sessions/{self.session.id}/cancel"
-        response = await self.provider.post(path, json={"reason": "Rain"})
-        assert response.status_code in (204, 409)
-
-    async def deliver_webhook(self, index, is_approval):
-        if order := self.find_order(index):
-            order.approve()
-            event_type = "CHECKOUT.ORDER.APPROVED" if is_approval else "PAYMENT.CAPTURE.COMPLETED"
-            await self.send_webhook(event_type, {"id": order.id})
-
-    async def end_review(self, index, is_successful):
-        if order := self.find_order(index):
-            order.settle(is_successful)
-
-    async def jump_clock(self, duration, fault=None):
-        self.add_fault(Operation.READ, fault)
-        self.app.state.fakes.clock.advance(duration)
-        await self.app.state.job_runner.run_due_jobs()
-
-    async def crash_and_restart(self, operation):
-        async def restart_server():
-            # The access token is all that a server process keeps in memory.
-            self.app.state.adapters.paypal_client.access_token = ""
-            await steps.crash_server()
-
-        self.run_during(operation, restart_server)
-
-    async def finish_jobs(self, database):
-        """Let PayPal recover and end its reviews, and retry failed refunds as an editor would."""
-        self.paypal.faults.clear()
-        self.paypal.before_response = None
-        await self.jump_clock(timedelta(days=1))
-        for booking in await load_bookings(database, self.session):
-            if booking.refund and booking.refund.status is RefundStatus.FAILED:
-                await retry_refund(database, booking.id)
-        await database.commit()
-        await self.jump_clock(timedelta(days=1))
+class Snapshot:
+    sessions: list
+    bookings: list
+    entries: set
 
 
-async def load_bookings(database, session):
-    return (await database.scalars(BOOKINGS.where(Booking.session_id == session.id))).all()
+async def take_snapshot(database, sessions):
+    async def load_rows(model, session_id_column):
+        is_own = session_id_column.in_([session.id for session in sessions])
+        return (await database.execute(select(model.__table__).where(is_own))).all()
+
+    return Snapshot(
+        sessions=await load_rows(ActivitySession, ActivitySession.id),
+        bookings=await load_rows(Booking, Booking.session_id),
+        entries=set(await load_rows(WaitlistEntry, WaitlistEntry.session_id)),
+    )
 
 
-async def check_seats(database, session):
-    bookings = await load_bookings(database, session)
-    columns = select(ActivitySession.booked, ActivitySession.cancelled_at).filter_by(id=session.id)
-    booked, cancelled_at = (await database.execute(columns)).one()
-    assert booked == sum(each.qty for each in bookings if each.status in ACTIVE_STATUSES)
-    assert booked <= (0 if cancelled_at else session.capacity)
+def check_seats(snapshot):
+    active_bookings = [each for each in snapshot.bookings if each.status in ACTIVE_STATUSES]
+    for session in snapshot.sessions:
+        seat_count = sum(each.qty for each in active_bookings if each.session_id == session.id)
+        assert session.booked == seat_count
+        assert session.booked <= (0 if session.cancelled_at else session.capacity)
 
 
-async def check_money(database, session, paypal):
+def check_no_waiting_request_fits(snapshot, now):
+    sessions = {session.id: session for session in snapshot.sessions}
+    for entry in snapshot.entries:
+        session = sessions[entry.session_id]
+        if session.starts_at > now and not session.cancelled_at:
+            assert entry.qty > session.capacity - session.booked
+
+
+def check_priority(before, after):
+    """Seats that a request would have fitted, while it kept waiting, went to an earlier request."""
+    known_seats = {(each.id, each.session_id) for each in before.bookings}
+    known_ids = {each.id for each in before.bookings}
+    sequence_numbers = {
+        (each.user_id, each.session_id): each.sequence_number for each in before.entries
+    }
+    arrivals = [each for each in after.bookings if (each.id, each.session_id) not in known_seats]
+    for booking, entry in product(arrivals, before.entries & after.entries):
+        if booking.session_id == entry.session_id and booking.qty >= entry.qty:
+            assert booking.is_waitlist_offer
+            assert booking.id not in known_ids
+            assert sequence_numbers[booking.user_id, booking.session_id] < entry.sequence_number
+
+
+async def check_money(database, sessions, paypal):
     capture_counts, refund_counts = Counter(), Counter()
     for order in paypal.orders.values():
         capture_counts[order.custom_id] += order.capture_count
         refund_counts[order.custom_id] += order.refund_count
-    for booking in await load_bookings(database, session):
+    for booking in await load_bookings(database, sessions):
         counts = (capture_counts[str(booking.id)], refund_counts[str(booking.id)])
         allowed_counts = {
             BookingStatus.CONFIRMED: [(1, 0)],
@@ -166,6 +120,7 @@ async def test_money_and_seats_agree_after_any_history(
     app,
     database,
     clock,
+    factory,
     provider,
     create_user_client,
     create_session,
@@ -175,14 +130,24 @@ async def test_money_and_seats_agree_after_any_history(
     cancellation_index,
 ):
     families = [await create_user_client() for _ in range(FAMILY_COUNT)]
-    session = await create_session(capacity=7, starts_at=clock.now() + timedelta(days=4))
-    simulation = Simulation(app, provider, families, session, send_webhook, run_during)
+    session = await create_session(capacity=5, starts_at=clock.now() + timedelta(days=4))
+    later_start = session.starts_at + timedelta(days=1)
+    sessions = [
+        session,
+        await factory.create_session(session.activity_id, capacity=3, starts_at=later_start),
+    ]
+    simulation = Simulation(app, provider, families, sessions, send_webhook, run_during)
 
-    for step_index, actions in enumerate(history):
+    snapshot = await take_snapshot(database, sessions)
+    for step_index, actions in enumerate([FIRST_STEP, *history]):
         step = [*actions, ("cancel_session",)] if step_index == cancellation_index else actions
         await asyncio.gather(*(simulation.run_action(*action) for action in step))
-        await check_seats(database, session)
+        await app.state.job_runner.run_due_jobs()
+        previous_snapshot, snapshot = snapshot, await take_snapshot(database, sessions)
+        check_seats(snapshot)
+        check_priority(previous_snapshot, snapshot)
+        check_no_waiting_request_fits(snapshot, clock.now())
     await simulation.finish_jobs(database)
 
-    await check_seats(database, session)
-    await check_money(database, session, simulation.paypal)
+    check_seats(await take_snapshot(database, sessions))
+    await check_money(database, sessions, simulation.paypal)
