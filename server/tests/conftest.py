@@ -22,6 +22,7 @@ from dev.settings import DevSettings
 from puddlehop.accounts.auth_sessions import authenticate_access_token, start_auth_session
 from puddlehop.accounts.models import Role
 from puddlehop.accounts.tokens import TokenSigner
+from puddlehop.app import close_connections
 from puddlehop.migrations import migrate_database
 
 # Monday, 09:00 in Chicago.
@@ -52,7 +53,7 @@ def fakes():
 async def app(settings, fakes):
     app = create_dev_app(settings, fakes)
     yield app
-    await app.state.engine.dispose()
+    await close_connections(app)
 
 
 @pytest.fixture

@@ -8,25 +8,36 @@ from fastapi import FastAPI
 from puddlehop.adapters import Adapters
 from puddlehop.api import create_api
 from puddlehop.database import create_database_engine, create_session_factory
-from puddlehop.jobs.runner import JobRunner
+from puddlehop.jobs.runner import JOB_POOL_SIZE, JobRunner
 from puddlehop.notifications.devices import DatabaseDeviceRegistry
 from puddlehop.realtime.hub import Hub
 from puddlehop.settings import Settings
+
+# At Python's default of 700, the collector keeps scanning the objects of requests in progress.
+GC_ALLOCATION_THRESHOLD = 50_000
+
+
+async def close_connections(app: FastAPI) -> None:
+    await app.state.engine.dispose()
+    await app.state.job_engine.dispose()
 
 
 def create_app(settings: Settings, adapters: Adapters) -> FastAPI:
     """Connect the API to its database and adapters."""
     engine = create_database_engine(settings.database_url)
     session_factory = create_session_factory(engine)
-    device_registry = DatabaseDeviceRegistry(session_factory, adapters.clock)
+    job_engine = create_database_engine(settings.database_url, JOB_POOL_SIZE)
+    job_session_factory = create_session_factory(job_engine)
+    device_registry = DatabaseDeviceRegistry(job_session_factory, adapters.clock)
     push_sender = adapters.create_push_sender(device_registry)
-    job_runner = JobRunner(session_factory, adapters, push_sender, settings.public_origin)
+    job_runner = JobRunner(job_session_factory, adapters, push_sender, settings.public_origin)
     hub = Hub(engine, adapters.clock)
 
     @asynccontextmanager
-    async def manage_resources(_app: FastAPI) -> AsyncIterator[None]:
+    async def manage_resources(app: FastAPI) -> AsyncIterator[None]:
         # Keeps start-up's objects out of full collections, which otherwise pause requests 100 ms.
         gc.freeze()
+        gc.set_threshold(GC_ALLOCATION_THRESHOLD)
         tasks = [
             asyncio.create_task(job_runner.poll_forever()),
             asyncio.create_task(hub.listen_forever()),
@@ -35,13 +46,14 @@ def create_app(settings: Settings, adapters: Adapters) -> FastAPI:
         for task in tasks:
             task.cancel()
         await asyncio.wait(tasks)
-        await engine.dispose()
+        await close_connections(app)
 
     app = create_api()
     app.router.lifespan_context = manage_resources
     app.state.settings = settings
     app.state.adapters = adapters
     app.state.engine = engine
+    app.state.job_engine = job_engine
     app.state.session_factory = session_factory
     app.state.job_runner = job_runner
     app.state.hub = hub

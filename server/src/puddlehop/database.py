@@ -48,10 +48,10 @@ class Base(DeclarativeBase):
     }
 
 
-def create_database_engine(database_url: PostgresDsn) -> AsyncEngine:
+def create_database_engine(database_url: PostgresDsn, pool_size: int = 10) -> AsyncEngine:
     return create_async_engine(
         make_url(str(database_url)).set(drivername="postgresql+asyncpg"),
-        pool_size=10,
+        pool_size=pool_size,
         max_overflow=0,
         # Parameters hold users' text and coordinates, which must stay out of logs.
         hide_parameters=True,

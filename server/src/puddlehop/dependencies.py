@@ -20,7 +20,7 @@ async def get_database(
         yield database
         await database.commit()
         if database.info.get(HAS_DUE_JOB):
-            background_tasks.add_task(connection.app.state.job_runner.run_due_jobs)
+            background_tasks.add_task(connection.app.state.job_runner.request_run)
 
 
 async def get_adapters(connection: HTTPConnection) -> Adapters:

@@ -5,6 +5,7 @@ from http import HTTPStatus
 from fastapi import FastAPI, Request
 from fastapi.exceptions import RequestValidationError
 from fastapi.responses import JSONResponse
+from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from starlette.exceptions import HTTPException
 
 from puddlehop.schemas import ApiModel
@@ -91,6 +92,11 @@ def register_error_handlers(app: FastAPI) -> None:
         response = build_error_response(error.status_code, body)
         response.headers.update(error.headers or {})
         return response
+
+    @app.exception_handler(PoolTimeoutError)
+    async def handle_pool_timeout(request: Request, _error: PoolTimeoutError) -> JSONResponse:
+        error = ServiceUnavailableError("timed out waiting for a database connection")
+        return await handle_api_error(request, error)
 
     @app.exception_handler(Exception)
     async def handle_unexpected_error(request: Request, _error: Exception) -> JSONResponse:

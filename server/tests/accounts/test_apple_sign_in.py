@@ -5,7 +5,7 @@ import pytest
 from httpx import ASGITransport, AsyncClient, MockTransport
 
 from puddlehop.adapters.apple import AppleClient
-from puddlehop.app import create_app
+from puddlehop.app import close_connections, create_app
 from tests.accounts.fake_apple import BUNDLE_ID, SETTINGS, SIGNING_KEYS, FakeApple
 
 
@@ -19,7 +19,7 @@ async def apple_app(app, settings, clock, apple):
     apple_client = AppleClient(SETTINGS, BUNDLE_ID, clock, MockTransport(apple.handle_request))
     apple_app = create_app(settings, replace(app.state.adapters, apple_client=apple_client))
     yield apple_app
-    await apple_app.state.engine.dispose()
+    await close_connections(apple_app)
 
 
 @pytest.fixture

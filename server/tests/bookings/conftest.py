@@ -4,6 +4,7 @@ from sqlalchemy import select
 from dev.app import create_dev_app
 from dev.fakes.paypal.webhooks import build_delivery
 from puddlehop.activities.models import ActivitySession
+from puddlehop.app import close_connections
 from tests.bookings.steps import create_paid_booking
 
 
@@ -73,7 +74,7 @@ async def restarted_job_runner(settings, fakes, database):
     """The job runner of a new server, which shares only the database with the first."""
     app = create_dev_app(settings, fakes)
     yield app.state.job_runner
-    await app.state.engine.dispose()
+    await close_connections(app)
 
 
 @pytest.fixture

@@ -6,7 +6,8 @@ import pytest
 from sqlalchemy import text
 
 from puddlehop.activities.enums import ActivityStatus
-from puddlehop.activities.service import ActivityNotBookableError, lock_bookable_activity
+from puddlehop.activities.service import ActivityNotBookableError
+from puddlehop.bookings.terms import lock_bookable_session
 
 IS_BLOCKING_ANOTHER_CONNECTION = text("""
     SELECT EXISTS (
@@ -34,10 +35,10 @@ async def commit_once_blocking(database, request):
     ],
 )
 async def test_request_sees_a_concurrent_booking(
-    provider, activity, factory, database, method, path_template, expected_code
+    provider, activity, factory, database, clock, method, path_template, expected_code
 ):
     session = await factory.create_session(activity.id)
-    await lock_bookable_activity(database, activity.id)
+    await lock_bookable_session(database, session.id, clock.now())
     session.booked = 5
     await database.flush()
 
@@ -47,12 +48,13 @@ async def test_request_sees_a_concurrent_booking(
     assert response.json()["code"] == expected_code
 
 
-async def test_booking_sees_a_concurrent_withdrawal(app, activity, database):
+async def test_booking_sees_a_concurrent_withdrawal(app, activity, factory, database, clock):
+    session = await factory.create_session(activity.id)
     activity.status = ActivityStatus.DRAFT
     await database.flush()
 
     async with app.state.session_factory() as booking_database:
-        booking = lock_bookable_activity(booking_database, activity.id)
+        booking = lock_bookable_session(booking_database, session.id, clock.now())
 
         with pytest.raises(ActivityNotBookableError):
             await commit_once_blocking(database, booking)

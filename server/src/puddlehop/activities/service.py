@@ -64,21 +64,6 @@ async def get_published_activity(database: AsyncSession, activity_id: UUID) -> A
     return await get_visible_activity(database, activity_id, viewer=None)
 
 
-async def lock_bookable_activity(database: AsyncSession, activity_id: UUID) -> Activity:
-    """Return the activity, and keep its provider from changing it until the transaction ends.
-
-    Call this before reserving seats and before locking a session. It does not block other bookings.
-    """
-    activity = await database.scalar(
-        select_activity(activity_id)
-        .with_for_update(read=True, of=Activity)
-        .execution_options(populate_existing=True)
-    )
-    if activity is None or not activity.is_bookable:
-        raise ActivityNotBookableError(f"activity_id={activity_id} takes no bookings")
-    return activity
-
-
 async def get_activity_detail(
     database: AsyncSession, activity_id: UUID, context: CardContext, viewer: User | None = None
 ) -> ActivityDetail:

@@ -1,7 +1,7 @@
 """Loading an activity or a session for the user who manages it.
 
 Every write locks the activity first and its sessions second. A booking does the same through
-`lock_bookable_activity`, so the two take turns and cannot deadlock.
+`lock_bookable_session`, so the two take turns and cannot deadlock.
 """
 
 from datetime import datetime
