@@ -95,6 +95,25 @@ async def test_total_follows_what_a_ticket_covers(
     assert (match["ticketCount"], match["totalCents"]) == (expected_count, expected_count * 1200)
 
 
+async def test_guest_gives_ages_in_place_of_children(client, create_class):
+    await create_class("Babies", age_max_months=18)
+    await create_class("Under Sixes", price_cents=1200)
+    party = {"age": [4, 4], "ageMonths": [8]}
+
+    response = await client.get("/activities/today", params=CHICAGO._asdict() | party)
+
+    [match] = response.json()["items"]
+    assert (match["activity"]["title"], match["totalCents"]) == ("Under Sixes", 3600)
+
+
+async def test_drop_in_is_not_bookable(create_drop_in, list_matches):
+    await create_drop_in("Open")
+
+    [match] = await list_matches()
+
+    assert match["isBookable"] is False
+
+
 async def test_party_without_children_needs_one_ticket(client, create_class):
     await create_class("Clay", price_cents=1200)
 

@@ -13,11 +13,12 @@ import { Text } from '../Text';
 import { Touchable } from '../Touchable';
 import { AmenityIcons } from './AmenityIcons';
 import { describeActivity } from './describeActivity';
+import { FitPill } from './FitPill';
 import { SaveButton } from './SaveButton';
 
 interface ActivityCardProps {
   activity: Activity;
-  /** Over the photo's top left corner. */
+  /** Over the photo's top left corner; by default the fit. */
   badge?: ReactNode;
   /** A control over the photo's top right corner; by default the heart. */
   action?: ReactNode;
@@ -59,7 +60,10 @@ export function ActivityCard({ activity, badge, action }: ActivityCardProps) {
         </View>
       </Touchable>
       {/* Siblings of the Touchable: a screen reader cannot reach a control nested in another. */}
-      <View style={styles.badge}>{badge}</View>
+      {/* The card's label already includes the fit. */}
+      <View aria-hidden={!badge} style={styles.badge}>
+        {badge ?? <FitPill fit={activity.fit} />}
+      </View>
       <View style={styles.action}>
         {action ?? <SaveButton activity={activity} size={sizes.chip} />}
       </View>

@@ -10,6 +10,7 @@ import { Skeleton, SkeletonGroup } from '../Skeleton';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
 import { describeActivity } from './describeActivity';
+import { FitPill } from './FitPill';
 import { SaveButton } from './SaveButton';
 
 const CARD_WIDTH = 156;
@@ -37,7 +38,12 @@ export function ActivityRailCard({ activity }: { activity: ActivityCard }) {
   return (
     <View style={styles.card}>
       <Touchable aria-label={accessibilityLabel} onPress={() => openActivity(activity)}>
-        <Photo url={activity.photoUrl} style={styles.photo} />
+        <View style={styles.photoFrame}>
+          <Photo url={activity.photoUrl} style={styles.photo} />
+          <View style={styles.fit}>
+            <FitPill fit={activity.fit} />
+          </View>
+        </View>
         <Text variant="label" weight="semibold" numberOfLines={1}>
           {activity.title}
         </Text>
@@ -73,7 +79,9 @@ const styles = StyleSheet.create({
   rail: { flexGrow: 0, marginHorizontal: -spacing.gutter },
   railContent: { gap: spacing.md, paddingHorizontal: spacing.gutter },
   card: { width: CARD_WIDTH },
-  photo: { height: PHOTO_HEIGHT, marginBottom: spacing.sm },
+  photoFrame: { marginBottom: spacing.sm },
+  photo: { height: PHOTO_HEIGHT },
+  fit: { position: 'absolute', left: 6, right: 6, bottom: 6 },
   facts: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   saveButton: { position: 'absolute', top: spacing.sm, right: spacing.sm },
   summary: { flex: 1 },

@@ -3,6 +3,7 @@ import { amenityDetails, settingDetails } from '../../utils/activityLabels';
 import { formatAgeLabel } from '../../utils/ages';
 import { formatAvailability } from '../../utils/availability';
 import { formatDistance } from '../../utils/distance';
+import { summarizeFit } from '../../utils/fit';
 import { formatPrice } from '../../utils/price';
 
 interface ActivityTexts {
@@ -25,7 +26,8 @@ export function describeActivity(activity: ActivityCard): ActivityTexts {
   };
   const rating = activity.ratingCount > 0 && `rated ${activity.ratingAvg.toFixed(1)}`;
   const amenities = activity.amenities.map((amenity) => amenityDetails[amenity].label);
-  const phrases = [activity.title, ...Object.values(texts), rating, ...amenities];
+  const fit = summarizeFit(activity.fit)?.label;
+  const phrases = [activity.title, fit, ...Object.values(texts), rating, ...amenities];
 
   return { ...texts, accessibilityLabel: phrases.filter(Boolean).join(', ') };
 }

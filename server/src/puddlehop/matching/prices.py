@@ -5,7 +5,7 @@ from collections.abc import Sequence
 from sqlalchemy import Uuid, any_, bindparam, select
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.ext.asyncio import AsyncSession
-from sqlalchemy.orm import load_only
+from sqlalchemy.orm import joinedload
 
 from puddlehop.activities.models import Activity
 from puddlehop.activities.schemas import ActivityCard
@@ -14,7 +14,7 @@ from puddlehop.matching.schemas import PartyMatch
 
 TICKET_COUNTS = (
     select(Activity, build_ticket_count())
-    .options(load_only(Activity.price_cents, Activity.ticket_covers))
+    .options(joinedload(Activity.provider))
     .where(Activity.id == any_(bindparam("activity_ids", type_=ARRAY(Uuid))))
 )
 
@@ -30,6 +30,7 @@ async def load_party_matches(
     matches = {
         activity.id: PartyMatch(
             activity=cards_by_id[activity.id],
+            is_bookable=activity.is_bookable,
             ticket_count=ticket_count,
             ticket_covers=activity.ticket_covers,
             total_cents=compute_total_cents(activity, ticket_count),

@@ -4,6 +4,7 @@ from typing import Annotated, Self
 from pydantic import Field, model_validator
 
 from puddlehop.accounts.children import MAX_CHILD_COUNT
+from puddlehop.activities.ages import MAX_AGE_MONTHS, MAX_AGE_YEARS
 from puddlehop.activities.opening_hours import VenueTime
 from puddlehop.activities.schemas import ActivityCard
 from puddlehop.errors import InvalidFieldError
@@ -32,6 +33,12 @@ class TodayParameters(RequestModel):
     lng: Longitude
     radius_km: RadiusKm = DEFAULT_RADIUS_KM
     child_id: ChildIds = Field(default=[])
+    age: list[Annotated[int, Field(ge=0, le=MAX_AGE_YEARS)]] = Field(
+        default=[], max_length=MAX_CHILD_COUNT, description="In years, for each other child"
+    )
+    age_months: list[Annotated[int, Field(ge=0, le=MAX_AGE_MONTHS)]] = Field(
+        default=[], max_length=MAX_CHILD_COUNT, description="In months, for each other child"
+    )
     adult_count: AdultCount = 1
     within_hours: int = Field(
         default=DEFAULT_WITHIN_HOURS, ge=1, le=24, description="24 is the rest of the day"
@@ -61,6 +68,7 @@ class PartyMatch(ApiModel):
     """An activity whose `availability` is the session or opening period that suits the party."""
 
     activity: ActivityCard
+    is_bookable: bool = Field(description="False for a drop-in or an imported listing")
     ticket_count: int = Field(description="The qty to book")
     ticket_covers: str = Field(description="Such as 'One child and one adult'; may be empty")
     total_cents: int = Field(description="For `ticketCount` tickets, in the activity's currency")

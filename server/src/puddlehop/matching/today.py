@@ -25,14 +25,17 @@ async def list_today_matches(
         lng=parameters.lng,
         radius_km=parameters.radius_km,
         child_id=parameters.child_id,
+        age=parameters.age,
+        age_months=parameters.age_months,
         setting=Setting.INDOOR if parameters.is_rainy_day else None,
         when=RelativeDate.TODAY,
     )
     criteria = await resolve_criteria(database, filters, context.now, context.family)
+    child_count = len(criteria.child_ages) + len(parameters.age) + len(parameters.age_months)
     window = TimeWindow(
         earliest_start=context.now,
         latest_start=context.now + timedelta(hours=parameters.within_hours),
-        party=Party(len(criteria.child_ages), parameters.adult_count),
+        party=Party(child_count, parameters.adult_count),
         nap_start=parameters.nap_start,
         nap_end=parameters.nap_end,
     )

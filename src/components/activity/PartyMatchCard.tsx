@@ -1,0 +1,104 @@
+import { StyleSheet, View } from 'react-native';
+
+import type { PartyMatch } from '../../api';
+import { useIsOnline } from '../../hooks/useIsOnline';
+import { useOpenActivity } from '../../hooks/useOpenActivity';
+import { useRequireSignIn } from '../../hooks/useRequireSignIn';
+import { spacing } from '../../theme';
+import { formatPrice } from '../../utils/price';
+import { formatCount, joinDetails } from '../../utils/text';
+import { Button } from '../Button';
+import { Card } from '../Card';
+import { Divider } from '../Divider';
+import { Text } from '../Text';
+import { ActivityRow } from './ActivityRow';
+import { describeActivity } from './describeActivity';
+import { FitPill } from './FitPill';
+
+interface PartyMatchCardProps {
+  match: PartyMatch;
+  /** The children whom the booking form starts with. */
+  childIds?: string[];
+  /** Called before the card navigates, so that a sheet around it can close. */
+  onNavigate?: () => void;
+}
+
+/** An activity with the price for a whole party, and a button that books the matched session. */
+export function PartyMatchCard({ match, childIds, onNavigate }: PartyMatchCardProps) {
+  const { activity, ticketCount, ticketCovers, totalCents, isBookable } = match;
+  const openActivity = useOpenActivity();
+  const requireSignIn = useRequireSignIn();
+  const isOnline = useIsOnline();
+  const { availability, distance, ages, setting } = describeActivity(activity);
+  const { sessionId } = activity.availability;
+  const total = formatPrice(totalCents, activity.currency);
+
+  function openDetail() {
+    onNavigate?.();
+    openActivity(activity);
+  }
+
+  function bookSession(matchedSessionId: string) {
+    onNavigate?.();
+    const params = {
+      activityId: activity.id,
+      sessionId: matchedSessionId,
+      childIds,
+      qty: ticketCount,
+    };
+    requireSignIn({ name: 'Booking', params });
+  }
+
+  return (
+    <Card padding={spacing.md}>
+      <View style={styles.content}>
+        <ActivityRow
+          large
+          title={activity.title}
+          photoUrl={activity.photoUrl}
+          badge={<FitPill fit={activity.fit} />}
+          subtitle={availability}
+          caption={joinDetails(distance, ages, setting)}
+          onPress={openDetail}
+        />
+        <Divider />
+        <View style={styles.footer}>
+          <View accessible style={styles.price}>
+            <Text weight="semibold">{totalCents > 0 ? `${total} total` : total}</Text>
+            <Text variant="caption" color="textSecondary">
+              {totalCents === 0 && !sessionId
+                ? 'Just drop in'
+                : joinDetails(formatCount(ticketCount, 'ticket'), ticketCovers)}
+            </Text>
+          </View>
+          {sessionId && isBookable ? (
+            <Button
+              compact
+              label={isOnline ? 'Book' : 'Connect to book'}
+              accessibilityLabel={`Book ${activity.title}, ${availability}`}
+              disabled={!isOnline}
+              onPress={() => bookSession(sessionId)}
+              style={styles.button}
+            />
+          ) : (
+            <Button
+              compact
+              variant="tinted"
+              label="Details"
+              accessibilityLabel={`Details of ${activity.title}`}
+              onPress={openDetail}
+              style={styles.button}
+            />
+          )}
+        </View>
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: spacing.md },
+  footer: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  price: { flex: 1, paddingLeft: spacing.xs },
+  button: { minWidth: 96, maxWidth: '50%' },
+});
