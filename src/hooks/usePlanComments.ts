@@ -1,0 +1,44 @@
+import { useMutation, useQueryClient } from '@tanstack/react-query';
+
+import { addPlanComment, deletePlanComment, listPlanComments } from '../api';
+import { listPlanCommentsInfiniteQueryKey } from '../api/@tanstack/react-query.gen';
+import { usePagedQuery } from './usePagedQuery';
+import { useRefetchOnFocusOptions, useRefetchPlan } from './usePlans';
+
+export function usePlanComments(planId: string) {
+  const path = { plan_id: planId };
+
+  return usePagedQuery({
+    queryKey: listPlanCommentsInfiniteQueryKey({ path }),
+    fetchPage: (cursor, signal) =>
+      listPlanComments({ path, query: { cursor }, signal, throwOnError: true }),
+    ...useRefetchOnFocusOptions(),
+  });
+}
+
+export function useRefetchPlanAndComments(planId: string): () => Promise<unknown> {
+  const queryClient = useQueryClient();
+  const refetchPlan = useRefetchPlan();
+  const queryKey = listPlanCommentsInfiniteQueryKey({ path: { plan_id: planId } });
+
+  return () => Promise.all([refetchPlan(planId), queryClient.invalidateQueries({ queryKey })]);
+}
+
+export function useAddPlanComment(planId: string) {
+  const refetch = useRefetchPlanAndComments(planId);
+
+  return useMutation({
+    mutationFn: (text: string) =>
+      addPlanComment({ path: { plan_id: planId }, body: { text }, throwOnError: true }),
+    // Not awaited: a refetch pauses offline, and the composer must not keep a posted comment.
+    onSuccess: () => void refetch(),
+  });
+}
+
+export function useDeletePlanComment(planId: string) {
+  return useMutation({
+    mutationFn: (commentId: string) =>
+      deletePlanComment({ path: { plan_id: planId, comment_id: commentId }, throwOnError: true }),
+    onSuccess: useRefetchPlanAndComments(planId),
+  });
+}

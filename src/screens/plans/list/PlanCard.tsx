@@ -1,0 +1,83 @@
+import { useNavigation } from '@react-navigation/native';
+import { View } from 'react-native';
+
+import type { PlanSummary } from '../../../api';
+import { Card } from '../../../components/Card';
+import { Icon } from '../../../components/Icon';
+import { Photo } from '../../../components/Photo';
+import { Skeleton, SkeletonGroup } from '../../../components/Skeleton';
+import { Text } from '../../../components/Text';
+import { Touchable } from '../../../components/Touchable';
+import { createStyles, radii, spacing } from '../../../theme';
+import { toIsoDate } from '../../../utils/dates';
+import { formatCount, joinDetails } from '../../../utils/text';
+import { AvatarStack } from '../AvatarStack';
+import { formatPlanDate } from '../describePlan';
+
+interface PlanCardProps {
+  plan: PlanSummary;
+}
+
+const COVER_SIZE = 96;
+
+export function PlanCard({ plan }: PlanCardProps) {
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const isUpcoming = plan.date !== null && plan.date >= toIsoDate(new Date());
+  const date = formatPlanDate(plan.date);
+  const ideaCount = formatCount(plan.itemCount, 'idea');
+  const memberCount = formatCount(plan.members.length, 'member');
+
+  return (
+    <Touchable
+      aria-label={`${plan.title}, ${date}, ${memberCount}, ${ideaCount}`}
+      onPress={() => navigation.navigate('Plan', { planId: plan.id })}
+    >
+      <Card padding={spacing.md} style={styles.card}>
+        {plan.coverPhotoUrl ? (
+          <Photo url={plan.coverPhotoUrl} style={styles.cover} />
+        ) : (
+          <View style={[styles.cover, styles.placeholder]}>
+            <Icon name="calendar-heart" size={36} color="onPrimaryTint" />
+          </View>
+        )}
+        <View style={styles.texts}>
+          <Text variant="caption" weight="semibold" color={isUpcoming ? 'primary' : 'textMuted'}>
+            {date}
+          </Text>
+          <Text variant="subheading" numberOfLines={2}>
+            {plan.title}
+          </Text>
+          <View style={styles.members}>
+            <AvatarStack users={plan.members} size={24} surfaceColor="card" />
+            <Text variant="caption" color="textSecondary">
+              {joinDetails(memberCount, ideaCount)}
+            </Text>
+          </View>
+        </View>
+      </Card>
+    </Touchable>
+  );
+}
+
+export function PlanCardsSkeleton() {
+  return (
+    <SkeletonGroup>
+      {Array.from({ length: 3 }, (_, cardIndex) => (
+        <Skeleton key={cardIndex} height={COVER_SIZE + 2 * spacing.md} radius={radii.card} />
+      ))}
+    </SkeletonGroup>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  card: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  cover: { width: COVER_SIZE, height: COVER_SIZE, borderRadius: radii.photo },
+  placeholder: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    backgroundColor: colors.primaryTint,
+  },
+  texts: { flex: 1, gap: spacing.xs },
+  members: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
+}));

@@ -1,0 +1,75 @@
+import { useState } from 'react';
+
+import type { PlanDetail, PlanMemberProfile } from '../../../api';
+import { Avatar } from '../../../components/Avatar';
+import { ConfirmDialog } from '../../../components/ConfirmDialog';
+import { IconButton } from '../../../components/IconButton';
+import { ListRow } from '../../../components/ListRow';
+import { useAuth } from '../../../contexts/AuthContext';
+import { useIsOnline } from '../../../hooks/useIsOnline';
+import { useOpenConversation } from '../../../hooks/useOpenConversation';
+import { useRemovePlanMember } from '../../../hooks/usePlans';
+import { joinDetails } from '../../../utils/text';
+
+interface MemberRowProps {
+  plan: PlanDetail;
+  member: PlanMemberProfile;
+}
+
+export function MemberRow({ plan, member }: MemberRowProps) {
+  const { userId } = useAuth();
+  const openConversation = useOpenConversation();
+  const isUser = member.id === userId;
+
+  return (
+    <ListRow
+      title={member.displayName}
+      subtitle={joinDetails(member.role === 'owner' && 'Organizer', isUser && 'You')}
+      leading={<Avatar name={member.displayName} photoUrl={member.avatarUrl} size={40} />}
+      trailing={
+        !isUser && (
+          <>
+            {plan.ownerId === userId && <RemoveMemberButton plan={plan} member={member} />}
+            <IconButton
+              icon="message-outline"
+              label={`Message ${member.displayName}`}
+              variant="tinted"
+              size={36}
+              onPress={() => openConversation(member.id)}
+            />
+          </>
+        )
+      }
+    />
+  );
+}
+
+function RemoveMemberButton({ plan, member }: MemberRowProps) {
+  const isOnline = useIsOnline();
+  const removeMember = useRemovePlanMember(plan.id);
+  const [isConfirming, setIsConfirming] = useState(false);
+
+  return (
+    <>
+      <IconButton
+        icon="account-remove-outline"
+        label={`Remove ${member.displayName}`}
+        variant="plain"
+        size={36}
+        disabled={!isOnline}
+        onPress={() => setIsConfirming(true)}
+      />
+      <ConfirmDialog
+        visible={isConfirming}
+        title={`Remove ${member.displayName}?`}
+        message="Their votes will be removed. The invite code is reset too, so links that you’ve sent will stop working."
+        confirmLabel="Remove"
+        destructive
+        loading={removeMember.isPending}
+        error={removeMember.error}
+        onConfirm={() => removeMember.mutate(member.id)}
+        onCancel={() => setIsConfirming(false)}
+      />
+    </>
+  );
+}
