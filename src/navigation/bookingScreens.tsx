@@ -6,7 +6,7 @@ import { BookingDetailScreen } from '../screens/bookings/BookingDetailScreen';
 import { Stack } from './Stack';
 
 export type BookingParamList = {
-  Booking: { activityId: string; sessionId?: string };
+  Booking: { activityId: string; sessionId?: string; childIds?: string[]; qty?: number };
   /** With `approvalUrl`, the screen opens PayPal before it asks the server for the result. */
   Payment: { bookingId: string; approvalUrl?: string | null };
   BookingDetail: { bookingId: string };

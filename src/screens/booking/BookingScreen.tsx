@@ -13,7 +13,7 @@ import { BookingForm } from './components/BookingForm';
 import { findDefaultSession } from './sessionDays';
 
 export function BookingScreen({ navigation, route }: RootScreenProps<'Booking'>) {
-  const { activityId, sessionId } = route.params;
+  const { activityId, sessionId, childIds, qty } = route.params;
   const activityQuery = useActivity(activityId);
   const sessionsQuery = useActivitySessions(activityId);
   const activity = activityQuery.data;
@@ -28,6 +28,7 @@ export function BookingScreen({ navigation, route }: RootScreenProps<'Booking'>)
         activity={activity}
         sessionsQuery={sessionsQuery}
         initialSessionId={sessionId ?? defaultSession.id}
+        initialParty={{ childIds, qty }}
       />
     );
   }

@@ -13,12 +13,17 @@ const detailsSchema = z.object({
   note: createTextSchema(MAX_NOTE_LENGTH),
 });
 
-export function useBookingForm(initialSessionId: string) {
+export interface InitialParty {
+  childIds?: string[];
+  qty?: number;
+}
+
+export function useBookingForm(initialSessionId: string, initialParty: InitialParty) {
   const navigation = useNavigation();
   const createMutation = useCreateBooking();
   const [sessionId, setSessionId] = useState(initialSessionId);
-  const [childIds, setChildIds] = useState<string[]>([]);
-  const [chosenQty, setChosenQty] = useState<number>();
+  const [childIds, setChildIds] = useState(initialParty.childIds ?? []);
+  const [chosenQty, setChosenQty] = useState(initialParty.qty);
   const quoteQuery = useBookingQuote(sessionId);
 
   // The count follows the selected children until the user sets it, and never exceeds the seats.

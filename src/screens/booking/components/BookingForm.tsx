@@ -10,7 +10,7 @@ import { formatDuration } from '../../../utils/dates';
 import { getPagedItems } from '../../../utils/paging';
 import { joinDetails } from '../../../utils/text';
 import { Section } from '../../activity/components/Section';
-import { MAX_NOTE_LENGTH, useBookingForm } from '../useBookingForm';
+import { type InitialParty, MAX_NOTE_LENGTH, useBookingForm } from '../useBookingForm';
 import { CheckoutFooter } from './CheckoutFooter';
 import { ChildPicker } from './ChildPicker';
 import { SessionPicker } from './SessionPicker';
@@ -20,10 +20,16 @@ interface BookingFormProps {
   activity: ActivityDetail;
   sessionsQuery: PagedQuery<SessionSummary>;
   initialSessionId: string;
+  initialParty: InitialParty;
 }
 
-export function BookingForm({ activity, sessionsQuery, initialSessionId }: BookingFormProps) {
-  const state = useBookingForm(initialSessionId);
+export function BookingForm({
+  activity,
+  sessionsQuery,
+  initialSessionId,
+  initialParty,
+}: BookingFormProps) {
+  const state = useBookingForm(initialSessionId, initialParty);
   const { form, sessionId } = state;
   const discardDialog = useDiscardGuard(form.dirty && !form.isSubmitting);
   const session = getPagedItems(sessionsQuery.data).find(({ id }) => id === sessionId);
