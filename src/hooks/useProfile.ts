@@ -13,10 +13,14 @@ import { getDeletionPreviewOptions, getProfileQueryKey } from '../api/@tanstack/
 import { useShowToast } from '../components/Toast';
 import { useAuth } from '../contexts/AuthContext';
 
+/** Every activity's `fit` depends on the children, so all queries refetch; the profile is awaited. */
 function useRefetchProfile(): () => Promise<void> {
   const queryClient = useQueryClient();
 
-  return () => queryClient.invalidateQueries({ queryKey: getProfileQueryKey() });
+  return () => {
+    void queryClient.invalidateQueries();
+    return queryClient.refetchQueries({ queryKey: getProfileQueryKey() }, { cancelRefetch: false });
+  };
 }
 
 export function useUpdateProfile() {
@@ -24,7 +28,13 @@ export function useUpdateProfile() {
 
   return useMutation({
     mutationFn: (body: ProfileChanges) => updateProfile({ body, throwOnError: true }),
-    onSuccess: ({ data }) => queryClient.setQueryData(getProfileQueryKey(), data),
+    onSuccess: ({ data }, changes) => {
+      if ('dueDate' in changes) {
+        // Every activity's `fit` depends on the due date.
+        void queryClient.invalidateQueries();
+      }
+      queryClient.setQueryData(getProfileQueryKey(), data);
+    },
   });
 }
 
