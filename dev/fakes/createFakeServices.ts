@@ -1,4 +1,5 @@
 import type { Services } from '../../src/services/types';
+import { createFakeContacts } from './createFakeContacts';
 import { createFakePush } from './createFakePush';
 import { createFakeTokenStore } from './createFakeTokenStore';
 import { FakeDatePicker } from './FakeDatePicker';
@@ -13,6 +14,7 @@ export function createFakeServices(overrides: Partial<Services> = {}): Services 
     MapView: FakeMapView,
     DatePicker: FakeDatePicker,
     createJpegPart: async (uri) => new Blob([uri]),
+    contacts: createFakeContacts(),
     push: createFakePush(),
     openSocket: new FakeSocketServer().openSocket,
     subscribeToLinks: () => () => undefined,

@@ -5,6 +5,7 @@ import { openWebSocket } from '../../src/services/socket/openWebSocket';
 import type { Services } from '../../src/services/types';
 import { getDevApiUrl } from '../getDevApiUrl';
 import { adaptBrowser } from './adaptBrowser';
+import { browserContacts } from './browserContacts';
 import { BrowserDatePicker } from './BrowserDatePicker';
 import { createBrowserPush, shareInBrowser, subscribeToBrowserLinks } from './browserDevice';
 import { browserTokenStore } from './browserTokenStore';
@@ -17,6 +18,7 @@ const services: Services = {
   MapView: SchematicMapView,
   DatePicker: BrowserDatePicker,
   createJpegPart: async (uri) => (await fetch(uri)).blob(),
+  contacts: browserContacts,
   push: createBrowserPush(),
   openSocket: openWebSocket,
   subscribeToLinks: subscribeToBrowserLinks,

@@ -114,7 +114,7 @@ function FixedBody({ footer, children }: BodyProps) {
 }
 
 /** The part of the footer's home-bar padding that an open keyboard may cover. */
-function getFooterOverlap(bottomInset: number): number {
+export function getFooterOverlap(bottomInset: number): number {
   return Math.max(0, bottomInset - spacing.md);
 }
 

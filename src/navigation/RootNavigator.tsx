@@ -21,6 +21,7 @@ import { locationEntryScreen, locationPickerScreen } from './homeScreens';
 import { LinkNavigation } from './LinkNavigation';
 import { messageScreens } from './messageScreens';
 import { createPostScreens } from './postScreens';
+import { planScreens } from './planScreens';
 import { SignInNavigation } from './SignInNavigation';
 import { Stack } from './Stack';
 import { TabNavigator } from './TabNavigator';
@@ -59,6 +60,7 @@ export function RootNavigator() {
           {isSignedIn && bookingScreens}
           {isSignedIn && messageScreens}
           {isSignedIn && isEditor && editorConsoleScreens}
+          {isSignedIn && planScreens}
           {informationScreens}
           {location && searchScreen}
           {activityScreens}

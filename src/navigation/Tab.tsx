@@ -7,6 +7,7 @@ import { Icon, type IconName } from '../components/Icon';
 
 export type TabParamList = {
   Home: undefined;
+  Plans: undefined;
   Bookings: undefined;
   Messages: undefined;
   Profile: undefined;

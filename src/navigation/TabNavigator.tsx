@@ -7,6 +7,7 @@ import { BookingsScreen } from '../screens/bookings/BookingsScreen';
 import { ProviderGate } from '../screens/business/ProviderGate';
 import { HomeScreen } from '../screens/home/HomeScreen';
 import { FirstLaunchScreen } from '../screens/location/FirstLaunchScreen';
+import { PlansScreen } from '../screens/plans/list/PlansScreen';
 import { ProfileScreen } from '../screens/profile/ProfileScreen';
 import { messagesTab } from './messageScreens';
 import { providerTabs } from './providerTabs';
@@ -19,6 +20,11 @@ const familyTabs = (
       name="Home"
       component={HomeScreen}
       options={createTabOptions('home-variant', 'home-variant-outline')}
+    />
+    <Tab.Screen
+      name="Plans"
+      component={PlansScreen}
+      options={createTabOptions('account-group', 'account-group-outline')}
     />
     <Tab.Screen
       name="Bookings"

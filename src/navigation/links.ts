@@ -31,6 +31,12 @@ const LINK_ROUTES = {
     getTarget: (conversationId) => ({ name: 'Conversation', params: { conversationId } }),
     requiresSignIn: true,
   },
+  plans: { getTarget: (planId) => ({ name: 'Plan', params: { planId } }), requiresSignIn: true },
+  invites: {
+    getTarget: (inviteCode) => ({ name: 'PlanInvite', params: { inviteCode } }),
+    requiresSignIn: true,
+    idPattern: /^[a-z\d-]{12,14}$/i,
+  },
 } satisfies Record<string, LinkRoute>;
 
 export type LinkKind = keyof typeof LINK_ROUTES;

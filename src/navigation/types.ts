@@ -11,6 +11,7 @@ import type { EditorConsoleParamList } from './editorConsoleScreens';
 import type { HomeParamList } from './homeScreens';
 import type { MessageParamList } from './messageScreens';
 import type { PostParamList } from './postScreens';
+import type { PlanParamList } from './planScreens';
 
 export type RootStackParamList = HomeParamList &
   AccountParamList &
@@ -22,6 +23,7 @@ export type RootStackParamList = HomeParamList &
   DeviceParamList &
   EditorConsoleParamList &
   MessageParamList &
+  PlanParamList &
   DiscoveryParamList;
 
 export type RootScreenProps<Name extends keyof RootStackParamList> = StackScreenProps<

@@ -1,6 +1,7 @@
 import { nativeAppleSignIn } from './appleSignIn/nativeAppleSignIn';
 import { secureTokenStore } from './auth/secureTokenStore';
 import { addCalendarEvent } from './calendar';
+import { nativeContacts } from './contacts/nativeContacts';
 import { NativeDatePicker } from './datePicker/NativeDatePicker';
 import { GoogleMapView } from './map/NativeMapView';
 import { createJpegPart } from './photos/createJpegPart';
@@ -19,6 +20,7 @@ export function createNativeServices(apiUrl: string): Omit<Services, 'reportErro
     MapView: GoogleMapView,
     DatePicker: NativeDatePicker,
     createJpegPart,
+    contacts: nativeContacts,
     push: createNativePush(),
     openSocket: openWebSocket,
     subscribeToLinks,

@@ -3,6 +3,7 @@ import type { ComponentType } from 'react';
 import type { AppleSignIn } from './appleSignIn/types';
 import type { TokenStore } from './auth/tokenStore';
 import type { CalendarEvent } from './calendar';
+import type { ContactsService } from './contacts/types';
 import type { DatePickerProps } from './datePicker/types';
 import type { MapViewProps } from './map/types';
 import type { PushService } from './push/types';
@@ -19,6 +20,7 @@ export interface Services {
   DatePicker: ComponentType<DatePickerProps>;
   /** Makes the multipart form part for the local JPEG at `uri`. */
   createJpegPart: (uri: string) => Promise<Blob>;
+  contacts: ContactsService;
   push: PushService;
   openSocket: OpenSocket;
   /** Reports the launch URL and each later one, once. Returns the unsubscribe function. */

@@ -11,6 +11,7 @@ import type { RootScreenProps } from '../../navigation/types';
 import { isNotFoundError } from '../../utils/errorMessages';
 import { SendActivityButton } from '../messages/components/SendActivityButton';
 import { ReviewsSection } from '../reviews/ReviewsSection';
+import { AddToPlanButton } from '../plans/proposals/AddToPlanButton';
 import { ActivityHeading } from './components/ActivityHeading';
 import { ActivityNotFound } from './components/ActivityNotFound';
 import { ActivitySkeleton, SectionSkeleton } from './components/ActivitySkeleton';
@@ -73,6 +74,7 @@ export function ActivityDetailScreen({ route }: RootScreenProps<'ActivityDetail'
           <AmenitiesSection amenities={activity.amenities} summary={reviewSummary} />
           <ScheduleSection activity={activity} sessionsQuery={sessionsQuery} />
           <ReviewsSection activityId={activityId} activityTitle={activity.title} />
+          <AddToPlanButton activityId={activityId} />
           <LocationSection activity={activity} />
           <ReportActivityButton activityId={activityId} />
         </>

@@ -9,6 +9,7 @@ import { editorConsoleErrorMessages } from './editorConsole';
 import { messagingErrorMessages } from './messaging';
 import { photoErrorMessages } from './photos';
 import { reviewErrorMessages } from './reviews';
+import { planErrorMessages } from './plans';
 
 const errorMessages: Record<string, string> = {
   ...commonErrorMessages,
@@ -21,6 +22,7 @@ const errorMessages: Record<string, string> = {
   ...messagingErrorMessages,
   ...photoErrorMessages,
   ...reviewErrorMessages,
+  ...planErrorMessages,
 };
 
 const DEFAULT_MESSAGE = 'Something went wrong. Please try again.';

@@ -10,6 +10,7 @@ import { PhotoPager } from './PhotoPager';
 interface PhotoLayoutProps extends PropsWithChildren {
   title: string;
   photoUrls: string[];
+  aspectRatio?: number;
   /** Round buttons at the right of the header. */
   actions: ReactNode;
   footer: ReactNode;
@@ -23,6 +24,7 @@ const MAX_PHOTO_HEIGHT = 420;
 export function PhotoLayout({
   title,
   photoUrls,
+  aspectRatio = PHOTO_ASPECT_RATIO,
   actions,
   footer,
   onRefresh,
@@ -33,7 +35,7 @@ export function PhotoLayout({
   const { width } = useWindowDimensions();
   const refreshControl = useRefreshControl(onRefresh);
   const [isHeaderOpaque, setIsHeaderOpaque] = useState(false);
-  const photoHeight = Math.min(width / PHOTO_ASPECT_RATIO, MAX_PHOTO_HEIGHT);
+  const photoHeight = Math.min(width / aspectRatio, MAX_PHOTO_HEIGHT);
   const opaqueHeaderOffset = photoHeight - radii.card - insets.top - FLOATING_HEADER_HEIGHT;
 
   return (

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { Image } from 'expo-image';
 import { LinearGradient } from 'expo-linear-gradient';
 import { useState } from 'react';
 import { ScrollView, View } from 'react-native';
@@ -34,6 +35,13 @@ export function PhotoPager({ photoUrls, width, height }: PhotoPagerProps) {
           setPageIndex(Math.round(nativeEvent.contentOffset.x / width))
         }
       >
+        {photoUrls.length === 0 && (
+          <Image
+            source={require('../../../../assets/brand/onboarding.jpg')}
+            accessibilityLabel=""
+            style={{ width, height }}
+          />
+        )}
         {photoUrls.map((url, photoIndex) => (
           <Touchable
             key={photoIndex}
