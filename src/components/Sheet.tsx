@@ -5,10 +5,11 @@ import {
   BottomSheetView,
 } from '@gorhom/bottom-sheet';
 import { type PropsWithChildren, type ReactNode, useEffect, useRef } from 'react';
-import { BackHandler, Keyboard, ScrollView, useWindowDimensions, View } from 'react-native';
+import { Keyboard, ScrollView, useWindowDimensions, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useAndroidBack } from '../hooks/useAndroidBack';
 import { createStyles, radii, spacing } from '../theme';
 import { ActionBar } from './ActionBar';
 import { IconButton } from './IconButton';
@@ -38,13 +39,7 @@ function OpenSheet({ onClose, ...contentProps }: Omit<SheetProps, 'visible'>) {
     modalRef.current?.present();
   }, []);
 
-  useEffect(() => {
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      onClose();
-      return true;
-    });
-    return () => subscription.remove();
-  }, [onClose]);
+  useAndroidBack(onClose);
 
   function handleDismiss() {
     // The library also reports the dismissal that follows an unmount, when another sheet may be open.

@@ -3,6 +3,7 @@ import { onlineManager } from '@tanstack/react-query';
 import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { buildUser } from '../../testing/accountBuilders';
+import { pressAndroidBack } from '../../testing/androidBack';
 import { buildManagedActivity, buildManagedSession } from '../../testing/listingBuilders';
 import { getRequests, matchPath, mockApi } from '../../testing/mockApi';
 import { renderScreen } from '../../testing/renderScreen';
@@ -57,6 +58,17 @@ describe('a draft', () => {
       priceCents: 1250,
       clientRequestId: 'request-1',
     });
+  });
+
+  test('is saved by the Android back button', async () => {
+    mockApi.onPost(matchPath('/activities')).reply(201, buildManagedActivity());
+    await renderNewActivity();
+    await typeText('Title', 'Tiny Tunes');
+
+    await pressAndroidBack();
+
+    await screen.findByText('Draft saved');
+    expect(getLastBody('/activities')).toMatchObject({ title: 'Tiny Tunes' });
   });
 
   test('stays on a step that has a wrong value', async () => {

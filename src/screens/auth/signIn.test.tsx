@@ -5,6 +5,7 @@ import { fireEventAsync, screen, userEvent, waitFor } from '@testing-library/rea
 import { Button } from '../../components/Button';
 import { RootNavigator } from '../../navigation/RootNavigator';
 import { buildSignInResponse, buildUser } from '../../testing/accountBuilders';
+import { pressAndroidBack } from '../../testing/androidBack';
 import { getRequests, matchPath, mockApi } from '../../testing/mockApi';
 import { renderWithProviders } from '../../testing/renderWithProviders';
 
@@ -110,6 +111,21 @@ test.each([
   await enterText('6-digit code', '123456');
 
   expect(await screen.findByText(expectedTitle)).toBeOnTheScreen();
+});
+
+test('the Android back button returns to the previous set-up step', async () => {
+  onVerify().reply(200, buildSignInResponse({ user: buildUser({ displayName: '' }) }));
+  mockApi.onPatch(matchPath('/me')).reply(200, buildUser());
+  await storeFlow();
+  await launchApp();
+  await enterText('6-digit code', '123456');
+  await enterText('Your name', 'Nora');
+  await pressButton('Continue');
+  await screen.findByText('Who’s coming along?');
+
+  await pressAndroidBack();
+
+  expect(screen.getByText('What should we call you?')).toBeOnTheScreen();
 });
 
 test("Sign in with Apple stores the tokens for the server's nonce", async () => {
