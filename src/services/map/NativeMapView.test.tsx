@@ -103,6 +103,15 @@ test('a press on the map reports its coordinate', async () => {
   expect(onPress).toHaveBeenCalledWith({ lat: 1, lng: 2 });
 });
 
+test('a press on the label of a point of interest reports its coordinate', async () => {
+  const onPress = jest.fn();
+  const map = await renderMap({ onPress });
+
+  fireEvent(map, 'poiClick', { nativeEvent: { coordinate: { latitude: 1, longitude: 2 } } });
+
+  expect(onPress).toHaveBeenCalledWith({ lat: 1, lng: 2 });
+});
+
 test('a press on a marker is not reported as a press on the map', async () => {
   const onPress = jest.fn();
   const map = await renderMap({ onPress });

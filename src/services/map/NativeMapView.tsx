@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import MapView, {
   Circle,
   PROVIDER_GOOGLE,
+  type LatLng,
   type MapPressEvent,
   type Provider,
   type Region,
@@ -56,9 +57,13 @@ export function NativeMapView({
     hasPannedRef.current = false;
   }
 
+  function reportPress({ latitude, longitude }: LatLng) {
+    onPress?.({ lat: latitude, lng: longitude });
+  }
+
   function handlePress({ nativeEvent: { action, coordinate } }: MapPressEvent) {
     if (action !== 'marker-press') {
-      onPress?.({ lat: coordinate.latitude, lng: coordinate.longitude });
+      reportPress(coordinate);
     }
   }
 
@@ -73,6 +78,8 @@ export function NativeMapView({
         moveOnMarkerPress={false}
         onMapReady={() => reportRegion(initialRegion, false)}
         onPanDrag={() => (hasPannedRef.current = true)}
+        // Google's map sends a tap on the label of a park or school here, and not to onPress.
+        onPoiClick={({ nativeEvent }) => reportPress(nativeEvent.coordinate)}
         onPress={handlePress}
         onRegionChangeComplete={(region, { isGesture }) =>
           reportRegion(convertFromNativeRegion(region), isGesture || hasPannedRef.current)
