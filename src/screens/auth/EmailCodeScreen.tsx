@@ -9,6 +9,7 @@ import { useShowToast } from '../../components/Toast';
 import { useSignInFlow } from '../../contexts/SignInFlowContext';
 import { useRequestEmailCode, useVerifyEmailCode } from '../../hooks/useSignIn';
 import type { RootScreenProps } from '../../navigation/types';
+import { ApiError } from '../../services/httpClient';
 import { getErrorMessage } from '../../utils/errorMessages';
 import { CODE_LENGTH, CodeInput } from './components/CodeInput';
 import { ResendButton } from './components/ResendButton';
@@ -20,6 +21,8 @@ export function EmailCodeScreen({ route }: RootScreenProps<'EmailCode'>) {
   const requestCode = useRequestEmailCode();
   const verifyCode = useVerifyEmailCode(email);
   const [code, setCode] = useState('');
+  const isCodeRefused =
+    verifyCode.error instanceof ApiError && verifyCode.error.code === 'code_incorrect';
 
   function changeCode(newCode: string) {
     // A repeated submission would use up one of the code's five attempts.
@@ -46,7 +49,7 @@ export function EmailCodeScreen({ route }: RootScreenProps<'EmailCode'>) {
         <SubmitButton
           label="Continue"
           offlineMessage="You’re offline. Connect to sign in."
-          disabled={code.length < CODE_LENGTH}
+          disabled={code.length < CODE_LENGTH || isCodeRefused}
           loading={verifyCode.isPending}
           onPress={() => verifyCode.mutate(code)}
         />
