@@ -1,16 +1,13 @@
 import { z } from 'zod';
 
+import { createTextSchema } from './textSchema';
+
 const MAX_NAME_LENGTH = 60;
+/** Catches a stray period, comma or space, and accepts letters of any script as the server does. */
+const EMAIL_PATTERN = /^[^\s@.,]+(\.[^\s@.,]+)*@[^\s@.,]+(\.[^\s@.,]+)+$/;
 
 function createNameSchema(requiredMessage: string) {
-  return z
-    .string()
-    .trim()
-    .min(1, requiredMessage)
-    .refine(
-      (name) => [...name].length <= MAX_NAME_LENGTH,
-      `Keep it to ${MAX_NAME_LENGTH} characters or fewer.`,
-    );
+  return createTextSchema(MAX_NAME_LENGTH).min(1, requiredMessage);
 }
 
 export const emailFormSchema = z.object({
@@ -18,7 +15,7 @@ export const emailFormSchema = z.object({
     .string()
     .trim()
     .toLowerCase()
-    .regex(/^[^\s@]+@[^\s@]+\.[^\s@]+$/, 'Enter an email address, like you@example.com.'),
+    .regex(EMAIL_PATTERN, 'Enter an email address, like you@example.com.'),
 });
 
 export const nameFormSchema = z.object({ displayName: createNameSchema('Enter your name.') });
