@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
@@ -10,11 +10,15 @@ interface WeekdayPickerProps {
   onToggle: (weekday: number) => void;
 }
 
+/** In a narrower window, seven touch targets do not fit in the card. */
+const MIN_SINGLE_ROW_WINDOW_WIDTH = 360;
+
 export function WeekdayPicker({ selectedWeekdays, onToggle }: WeekdayPickerProps) {
   const styles = useStyles();
+  const isWrapped = useWindowDimensions().width < MIN_SINGLE_ROW_WINDOW_WIDTH;
 
   return (
-    <View style={styles.row}>
+    <View style={[styles.row, isWrapped && styles.wrappedRow]}>
       {listWeekdays().map((weekday) => {
         const isSelected = selectedWeekdays.includes(weekday);
         return (
@@ -24,7 +28,7 @@ export function WeekdayPicker({ selectedWeekdays, onToggle }: WeekdayPickerProps
             aria-label={getWeekdayName(weekday)}
             aria-checked={isSelected}
             onPress={() => onToggle(weekday)}
-            style={styles.target}
+            style={[styles.target, isWrapped && styles.wrappedTarget]}
           >
             <View style={[styles.circle, isSelected && styles.selected]}>
               <Text
@@ -44,8 +48,21 @@ export function WeekdayPicker({ selectedWeekdays, onToggle }: WeekdayPickerProps
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  row: { flexDirection: 'row', marginHorizontal: -spacing.xs, paddingBottom: spacing.md },
-  target: { flex: 1, minHeight: sizes.touchTarget, alignItems: 'center', justifyContent: 'center' },
+  row: {
+    flexDirection: 'row',
+    justifyContent: 'center',
+    marginHorizontal: -spacing.xs,
+    paddingBottom: spacing.md,
+  },
+  wrappedRow: { flexWrap: 'wrap', rowGap: spacing.sm },
+  target: {
+    flexGrow: 1,
+    flexBasis: sizes.touchTarget,
+    minHeight: sizes.touchTarget,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  wrappedTarget: { flexGrow: 0, flexBasis: '25%' },
   circle: {
     width: '88%',
     maxWidth: sizes.touchTarget,
