@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useIsNarrowForText } from '../hooks/useIsNarrowForText';
 import { spacing } from '../theme';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
@@ -31,9 +32,13 @@ export function ListRow({
   disabled,
   onPress,
 }: ListRowProps) {
+  // Large text gets the whole width: no icon, and the value below the title.
+  const isNarrow = useIsNarrowForText();
   const content = (
     <>
-      {icon && <Icon name={icon} size={22} color={destructive ? 'error' : 'textSecondary'} />}
+      {icon && !isNarrow && (
+        <Icon name={icon} size={22} color={destructive ? 'error' : 'textSecondary'} />
+      )}
       {leading}
       <View style={styles.titles}>
         <Text
@@ -47,8 +52,13 @@ export function ListRow({
             {subtitle}
           </Text>
         ) : null}
+        {value && isNarrow ? (
+          <Text variant="label" color="textMuted">
+            {value}
+          </Text>
+        ) : null}
       </View>
-      {value ? (
+      {value && !isNarrow ? (
         <Text variant="label" color="textMuted" align="right" style={styles.value}>
           {value}
         </Text>

@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 
+import { useIsNarrowForText } from '../hooks/useIsNarrowForText';
 import { createStyles, radii, sizes, spacing, type Tone, toneColors, useTheme } from '../theme';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
@@ -31,6 +32,7 @@ export function Notice({
   const styles = useStyles();
   const { colors } = useTheme();
   const { foreground, background } = toneColors[tone];
+  const isActionBelow = useIsNarrowForText();
 
   return (
     <View
@@ -57,7 +59,11 @@ export function Notice({
         </Text>
       </View>
       {action && (
-        <Touchable aria-label={action.label} onPress={action.onPress} style={styles.action}>
+        <Touchable
+          aria-label={action.label}
+          onPress={action.onPress}
+          style={[styles.action, isActionBelow && styles.actionBelow]}
+        >
           <Text
             variant="label"
             weight="semibold"
@@ -76,6 +82,7 @@ export function Notice({
 const useStyles = createStyles(({ colors }) => ({
   notice: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
     gap: spacing.md,
     paddingHorizontal: spacing.lg,
@@ -90,5 +97,6 @@ const useStyles = createStyles(({ colors }) => ({
     maxWidth: '35%',
     justifyContent: 'center',
   },
+  actionBelow: { width: '100%', maxWidth: '100%' },
   actionLabel: { textDecorationLine: 'underline' },
 }));

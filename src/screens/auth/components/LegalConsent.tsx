@@ -9,14 +9,16 @@ import { sizes, spacing } from '../../../theme';
 export function LegalConsent() {
   return (
     <View style={styles.sentence}>
-      <Text variant="caption" color="textMuted">
+      <Text variant="caption" color="textMuted" align="center">
         By continuing you accept our
       </Text>
-      <LegalLink document="terms" label="Terms" />
-      <Text variant="caption" color="textMuted">
-        and
-      </Text>
-      <LegalLink document="privacy" label="Privacy Policy" />
+      <View style={styles.links}>
+        <LegalLink document="terms" label="Terms" />
+        <Text variant="caption" color="textMuted">
+          and
+        </Text>
+        <LegalLink document="privacy" label="Privacy Policy" />
+      </View>
     </View>
   );
 }
@@ -41,6 +43,15 @@ function LegalLink({ document, label }: { document: LegalDocumentName; label: st
 
 const styles = StyleSheet.create({
   sentence: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'center',
+    columnGap: spacing.xs,
+  },
+  // The links' 44-point touch areas must not make their line taller than its text.
+  links: {
+    maxWidth: '100%',
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',

@@ -4,6 +4,7 @@ import { Icon } from '../../../components/Icon';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import type { ChosenRole } from '../../../contexts/SignInFlowContext';
+import { useIsNarrowForText } from '../../../hooks/useIsNarrowForText';
 import { createStyles, radii, spacing } from '../../../theme';
 
 interface RoleChoiceProps {
@@ -18,6 +19,7 @@ const roleOptions = [
 
 export function RoleChoice({ value, onChange }: RoleChoiceProps) {
   const styles = useStyles();
+  const isStacked = useIsNarrowForText();
 
   return (
     <View role="radiogroup" aria-label="Account type" style={styles.group}>
@@ -31,7 +33,7 @@ export function RoleChoice({ value, onChange }: RoleChoiceProps) {
             aria-label={`${title}, ${hint}`}
             aria-checked={isSelected}
             onPress={() => onChange(role)}
-            style={[styles.option, isSelected && styles.selected]}
+            style={[styles.option, isStacked && styles.stacked, isSelected && styles.selected]}
           >
             <Icon name={icon} color={titleColor} />
             <View style={styles.texts}>
@@ -50,7 +52,7 @@ export function RoleChoice({ value, onChange }: RoleChoiceProps) {
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  group: { flexDirection: 'row', gap: spacing.sm },
+  group: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   option: {
     flex: 1,
     flexDirection: 'row',
@@ -62,6 +64,7 @@ const useStyles = createStyles(({ colors }) => ({
     borderRadius: radii.tile,
     backgroundColor: colors.card,
   },
+  stacked: { flexBasis: '100%' },
   selected: { borderColor: colors.primary, backgroundColor: colors.primaryTint },
   texts: { flex: 1 },
 }));
