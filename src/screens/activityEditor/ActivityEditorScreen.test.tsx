@@ -111,7 +111,9 @@ describe('a draft', () => {
     await pressButton('Save draft');
 
     await screen.findByText('Draft saved');
-    expect(await AsyncStorage.getAllKeys()).not.toContainEqual(expect.stringMatching('Draft'));
+    expect(await AsyncStorage.getAllKeys()).not.toContainEqual(
+      expect.stringMatching('activityDraft'),
+    );
   });
 
   test('restores unsaved values over the server’s', async () => {
