@@ -1,3 +1,4 @@
+import { onlineManager } from '@tanstack/react-query';
 import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { addDays } from 'date-fns';
 
@@ -60,6 +61,36 @@ test('sign-out unregisters the device', async () => {
   await pressButton('Sign out');
 
   expect(unregister).toHaveBeenCalled();
+});
+
+describe('after an offline sign-out', () => {
+  async function signOutOffline() {
+    jest.spyOn(console, 'warn').mockImplementationOnce(() => undefined);
+    const push = await renderActions('granted');
+    const unregister = jest.spyOn(push, 'unregister').mockRejectedValueOnce(new Error('offline'));
+    await act(async () => onlineManager.setOnline(false));
+    await pressButton('Sign out');
+    unregister.mockClear();
+    return push;
+  }
+
+  test('reconnecting unregisters the device', async () => {
+    const push = await signOutOffline();
+
+    await act(async () => onlineManager.setOnline(true));
+
+    expect(push.unregister).toHaveBeenCalledTimes(1);
+  });
+
+  test('the next launch unregisters the device', async () => {
+    const push = await signOutOffline();
+    await screen.unmountAsync();
+    onlineManager.setOnline(true);
+
+    await renderWithProviders(<Actions />, { services: { push } });
+
+    await waitFor(() => expect(push.unregister).toHaveBeenCalledTimes(1));
+  });
 });
 
 test('the system prompt follows only the accepted explanation', async () => {
