@@ -9,13 +9,13 @@ import uvicorn
 
 from puddlehop.accounts.commands import grant_editor
 from puddlehop.api import create_api
+from puddlehop.command_database import open_command_database
 from puddlehop.earnings.commands import export_payouts, record_payout
 from puddlehop.geo.commands import import_postal_codes
 from puddlehop.importing.commands import import_activities
 from puddlehop.main import create_production_app
-from puddlehop.migrations import migrate_database
+from puddlehop.migrations import apply_migrations
 from puddlehop.realtime.limits import UVICORN_SOCKET_OPTIONS
-from puddlehop.settings import DatabaseSettings, load_settings
 
 cli = typer.Typer(no_args_is_help=True, add_completion=False, pretty_exceptions_enable=False)
 cli.command()(grant_editor)
@@ -30,6 +30,7 @@ def serve(host: str = "127.0.0.1", port: int = 8000, workers: int = 1) -> None:
     """Serve the API."""
     # Reports an invalid setting once, instead of in each restart of each worker.
     create_production_app()
+    asyncio.run(check_database())
     uvicorn.run(
         "puddlehop.main:create_production_app",
         factory=True,
@@ -42,10 +43,21 @@ def serve(host: str = "127.0.0.1", port: int = 8000, workers: int = 1) -> None:
     )
 
 
+async def check_database() -> None:
+    """Exit unless the database is reachable and migrated."""
+    async with open_command_database():
+        pass
+
+
 @cli.command()
 def migrate() -> None:
     """Bring the database schema up to date."""
-    asyncio.run(migrate_database(load_settings(DatabaseSettings).database_url))
+    asyncio.run(connect_and_migrate())
+
+
+async def connect_and_migrate() -> None:
+    async with open_command_database(requires_schema=False) as database:
+        await database.run_sync(apply_migrations)
 
 
 @cli.command()

@@ -10,10 +10,9 @@ import typer
 
 from puddlehop.activities.prices import MINOR_UNIT_DIGITS, normalize_currency
 from puddlehop.adapters.clock import SystemClock
-from puddlehop.database import open_database
+from puddlehop.command_database import open_command_database
 from puddlehop.earnings.models import Payout
 from puddlehop.earnings.payouts import DuePayout, PayoutError, list_due_payouts, store_payout
-from puddlehop.settings import DatabaseSettings, load_settings
 
 CSV_HEADER = ["provider_id", "provider_name", "email", "currency", "amount"]
 # Where a spreadsheet may start a cell, whatever its list separator, followed by a formula's sign.
@@ -46,7 +45,7 @@ def export_payouts(
     """Write what verified providers are owed for finished sessions, as CSV."""
 
     async def load_payouts() -> list[DuePayout]:
-        async with open_database(load_settings(DatabaseSettings).database_url) as database:
+        async with open_command_database() as database:
             return await list_due_payouts(database, not unverified, SystemClock().now())
 
     content = format_csv(asyncio.run(load_payouts()))
@@ -100,7 +99,7 @@ def record_payout(
     )
 
     async def commit_payout() -> bool:
-        async with open_database(load_settings(DatabaseSettings).database_url) as database:
+        async with open_command_database() as database:
             return await store_payout(database, payout, allows_overpayment)
 
     try:

@@ -7,7 +7,7 @@ from sqlalchemy.exc import DBAPIError
 
 from puddlehop.adapters.clock import SystemClock
 from puddlehop.adapters.storage import FileStorage
-from puddlehop.database import open_database
+from puddlehop.command_database import open_command_database
 from puddlehop.errors import ApiError
 from puddlehop.importing.conventions import Conventions
 from puddlehop.importing.dates import DateOrder
@@ -18,7 +18,7 @@ from puddlehop.importing.runner import ImportRequest, ImportSummary, run_import
 from puddlehop.importing.service import open_source
 from puddlehop.importing.text import collapse_whitespace
 from puddlehop.media.images import decode_photo
-from puddlehop.settings import DatabaseSettings, MediaSettings, load_settings
+from puddlehop.settings import MediaSettings, load_settings
 
 EXIT_ROWS_REJECTED = 1
 EXIT_NOTHING_IMPORTED = 2
@@ -65,14 +65,15 @@ def import_activities(
         summary = asyncio.run(
             connect_and_import(ImportRequest(source, provider, photo_content, storage))
         )
-    except (UnusableInputError, ApiError, OSError, DBAPIError) as error:
+    # SystemExit, for a setting or the database, would exit with the code of rejected rows.
+    except (UnusableInputError, ApiError, OSError, DBAPIError, SystemExit) as error:
         typer.echo(f"Nothing was imported: {error}", err=True)
         raise typer.Exit(EXIT_NOTHING_IMPORTED) from None
     report_summary(summary, dry_run)
 
 
 async def connect_and_import(request: ImportRequest) -> ImportSummary:
-    async with open_database(load_settings(DatabaseSettings).database_url) as database:
+    async with open_command_database() as database:
         return await run_import(database, request, SystemClock().now())
 
 

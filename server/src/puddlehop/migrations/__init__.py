@@ -12,8 +12,11 @@ def build_alembic_config(database: Session) -> Config:
     return config
 
 
+def apply_migrations(database: Session) -> None:
+    command.upgrade(build_alembic_config(database), "head")
+
+
 async def migrate_database(database_url: PostgresDsn) -> None:
     """Apply the pending migrations in one transaction."""
     async with open_database(database_url) as database:
-        config = await database.run_sync(build_alembic_config)
-        await database.run_sync(lambda _: command.upgrade(config, "head"))
+        await database.run_sync(apply_migrations)
