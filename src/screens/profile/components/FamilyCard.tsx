@@ -9,6 +9,7 @@ import { IconCircle } from '../../../components/IconCircle';
 import { Sheet } from '../../../components/Sheet';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
+import { useIsNarrowForText } from '../../../hooks/useIsNarrowForText';
 import { spacing } from '../../../theme';
 import { formatDate } from '../../../utils/dates';
 import { formatBirthDate } from '../birthDates';
@@ -70,8 +71,14 @@ export function FamilyCard({ user: { children, dueDate } }: FamilyCardProps) {
 }
 
 function FamilyTile({ title, subtitle, onPress, children }: FamilyTileProps) {
+  const isFullWidth = useIsNarrowForText();
+
   return (
-    <Touchable aria-label={`${title}, ${subtitle}`} onPress={onPress} style={styles.tile}>
+    <Touchable
+      aria-label={`${title}, ${subtitle}`}
+      onPress={onPress}
+      style={[styles.tile, isFullWidth && styles.fullWidthTile]}
+    >
       {children}
       <View style={styles.texts}>
         <Text variant="label" weight="semibold" align="center" numberOfLines={2}>
@@ -94,5 +101,6 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
     paddingHorizontal: spacing.xs,
   },
+  fullWidthTile: { width: '100%' },
   texts: { alignSelf: 'stretch' },
 });
