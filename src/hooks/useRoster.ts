@@ -78,8 +78,8 @@ export function useCancelSession(sessionId: string) {
   });
 }
 
-/** Returns a function that messages the family of `bookingId`, or every family without it. */
-export function useSendSessionMessage(sessionId: string, bookingId?: string) {
+/** Returns a function that messages each family on the roster. */
+export function useSendSessionMessage(sessionId: string) {
   const { mutateAsync, isError, variables } = useMutation({
     mutationFn: (body: NewSessionMessage) =>
       sendSessionMessage({ path: { session_id: sessionId }, body, throwOnError: true }),
@@ -88,6 +88,6 @@ export function useSendSessionMessage(sessionId: string, bookingId?: string) {
   return (text: string) => {
     // A retry keeps its id, so that a message whose response was lost arrives once.
     const isRetry = isError && variables.text === text;
-    return mutateAsync(isRetry ? variables : { text, bookingId, clientMessageId: randomUUID() });
+    return mutateAsync(isRetry ? variables : { text, clientMessageId: randomUUID() });
   };
 }

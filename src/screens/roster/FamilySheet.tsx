@@ -3,19 +3,25 @@ import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
 import { Notice } from '../../components/Notice';
 import { Sheet } from '../../components/Sheet';
+import { useOpenConversation } from '../../hooks/useOpenConversation';
 import { useOpenUrl } from '../../hooks/useOpenUrl';
 import { buildPhoneUrl } from '../provider/phoneUrl';
 import { describeParty, getFamilyName } from './rosterTexts';
 
 interface FamilySheetProps {
   entry: RosterEntry;
-  onMessage: () => void;
   onClose: () => void;
 }
 
-export function FamilySheet({ entry, onMessage, onClose }: FamilySheetProps) {
+export function FamilySheet({ entry, onClose }: FamilySheetProps) {
+  const openConversation = useOpenConversation();
   const openUrl = useOpenUrl();
   const { family, phone, note } = entry;
+
+  function messageFamily(userId: string) {
+    onClose();
+    openConversation(userId);
+  }
 
   return (
     <Sheet visible title={getFamilyName(entry)} onClose={onClose}>
@@ -30,7 +36,13 @@ export function FamilySheet({ entry, onMessage, onClose }: FamilySheetProps) {
             onPress={() => openUrl(buildPhoneUrl(phone), 'This device can’t make calls.')}
           />
         ) : null}
-        {family && <ListRow icon="message-outline" title="Message" onPress={onMessage} />}
+        {family && (
+          <ListRow
+            icon="message-outline"
+            title="Message"
+            onPress={() => messageFamily(family.id)}
+          />
+        )}
       </ListGroup>
     </Sheet>
   );

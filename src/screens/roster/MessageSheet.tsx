@@ -1,6 +1,5 @@
 import { z } from 'zod';
 
-import type { RosterEntry } from '../../api';
 import { FormError } from '../../components/form/FormError';
 import { FormTextField } from '../../components/form/FormTextField';
 import { SubmitButton } from '../../components/form/SubmitButton';
@@ -9,13 +8,10 @@ import { useShowToast } from '../../components/Toast';
 import { useForm } from '../../hooks/useForm';
 import { useSendSessionMessage } from '../../hooks/useRoster';
 import { createTextSchema } from '../../utils/textSchema';
-import { getFamilyName } from './rosterTexts';
 
 interface MessageSheetProps {
   visible: boolean;
   sessionId: string;
-  /** Without it, the message goes to every family. */
-  entry?: RosterEntry;
   onClose: () => void;
 }
 
@@ -24,9 +20,9 @@ const messageSchema = z.object({
   text: createTextSchema(MAX_MESSAGE_LENGTH).min(1, 'Write a message.'),
 });
 
-export function MessageSheet({ visible, sessionId, entry, onClose }: MessageSheetProps) {
+export function MessageSheet({ visible, sessionId, onClose }: MessageSheetProps) {
   const showToast = useShowToast();
-  const sendMessage = useSendSessionMessage(sessionId, entry?.bookingId);
+  const sendMessage = useSendSessionMessage(sessionId);
   const form = useForm({
     schema: messageSchema,
     initialValues: { text: '' },
@@ -43,7 +39,7 @@ export function MessageSheet({ visible, sessionId, entry, onClose }: MessageShee
   return (
     <Sheet
       visible={visible}
-      title={`Message ${entry ? getFamilyName(entry) : 'all families'}`}
+      title="Message all families"
       onClose={onClose}
       footer={
         <>
@@ -57,11 +53,7 @@ export function MessageSheet({ visible, sessionId, entry, onClose }: MessageShee
         name="text"
         label="Your message"
         placeholder="What to bring, where to park…"
-        hint={
-          entry
-            ? 'Their reply will be in Messages.'
-            : 'Each family gets it privately. Replies will be in Messages.'
-        }
+        hint="Each family gets it privately. Replies will be in Messages."
         multiline
         characterLimit={MAX_MESSAGE_LENGTH}
       />

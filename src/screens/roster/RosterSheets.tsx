@@ -5,8 +5,7 @@ import { FamilySheet } from './FamilySheet';
 import { MessageSheet } from './MessageSheet';
 import { SessionActionsSheet } from './SessionActionsSheet';
 
-export type RosterSheetName =
-  'actions' | 'editor' | 'cancellation' | 'sessionMessage' | 'family' | 'familyMessage';
+export type RosterSheetName = 'actions' | 'editor' | 'cancellation' | 'sessionMessage' | 'family';
 
 interface RosterSheetsProps {
   roster: Roster;
@@ -49,20 +48,7 @@ export function RosterSheets({
         onClose={closeSheet}
       />
       {selectedEntry && sheetName === 'family' && (
-        <FamilySheet
-          entry={selectedEntry}
-          onMessage={() => onChange('familyMessage')}
-          onClose={closeSheet}
-        />
-      )}
-      {selectedEntry && (
-        <MessageSheet
-          key={selectedEntry.bookingId}
-          visible={sheetName === 'familyMessage'}
-          sessionId={session.id}
-          entry={selectedEntry}
-          onClose={closeSheet}
-        />
+        <FamilySheet entry={selectedEntry} onClose={closeSheet} />
       )}
     </>
   );

@@ -49,6 +49,7 @@ export function SessionCard({ roster: { session, entries, heldSeatCount } }: Ses
           {joinDetails(
             heldSeatCount > 0 && `${heldSeatCount} on hold`,
             session.seatsLeft > 0 ? `${formatCount(session.seatsLeft, 'seat')} left` : 'Full',
+            session.waitlistLength > 0 && `${session.waitlistLength} on the waitlist`,
           )}
         </Text>
       </View>

@@ -63,7 +63,7 @@ function EarningsCards({ earnings }: { earnings: Earnings }) {
   return (
     <>
       {earnings.currencies.map((each) => (
-        <Card key={each.currency} style={styles.card}>
+        <Card key={each.currency}>
           <EarningsChart earnings={each} />
           <Divider />
           <ListRow
@@ -119,7 +119,6 @@ function DayCountPicker({ dayCount, onDayCountChange }: DayCountPickerProps) {
 }
 
 const styles = StyleSheet.create({
-  card: { paddingBottom: 0 },
   picker: {
     minHeight: sizes.touchTarget,
     flexDirection: 'row',

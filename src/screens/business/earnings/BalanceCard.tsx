@@ -45,5 +45,5 @@ export function BalanceCard({ balance }: BalanceCardProps) {
 }
 
 const styles = StyleSheet.create({
-  card: { gap: spacing.xs, paddingBottom: spacing.xs },
+  card: { gap: spacing.xs },
 });
