@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
@@ -9,7 +8,7 @@ import { Screen } from '../../components/Screen';
 import { ListSkeleton, Skeleton } from '../../components/Skeleton';
 import { useRoster } from '../../hooks/useRoster';
 import type { RootScreenProps } from '../../navigation/types';
-import { radii, spacing, stateImages } from '../../theme';
+import { radii, stateImages } from '../../theme';
 import { isNotFoundError } from '../../utils/errorMessages';
 import { RosterList } from './RosterList';
 import { type RosterSheetName, RosterSheets } from './RosterSheets';
@@ -36,6 +35,7 @@ export function RosterScreen({ navigation, route }: RootScreenProps<'Roster'>) {
   return (
     <Screen
       title="Session roster"
+      scrollable={!roster}
       actions={
         roster && (
           <IconButton
@@ -92,13 +92,9 @@ export function RosterScreen({ navigation, route }: RootScreenProps<'Roster'>) {
 
 function RosterSkeleton() {
   return (
-    <View style={styles.skeleton}>
+    <>
       <Skeleton height={140} radius={radii.card} />
       <ListSkeleton />
-    </View>
+    </>
   );
 }
-
-const styles = StyleSheet.create({
-  skeleton: { gap: spacing.xl, paddingHorizontal: spacing.gutter, paddingTop: spacing.sm },
-});
