@@ -218,9 +218,10 @@ async def test_cancellation_sees_a_concurrent_entry(
 
 
 async def test_booking_that_waits_for_a_cancellation_yields_to_the_waitlist(
-    family, other_family, session, blocking_booking, create_user_client, database, clock
+    family, other_family, session, blocking_booking, provider, create_user_client, database, clock
 ):
     later_family = await create_user_client()
+    await provider.patch(f"/sessions/{session.id}", json={"capacity": 3})
     await join_waitlist(family, session, qty=2)
     await cancel_own_booking(database, other_family.user_id, blocking_booking["id"], clock.now())
 
