@@ -44,9 +44,9 @@ test('an invite opens once after a sign-in that spans a relaunch', async ({ api,
 
   await expect(getHeading(page, 'Play date')).toBeVisible();
   await pressButtons(page, 'Back');
-  await expect(getHeading(page, 'Near you')).toBeVisible();
+  await expect(getHeading(page, 'Let’s go play')).toBeVisible();
   await page.goto('/');
-  await expect(getHeading(page, 'Near you')).toBeVisible();
+  await expect(getHeading(page, 'Let’s go play')).toBeVisible();
   await expect(getButton(page, 'Join plan')).toHaveCount(0);
 });
 
@@ -57,7 +57,9 @@ test('a typed code joins in lower case and with spaces', async ({ api, page, sig
   await openTab(page, 'Plans');
   await pressButtons(page, 'I have an invite code');
 
-  await page.getByLabel('Invite code').fill(`${inviteCode}`.toLowerCase().replaceAll('-', ' '));
+  await page
+    .getByRole('textbox', { name: 'Invite code' })
+    .fill(`${inviteCode}`.toLowerCase().replaceAll('-', ' '));
   await pressButtons(page, 'Join plan', 'Not now');
 
   await expect(getButton(page, '2 members')).toBeVisible();
@@ -86,10 +88,13 @@ test('a removed member’s open plan closes', async ({ api, openSecondDevice, pa
   const plan = await createPlan(api, await signIn());
   const memberPage = await openSecondDevice();
   await joinPlan(api, await signIn({ displayName: 'Priya' }, memberPage), plan);
+  await memberPage.clock.install();
   await openPlan(memberPage, plan);
   await openPlan(page, plan);
 
   await pressButtons(page, '2 members', 'Remove Priya', 'Remove');
+  await getHeading(page, '1 member').waitFor();
+  await memberPage.clock.fastForward('00:20');
 
   await expect(getHeading(memberPage, 'This plan is no longer available')).toBeVisible();
 });

@@ -44,7 +44,7 @@ test('first plan', async ({ capture, page, signIn }) => {
   await capture('plan-empty');
   await pressButtons(page, 'Back');
   await pressButtons(page, 'Join with a code');
-  await page.getByLabel('Invite code').fill('7G2K-M9QX-4TBD');
+  await page.getByRole('textbox', { name: 'Invite code' }).fill('7G2K-M9QX-4TBD');
   await pressButtons(page, 'Join plan');
   await page.getByText('That code doesn’t work').waitFor();
   await capture('join-error');

@@ -56,11 +56,16 @@ export function useVote(item: PlanItemDetail) {
   const socket = useSocket();
   const userId = useAuth().userId ?? '';
   const showToast = useShowToast();
+  const refetchPlan = useRefetchPlan();
   const { mutate, isPending, variables } = useMutation({
     // One scope sends rapid taps in order.
     scope: { id: `vote:${item.id}` },
     mutationFn: (voted: boolean) => castVote(socket, { planItemId: item.id, userId, voted }),
-    onError: (error) => showToast(`Your vote wasn’t saved. ${getErrorMessage(error)}`, 'error'),
+    onError: (error) => {
+      showToast(`Your vote wasn’t saved. ${getErrorMessage(error)}`, 'error');
+      // The proposal or the membership may be gone.
+      void refetchPlan(item.planId);
+    },
   });
   const hasVoted = isPending ? variables : item.votes.includes(userId);
   const otherVoteCount = item.votes.filter((voterId) => voterId !== userId).length;

@@ -17,7 +17,10 @@ import {
   listPlansInfiniteQueryKey,
 } from '../api/@tanstack/react-query.gen';
 import { toIsoDate } from '../utils/dates';
+import { isNotFoundError } from '../utils/errorMessages';
 import { usePagedQuery } from './usePagedQuery';
+
+const PLAN_REFETCH_INTERVAL_MS = 20_000;
 
 export function getPlanKey(planId: string) {
   return getPlanQueryKey({ path: { plan_id: planId } });
@@ -42,6 +45,8 @@ export function usePlan(planId: string) {
   return useQuery({
     ...getPlanOptions({ path: { plan_id: planId } }),
     ...useRefetchOnFocusOptions(),
+    // The socket reports neither the user's own removal nor a member's cancelled booking.
+    refetchInterval: ({ state }) => !isNotFoundError(state.error) && PLAN_REFETCH_INTERVAL_MS,
   });
 }
 
