@@ -48,7 +48,7 @@ test('widening the radius finds a farther activity', async ({ api, page }) => {
   await openSearch(page, 'Search activities');
   await page.getByText('No activities match; widen radius or clear filters').waitFor();
 
-  await page.getByRole('button', { name: 'Widen to 25 miles' }).click();
+  await page.getByRole('button', { name: 'Widen to 25 miles: 1 activity' }).click();
 
   await expect(getCard(page, 'Farm Day')).toBeVisible();
 });

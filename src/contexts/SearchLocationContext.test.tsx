@@ -1,5 +1,6 @@
 import { act, renderHookAsync } from '@testing-library/react-native';
 
+import { toIsoDate } from '../utils/dates';
 import {
   type SearchLocation,
   SearchLocationProvider,
@@ -38,4 +39,26 @@ test('a position of the phone is not kept as a recent location', async () => {
   );
 
   expect(recentLocations).toEqual([]);
+});
+
+test('the first location stays the home location', async () => {
+  const { homeLocation } = await launchAndSelect(chicago, orlando);
+
+  expect(homeLocation).toEqual(chicago);
+});
+
+test('a trip applies through its last day', async () => {
+  const tripDates = { fromDate: '2020-01-01', toDate: toIsoDate(new Date()) };
+
+  const { trip } = await launchAndSelect({ ...orlando, tripDates });
+
+  expect(trip).toEqual(tripDates);
+});
+
+test('a finished trip no longer applies', async () => {
+  const tripDates = { fromDate: '2020-01-01', toDate: '2020-01-08' };
+
+  const { trip } = await launchAndSelect({ ...orlando, tripDates });
+
+  expect(trip).toBeUndefined();
 });

@@ -1,7 +1,9 @@
 import { createContext, type PropsWithChildren, useContext, useMemo } from 'react';
 import { z } from 'zod';
 
+import { useCurrentDate } from '../hooks/useCurrentDate';
 import { usePersistedState } from '../hooks/usePersistedState';
+import { type TripDates, tripDatesSchema } from '../utils/trips';
 
 export const DEFAULT_RADIUS_KM = 25;
 export const SEARCH_LOCATION_STORAGE_KEY = 'searchLocation';
@@ -14,10 +16,14 @@ const searchLocationSchema = z.object({
   postalCode: z.string().nullish(),
   /** True when the coordinates came from the phone, so that they follow it on later launches. */
   isDevicePosition: z.boolean().optional(),
+  /** May be in the past; screens read `trip` instead. */
+  tripDates: tripDatesSchema.optional(),
 });
 
 const storedStateSchema = z.object({
   location: searchLocationSchema.nullable(),
+  /** The first location chosen, until the user replaces it. */
+  homeLocation: searchLocationSchema.optional(),
   radiusKm: z.number(),
   recentLocations: z.array(searchLocationSchema),
 });
@@ -27,6 +33,10 @@ type StoredState = z.infer<typeof storedStateSchema>;
 
 interface SearchLocationState extends StoredState {
   isLoaded: boolean;
+  /** The dates of `location`, until the last one has passed. */
+  trip: TripDates | undefined;
+  setTrip: (trip: TripDates | undefined) => void;
+  setHomeLocation: (location: SearchLocation) => void;
   setLocation: (location: SearchLocation) => void;
   setRadiusKm: (radiusKm: number) => void;
 }
@@ -39,13 +49,26 @@ const initialState: StoredState = {
 
 const SearchLocationContext = createContext<SearchLocationState | null>(null);
 
+/** Without `isDevicePosition`, so that the location no longer moves with the phone. */
+function buildFixedLocation({ lat, lng, label, postalCode }: SearchLocation): SearchLocation {
+  return { lat, lng, label, postalCode };
+}
+
+function applyTrip(state: StoredState, tripDates: TripDates | undefined): StoredState {
+  return {
+    ...state,
+    location: state.location && { ...buildFixedLocation(state.location), tripDates },
+  };
+}
+
 function applyLocation(state: StoredState, location: SearchLocation): StoredState {
   const previousLocations =
     state.location && !state.location.isDevicePosition ? [state.location] : [];
   const recentLocations = [...previousLocations, ...state.recentLocations]
     .filter(({ lat, lng }) => lat !== location.lat || lng !== location.lng)
     .slice(0, MAX_RECENT_COUNT);
-  return { ...state, location, recentLocations };
+  const homeLocation = state.homeLocation ?? buildFixedLocation(state.location ?? location);
+  return { ...state, location, homeLocation, recentLocations };
 }
 
 export function SearchLocationProvider({ children }: PropsWithChildren) {
@@ -54,14 +77,21 @@ export function SearchLocationProvider({ children }: PropsWithChildren) {
     storedStateSchema,
     initialState,
   );
+  const currentDate = useCurrentDate();
+  const tripDates = state.location?.tripDates;
+  const trip = tripDates && tripDates.toDate >= currentDate ? tripDates : undefined;
   const value = useMemo<SearchLocationState>(
     () => ({
       ...state,
       isLoaded,
+      trip,
+      setTrip: (dates) => setState((current) => applyTrip(current, dates)),
+      setHomeLocation: (location) =>
+        setState((current) => ({ ...current, homeLocation: buildFixedLocation(location) })),
       setLocation: (location) => setState((current) => applyLocation(current, location)),
       setRadiusKm: (radiusKm) => setState((current) => ({ ...current, radiusKm })),
     }),
-    [state, setState, isLoaded],
+    [state, setState, isLoaded, trip],
   );
 
   return <SearchLocationContext value={value}>{children}</SearchLocationContext>;

@@ -8,29 +8,31 @@ import {
 import { useOptionalSearchLocation, useSearchLocation } from '../contexts/SearchLocationContext';
 
 export function useHighlights() {
-  const { lat, lng } = useSearchLocation().location;
+  const { location, trip } = useSearchLocation();
 
-  return useQuery(getHighlightsOptions({ query: { lat, lng } }));
+  return useQuery(
+    getHighlightsOptions({ query: { lat: location.lat, lng: location.lng, ...trip } }),
+  );
 }
 
 export function useBestOfList(listId: string) {
-  const { location } = useOptionalSearchLocation();
+  const { location, trip } = useOptionalSearchLocation();
 
   return useQuery(
     getBestOfListOptions({
       path: { list_id: listId },
-      query: { lat: location?.lat, lng: location?.lng },
+      query: { lat: location?.lat, lng: location?.lng, ...trip },
     }),
   );
 }
 
 export function useCampaign(campaignId: string) {
-  const { location } = useOptionalSearchLocation();
+  const { location, trip } = useOptionalSearchLocation();
 
   return useQuery(
     getCampaignOptions({
       path: { campaign_id: campaignId },
-      query: { lat: location?.lat, lng: location?.lng },
+      query: { lat: location?.lat, lng: location?.lng, ...trip },
     }),
   );
 }

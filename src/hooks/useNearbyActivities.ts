@@ -10,8 +10,8 @@ import { NEARBY_KEY_SUFFIX } from '../services/offlineQueries';
 import { usePagedQuery } from './usePagedQuery';
 
 export function useNearbyActivities() {
-  const { location, radiusKm } = useSearchLocation();
-  const query = { lat: location.lat, lng: location.lng, radiusKm };
+  const { location, radiusKm, trip } = useSearchLocation();
+  const query = { lat: location.lat, lng: location.lng, radiusKm, ...trip };
 
   return usePagedQuery({
     queryKey: [...searchActivitiesInfiniteQueryKey({ query }), NEARBY_KEY_SUFFIX],

@@ -3,11 +3,12 @@ import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { type CountActivitiesData, searchActivities } from '../api';
 import {
   countActivitiesOptions,
+  getSearchSuggestionOptions,
   listActivityCardsOptions,
   listActivityClustersOptions,
   searchActivitiesInfiniteQueryKey,
 } from '../api/@tanstack/react-query.gen';
-import type { Coordinate, MapBounds } from '../services/map/types';
+import type { MapBounds } from '../services/map/types';
 import { usePagedQuery } from './usePagedQuery';
 
 export type SearchCriteria = CountActivitiesData['query'];
@@ -24,6 +25,10 @@ export function useResultCount(criteria: SearchCriteria) {
   return useQuery(countActivitiesOptions({ query: criteria }));
 }
 
+export function useSearchSuggestion(criteria: SearchCriteria, radiusOptionKm: number[]) {
+  return useQuery(getSearchSuggestionOptions({ query: { ...criteria, radiusOptionKm } }));
+}
+
 /** Keeps the previous clusters while the next load, so that markers do not blink during a pan. */
 export function useActivityClusters(criteria: SearchCriteria, bounds: MapBounds) {
   return useQuery({
@@ -32,6 +37,11 @@ export function useActivityClusters(criteria: SearchCriteria, bounds: MapBounds)
   });
 }
 
-export function useActivityCards(activityIds: string[], { lat, lng }: Coordinate) {
-  return useQuery(listActivityCardsOptions({ query: { id: activityIds, lat, lng } }));
+export function useActivityCards(
+  activityIds: string[],
+  { lat, lng, fromDate, toDate }: SearchCriteria,
+) {
+  return useQuery(
+    listActivityCardsOptions({ query: { id: activityIds, lat, lng, fromDate, toDate } }),
+  );
 }

@@ -1,4 +1,4 @@
-import type { ChildFit, Fit } from '../api';
+import type { ChildFit, FamilyFit } from '../api';
 import { formatDate } from './dates';
 import { formatList } from './text';
 
@@ -12,7 +12,7 @@ export interface FitSummary {
 }
 
 /** "Fits Mia and Leo" or "Fits Leo from Mar 2028"; undefined when it never suits the family. */
-export function summarizeFit(fit: Fit | null | undefined): FitSummary | undefined {
+export function summarizeFit(fit: FamilyFit | null | undefined): FitSummary | undefined {
   if (!fit) {
     return undefined;
   }

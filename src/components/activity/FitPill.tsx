@@ -1,9 +1,9 @@
-import type { Fit } from '../../api';
+import type { FamilyFit } from '../../api';
 import { summarizeFit } from '../../utils/fit';
 import { StatusPill } from '../StatusPill';
 
 interface FitPillProps {
-  fit: Fit | null | undefined;
+  fit: FamilyFit | null | undefined;
 }
 
 /** Which of the user's children an activity suits, or when one will be old enough. */

@@ -6,6 +6,7 @@ import { ActivityList } from '../../components/activity/ActivityList';
 import { StaleDataNotice } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
 import { SectionHeader } from '../../components/SectionHeader';
+import { useAuth } from '../../contexts/AuthContext';
 import { useSearchLocation } from '../../contexts/SearchLocationContext';
 import { useHighlights } from '../../hooks/useCuration';
 import { useFollowDevice } from '../../hooks/useDeviceLocation';
@@ -20,15 +21,18 @@ import { Highlights } from './components/Highlights';
 import { HomeSearchBar } from './components/HomeSearchBar';
 import { NoNearbyActivities } from './components/NoNearbyActivities';
 import { QuickFilters } from './components/QuickFilters';
+import { TodayShortcut } from './components/TodayShortcut';
+import { TripBar } from './components/TripBar';
 
 export function HomeScreen() {
   const { location } = useSearchLocation();
+  const { userId } = useAuth();
   useFollowDevice();
 
-  // The key starts each new location at the top of the list.
+  // The key starts each new location or user at the top of the list.
   return (
     <Screen>
-      <HomeFeed key={`${location.lat},${location.lng}`} />
+      <HomeFeed key={`${location.lat},${location.lng},${userId}`} />
     </Screen>
   );
 }
@@ -64,6 +68,7 @@ function HomeFeed() {
         header={
           <View style={styles.header}>
             <Greeting />
+            <TripBar />
             <View
               aria-hidden={isSearchBarPinned}
               onLayout={(event) => setSearchBarOffset(event.nativeEvent.layout.y)}
@@ -73,6 +78,7 @@ function HomeFeed() {
             <StaleDataNotice query={activitiesQuery} />
             <OfflineShortcut />
             {showsShortcuts && <QuickFilters />}
+            {showsShortcuts && <TodayShortcut />}
             <NextBooking />
             <Highlights query={highlightsQuery} showsCategories={showsShortcuts} />
             {showsShortcuts && <IdeasRail query={ideasQuery} />}

@@ -4,6 +4,7 @@ import type { RootScreenProps } from '../../navigation/types';
 import { CurrentLocationCard } from './components/CurrentLocationCard';
 import { LocationForm } from './components/LocationForm';
 import { RecentLocations } from './components/RecentLocations';
+import { TripSettings } from './components/TripSettings';
 
 export function LocationPickerScreen({ navigation }: RootScreenProps<'LocationPicker'>) {
   const { setLocation } = useSearchLocation();
@@ -17,6 +18,7 @@ export function LocationPickerScreen({ navigation }: RootScreenProps<'LocationPi
     <Screen title="Location" backButton="close" scrollable>
       <LocationForm onSelect={selectLocation} />
       <CurrentLocationCard />
+      <TripSettings onSelect={selectLocation} />
       <RecentLocations onSelect={selectLocation} />
     </Screen>
   );

@@ -1,7 +1,9 @@
 import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import type { ActivityCard } from '../../api';
+import { buildUser } from '../../testing/accountBuilders';
 import { buildActivityCard } from '../../testing/builders';
+import { LEO, MIA } from '../../testing/matchingBuilders';
 import { getQueryParameters, getRequests, matchPath, mockApi } from '../../testing/mockApi';
 import { renderScreen } from '../../testing/renderScreen';
 import { SearchScreen } from './SearchScreen';
@@ -160,4 +162,24 @@ test('changing a filter clears the map selection', async () => {
   await pressButton('Remove filter: Today');
 
   expect(screen.queryByText('Little Dino Diggers')).toBeNull();
+});
+
+describe('children', () => {
+  const params = { filters: { when: 'weekend', childId: [MIA.id, LEO.id] } };
+
+  test('are named in the search bar', async () => {
+    mockResults();
+
+    await renderScreen(SearchScreen, { params, user: buildUser({ children: [MIA, LEO] }) });
+
+    expect(await screen.findByText('This weekend · Mia, Leo')).toBeOnTheScreen();
+  });
+
+  test('who are no longer in the profile are not sent', async () => {
+    mockResults();
+
+    await renderScreen(SearchScreen, { params, user: buildUser({ children: [MIA] }) });
+
+    await waitFor(() => expect(getSentValues('childId')).toEqual(['mia']));
+  });
 });

@@ -1,3 +1,4 @@
+import type { ChildProfile } from '../../api';
 import {
   amenityDetails,
   categoryDetails,
@@ -6,6 +7,8 @@ import {
 } from '../../utils/activityLabels';
 import { formatDate } from '../../utils/dates';
 import { formatDistance } from '../../utils/distance';
+import { joinDetails } from '../../utils/text';
+import { formatTripDates } from '../../utils/trips';
 import {
   formatAgeInMonths,
   formatAgeInYears,
@@ -14,7 +17,7 @@ import {
 } from './filterLabels';
 import { type SearchFilters, toggleValue } from './filters';
 
-type ListField = 'age' | 'ageMonths' | 'participants' | 'amenities' | 'category';
+type ListField = 'childId' | 'age' | 'ageMonths' | 'participants' | 'amenities' | 'category';
 type ListElement<Field extends ListField> = NonNullable<SearchFilters[Field]>[number];
 
 export interface ActiveFilter {
@@ -25,10 +28,14 @@ export interface ActiveFilter {
 }
 
 /** One entry for each chosen value, in the order of the filter sheet. */
-export function listActiveFilters(filters: SearchFilters, currency: string): ActiveFilter[] {
+export function listActiveFilters(
+  filters: SearchFilters,
+  currency: string,
+  children: ChildProfile[] = [],
+): ActiveFilter[] {
   return [
-    describeValue(filters, 'when', (when) => relativeDateLabels[when]),
-    describeValue(filters, 'date', formatDate),
+    listDateFilters(filters),
+    listChildFilters(filters, children),
     listAgeFilters(filters),
     describeValues(filters, 'participants', (participant) => participantLabels[participant]),
     describeValue(filters, 'radiusKm', formatDistance),
@@ -37,6 +44,35 @@ export function listActiveFilters(filters: SearchFilters, currency: string): Act
     describeValues(filters, 'amenities', (amenity) => amenityDetails[amenity].label),
     describeValues(filters, 'category', (category) => categoryDetails[category].label),
   ].flat();
+}
+
+/** The line under the search text: "This weekend · Mia, Leo", or the place without a person. */
+export function summarizeFilters(
+  filters: SearchFilters,
+  children: ChildProfile[],
+  placeLabel: string,
+): string {
+  const names = listChildFilters(filters, children).map(({ label }) => label);
+  if (filters.participants?.includes('pregnancy')) {
+    names.push(participantLabels.pregnancy);
+  }
+  return joinDetails(listDateFilters(filters)[0]?.label, names.join(', ') || placeLabel);
+}
+
+function listDateFilters(filters: SearchFilters): ActiveFilter[] {
+  return [
+    ...describeValue(filters, 'when', (when) => relativeDateLabels[when]),
+    ...describeValue(filters, 'date', formatDate),
+    ...describeValue(filters, 'trip', formatTripDates),
+  ];
+}
+
+function listChildFilters(filters: SearchFilters, children: ChildProfile[]): ActiveFilter[] {
+  return describeValues(
+    filters,
+    'childId',
+    (childId) => children.find(({ id }) => id === childId)?.nickname ?? '',
+  );
 }
 
 export function listAgeFilters(filters: SearchFilters): ActiveFilter[] {

@@ -1,12 +1,16 @@
-import type { Amenity, Category, Participant, RelativeDate } from '../../api';
+import type { Amenity, Category, ChildProfile, Participant, RelativeDate } from '../../api';
 import type { SearchCriteria } from '../../hooks/useSearch';
 import type { Coordinate } from '../../services/map/types';
+import type { TripDates } from '../../utils/trips';
 
 /** An absent field does not filter. */
 export interface SearchFilters {
   when?: RelativeDate;
   /** A chosen day, as "2027-07-02"; never set together with `when`. */
   date?: string;
+  /** Never set together with `when` or `date`. */
+  trip?: TripDates;
+  childId?: string[];
   /** In years. */
   age?: number[];
   ageMonths?: number[];
@@ -27,7 +31,7 @@ export const MAX_SEARCH_TEXT_LENGTH = 200;
 
 export function buildSearchCriteria(
   text: string,
-  { date, ...filters }: SearchFilters,
+  { date, trip, ...filters }: SearchFilters,
   area: SearchArea,
 ): SearchCriteria {
   return {
@@ -36,9 +40,18 @@ export function buildSearchCriteria(
     lng: area.lng,
     radiusKm: filters.radiusKm ?? area.radiusKm,
     q: [...text.trim()].slice(0, MAX_SEARCH_TEXT_LENGTH).join('') || undefined,
-    fromDate: date,
-    toDate: date,
+    fromDate: date ?? trip?.fromDate,
+    toDate: date ?? trip?.toDate,
   };
+}
+
+/** The server refuses the id of a child who was removed, or of any child after sign-out. */
+export function omitUnknownChildren(
+  filters: SearchFilters,
+  children: ChildProfile[],
+): SearchFilters {
+  const childId = filters.childId?.filter((chosenId) => children.some(({ id }) => id === chosenId));
+  return { ...filters, childId: childId?.length ? childId : undefined };
 }
 
 /** Counts code points, as the server does. */

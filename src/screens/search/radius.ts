@@ -12,8 +12,7 @@ export function convertToWholeUnits(radiusKm: number, unit: DistanceUnit): numbe
   return Math.round(radiusKm / unit.kilometres);
 }
 
-/** The next round radius above `radiusKm`, in `unit`s; undefined at the maximum. */
-export function getWiderRadius(radiusKm: number, unit: DistanceUnit): number | undefined {
-  const radius = convertToWholeUnits(radiusKm, unit);
-  return [...WIDENING_STEPS, getMaxRadius(unit)].find((step) => step > radius);
+/** The radii that a suggestion may widen to, each a round number of `unit`s. */
+export function listRadiusOptionsKm(unit: DistanceUnit): number[] {
+  return [...WIDENING_STEPS, getMaxRadius(unit)].map((radius) => radius * unit.kilometres);
 }

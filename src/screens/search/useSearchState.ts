@@ -2,18 +2,31 @@ import { getLocales } from 'expo-localization';
 import { useMemo, useState } from 'react';
 
 import { useSearchLocation } from '../../contexts/SearchLocationContext';
+import { useChildren } from '../../hooks/useChildren';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { useResultCount, useSearchResults } from '../../hooks/useSearch';
-import { listActiveFilters } from './activeFilters';
-import { buildSearchCriteria, clearNarrowingFilters, type SearchFilters } from './filters';
+import { listActiveFilters, summarizeFilters } from './activeFilters';
+import {
+  buildSearchCriteria,
+  clearNarrowingFilters,
+  omitUnknownChildren,
+  type SearchFilters,
+} from './filters';
 
 export type SearchState = ReturnType<typeof useSearchState>;
 
 /** The text and filters of one Search screen, and the queries that follow from them. */
 export function useSearchState(initialFilters: SearchFilters = {}) {
-  const { location, radiusKm } = useSearchLocation();
+  const { location, radiusKm, trip } = useSearchLocation();
+  const children = useChildren();
   const [text, setText] = useState('');
-  const [filters, setFilters] = useState(initialFilters);
+  const [chosenFilters, setFilters] = useState(
+    initialFilters.when || initialFilters.date ? initialFilters : { trip, ...initialFilters },
+  );
+  const filters = useMemo(
+    () => omitUnknownChildren(chosenFilters, children),
+    [chosenFilters, children],
+  );
   const debouncedText = useDebouncedValue(text);
   // Clearing the text applies at once.
   const searchText = text && debouncedText;
@@ -26,7 +39,7 @@ export function useSearchState(initialFilters: SearchFilters = {}) {
   const countQuery = useResultCount(criteria);
   const firstPage = resultsQuery.data?.pages[0];
   const currency = firstPage?.items[0]?.currency ?? getLocales()[0].currencyCode ?? 'USD';
-  const activeFilters = listActiveFilters(filters, currency);
+  const activeFilters = listActiveFilters(filters, currency, children);
   const clearedFilters = clearNarrowingFilters(filters, radiusKm);
 
   return {
@@ -35,6 +48,7 @@ export function useSearchState(initialFilters: SearchFilters = {}) {
     filters,
     setFilters,
     activeFilters,
+    summary: summarizeFilters(filters, children, location.label),
     canClear: text !== '' || activeFilters.length > Object.keys(clearedFilters).length,
     clearSearch: () => {
       setText('');

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { View } from 'react-native';
 
 import { Icon } from '../../../components/Icon';
 import { LargeTitle } from '../../../components/LargeTitle';
@@ -7,6 +8,7 @@ import { Touchable } from '../../../components/Touchable';
 import { useSearchLocation } from '../../../contexts/SearchLocationContext';
 import { useGreeting } from '../../../hooks/useGreeting';
 import { createStyles, radii, sizes, spacing } from '../../../theme';
+import { formatTripDates, getPlaceName } from '../../../utils/trips';
 
 export function Greeting() {
   const greeting = useGreeting();
@@ -17,26 +19,32 @@ export function Greeting() {
 function LocationChip() {
   const styles = useStyles();
   const navigation = useNavigation();
-  const { label } = useSearchLocation().location;
-  const [placeName] = label.split(',');
+  const { location, trip } = useSearchLocation();
+  const dates = trip && formatTripDates(trip);
 
   return (
     <Touchable
-      aria-label={`Change location, ${label}`}
+      aria-label={['Change location', location.label, dates].filter(Boolean).join(', ')}
       hitSlop={spacing.xs}
       onPress={() => navigation.navigate('LocationPicker')}
       style={styles.chip}
     >
       <Icon name="map-marker-outline" size={18} color="primary" />
-      <Text
-        variant="label"
-        weight="medium"
-        numberOfLines={1}
-        maxFontSizeMultiplier={1.3}
-        style={styles.label}
-      >
-        {placeName}
-      </Text>
+      <View style={styles.label}>
+        <Text variant="label" weight="medium" numberOfLines={1} maxFontSizeMultiplier={1.3}>
+          {getPlaceName(location)}
+        </Text>
+        {dates ? (
+          <Text
+            variant="caption"
+            color="textSecondary"
+            numberOfLines={1}
+            maxFontSizeMultiplier={1.3}
+          >
+            {dates}
+          </Text>
+        ) : null}
+      </View>
       <Icon name="chevron-down" size={16} color="textMuted" />
     </Touchable>
   );
@@ -50,6 +58,7 @@ const useStyles = createStyles(({ colors }) => ({
     alignItems: 'center',
     gap: spacing.xs,
     paddingHorizontal: spacing.sm,
+    paddingVertical: 2,
     borderWidth: 1,
     borderColor: colors.chipBorder,
     borderRadius: radii.pill,

@@ -12,8 +12,30 @@ import { useNearestPlaces } from '../../../hooks/useNearbyActivities';
 import { stateImages } from '../../../theme';
 import { formatDistance } from '../../../utils/distance';
 import { formatCount, formatNumber, joinDetails } from '../../../utils/text';
+import { formatTripDates, type TripDates } from '../../../utils/trips';
 
 export function NoNearbyActivities() {
+  const { trip } = useSearchLocation();
+
+  return trip ? <NoTripActivities trip={trip} /> : <NoListedActivities />;
+}
+
+function NoTripActivities({ trip }: { trip: TripDates }) {
+  const { location, setTrip } = useSearchLocation();
+
+  return (
+    <EmptyState
+      compact
+      image={stateImages.noActivities}
+      title={`Nothing on ${formatTripDates(trip)} yet`}
+      message={`Nothing near ${location.label} is listed for those days so far.`}
+    >
+      <Button label="Show any day" onPress={() => setTrip(undefined)} />
+    </EmptyState>
+  );
+}
+
+function NoListedActivities() {
   const navigation = useNavigation();
   const { location, radiusKm, setLocation, setRadiusKm } = useSearchLocation();
   const placesQuery = useNearestPlaces();

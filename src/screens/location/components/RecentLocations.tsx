@@ -7,12 +7,11 @@ import { SectionHeader } from '../../../components/SectionHeader';
 import { type SearchLocation, useSearchLocation } from '../../../contexts/SearchLocationContext';
 import { formatDistance, getDistanceKm } from '../../../utils/distance';
 import { joinDetails } from '../../../utils/text';
+import { isDestination } from '../../../utils/trips';
 
 interface RecentLocationsProps {
   onSelect: (location: SearchLocation) => void;
 }
-
-const MIN_DESTINATION_DISTANCE_KM = 100;
 
 export function RecentLocations({ onSelect }: RecentLocationsProps) {
   const { location, recentLocations } = useSearchLocation();
@@ -26,16 +25,16 @@ export function RecentLocations({ onSelect }: RecentLocationsProps) {
       <ListGroup plain>
         {recentLocations.map((recentLocation) => {
           const distanceKm = getDistanceKm(location, recentLocation);
-          const isDestination = distanceKm >= MIN_DESTINATION_DISTANCE_KM;
+          const isDistant = isDestination(recentLocation, location);
           return (
             <ListRow
               key={`${recentLocation.lat},${recentLocation.lng}`}
               title={recentLocation.label}
               subtitle={joinDetails(
-                recentLocation.postalCode ?? (isDestination && 'Destination'),
+                recentLocation.postalCode ?? (isDistant && 'Destination'),
                 `${formatDistance(distanceKm)} away`,
               )}
-              leading={<IconCircle icon={isDestination ? 'bag-suitcase-outline' : 'history'} />}
+              leading={<IconCircle icon={isDistant ? 'bag-suitcase-outline' : 'history'} />}
               onPress={() => onSelect(recentLocation)}
             />
           );

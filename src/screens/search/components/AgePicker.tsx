@@ -5,10 +5,15 @@ import { Chip, ChipGroup } from '../../../components/Chip';
 import { SegmentedControl } from '../../../components/SegmentedControl';
 import { createStyles, radii, sizes, spacing } from '../../../theme';
 import { formatAgeInMonths, formatAgeInYears } from '../filterLabels';
-import { toggleValue } from '../filters';
-import type { FilterFieldProps } from './FilterGroup';
 
-const ageFields = {
+type AgeField = keyof typeof ageFields;
+
+interface AgePickerProps {
+  selectedAges?: Partial<Record<AgeField, number[]>>;
+  onSelect: (field: AgeField, age: number) => void;
+}
+
+export const ageFields = {
   age: { optionCount: 18, formatLabel: formatAgeInYears },
   ageMonths: { optionCount: 24, formatLabel: formatAgeInMonths },
 };
@@ -18,9 +23,9 @@ const UNIT_OPTIONS = [
   { value: 'ageMonths', label: 'Months' },
 ] as const;
 
-export function AgePicker({ filters, onChange }: FilterFieldProps) {
+export function AgePicker({ selectedAges, onSelect }: AgePickerProps) {
   const styles = useStyles();
-  const [field, setField] = useState<keyof typeof ageFields>('age');
+  const [field, setField] = useState<AgeField>('age');
   const { optionCount, formatLabel } = ageFields[field];
 
   return (
@@ -32,8 +37,8 @@ export function AgePicker({ filters, onChange }: FilterFieldProps) {
             key={age}
             label={age === 0 ? formatLabel(age) : String(age)}
             accessibilityLabel={formatLabel(age)}
-            selected={filters[field]?.includes(age)}
-            onPress={() => onChange({ [field]: toggleValue(filters[field], age) })}
+            selected={selectedAges?.[field]?.includes(age)}
+            onPress={() => onSelect(field, age)}
             style={styles.option}
           />
         ))}

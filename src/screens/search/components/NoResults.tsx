@@ -1,10 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 
+import type { SearchSuggestion } from '../../../api';
 import { Button } from '../../../components/Button';
 import { EmptyState } from '../../../components/EmptyState';
-import { stateImages } from '../../../theme';
+import { Skeleton, SkeletonGroup } from '../../../components/Skeleton';
+import { useSearchSuggestion } from '../../../hooks/useSearch';
+import { radii, sizes, stateImages } from '../../../theme';
 import { getDistanceUnit } from '../../../utils/distance';
-import { getWiderRadius } from '../radius';
+import { listRadiusOptionsKm } from '../radius';
+import { applySuggestion, formatSuggestion } from '../suggestions';
 import type { SearchState } from '../useSearchState';
 
 interface NoResultsProps {
@@ -13,24 +17,36 @@ interface NoResultsProps {
 }
 
 export function NoResults({ search, compact }: NoResultsProps) {
-  const { filters, setFilters, area, canClear, clearSearch } = search;
+  const { criteria, filters, setFilters, setText, canClear, clearSearch } = search;
   const navigation = useNavigation();
   const unit = getDistanceUnit();
-  const widerRadius = getWiderRadius(filters.radiusKm ?? area.radiusKm, unit);
-  const hint = widerRadius ? 'Try looking a little farther away.' : 'That’s as far as we can look.';
+  const suggestionQuery = useSearchSuggestion(criteria, listRadiusOptionsKm(unit));
+  const suggestion = suggestionQuery.data?.suggestion;
+
+  function acceptSuggestion(acceptedSuggestion: SearchSuggestion) {
+    if (acceptedSuggestion.droppedFilter === 'text') {
+      setText('');
+    }
+    setFilters(applySuggestion(filters, acceptedSuggestion));
+  }
 
   return (
     <EmptyState
       image={stateImages.noResults}
       title="No activities match; widen radius or clear filters"
-      message={compact ? undefined : hint}
+      message={compact ? undefined : getHint(suggestion, canClear)}
       compact={compact}
     >
-      {widerRadius !== undefined && (
+      {suggestionQuery.isLoading && (
+        <SkeletonGroup>
+          <Skeleton height={compact ? sizes.touchTarget : sizes.control} radius={radii.button} />
+        </SkeletonGroup>
+      )}
+      {suggestion && (
         <Button
-          label={`Widen to ${widerRadius} ${unit.symbol === 'mi' ? 'miles' : 'km'}`}
+          label={formatSuggestion(suggestion, unit)}
           compact={compact}
-          onPress={() => setFilters({ ...filters, radiusKm: widerRadius * unit.kilometres })}
+          onPress={() => acceptSuggestion(suggestion)}
         />
       )}
       <Button
@@ -41,4 +57,11 @@ export function NoResults({ search, compact }: NoResultsProps) {
       />
     </EmptyState>
   );
+}
+
+function getHint(suggestion: SearchSuggestion | null | undefined, canClear: boolean): string {
+  if (suggestion !== null) {
+    return 'A small change could do it.';
+  }
+  return canClear ? 'It will take more than one change.' : 'That’s as far as we can look.';
 }

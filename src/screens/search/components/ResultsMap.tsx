@@ -68,7 +68,7 @@ export function ResultsMap({ search, onShowList }: ResultsMapProps) {
           <SelectedActivities
             key={selectedActivityIds.join()}
             activityIds={selectedActivityIds}
-            center={search.area}
+            criteria={search.criteria}
           />
         )}
         {resultCount?.count === 0 && (

@@ -16,7 +16,7 @@ interface SearchHeaderProps {
 }
 
 export function SearchHeader({ search, autoFocus, onPressFilters }: SearchHeaderProps) {
-  const { text, setText, activeFilters, setFilters, area } = search;
+  const { text, setText, activeFilters, setFilters, summary } = search;
 
   return (
     <View style={styles.header}>
@@ -27,7 +27,7 @@ export function SearchHeader({ search, autoFocus, onPressFilters }: SearchHeader
           onPressFilters={onPressFilters}
           style={styles.searchBar}
         >
-          <SearchInput text={text} caption={area.label} autoFocus={autoFocus} onChange={setText} />
+          <SearchInput text={text} caption={summary} autoFocus={autoFocus} onChange={setText} />
         </SearchBarFrame>
       </View>
       {activeFilters.length > 0 && (

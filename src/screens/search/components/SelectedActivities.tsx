@@ -5,18 +5,17 @@ import { Card } from '../../../components/Card';
 import { Notice } from '../../../components/Notice';
 import { QueryFallback } from '../../../components/QueryView';
 import { StatusPill } from '../../../components/StatusPill';
-import { useActivityCards } from '../../../hooks/useSearch';
-import type { Coordinate } from '../../../services/map/types';
+import { type SearchCriteria, useActivityCards } from '../../../hooks/useSearch';
 import { spacing } from '../../../theme';
 
 interface SelectedActivitiesProps {
   activityIds: string[];
-  center: Coordinate;
+  criteria: SearchCriteria;
 }
 
 /** The cards behind the selected marker; several at one venue scroll sideways. */
-export function SelectedActivities({ activityIds, center }: SelectedActivitiesProps) {
-  const cardsQuery = useActivityCards(activityIds, center);
+export function SelectedActivities({ activityIds, criteria }: SelectedActivitiesProps) {
+  const cardsQuery = useActivityCards(activityIds, criteria);
   const cardWidth = useWindowDimensions().width - 2 * spacing.gutter;
   const cards = cardsQuery.data?.items;
 

@@ -1,19 +1,35 @@
 import { useState } from 'react';
 
+import type { Participant } from '../../../api';
 import { Chip, ChipGroup } from '../../../components/Chip';
 import { allParticipants, participantLabels } from '../../../utils/activityLabels';
 import { listAgeFilters } from '../activeFilters';
 import { toggleValue } from '../filters';
 import { AgePicker } from './AgePicker';
+import { ChildChips } from './ChildChips';
 import { type FilterFieldProps, FilterGroup } from './FilterGroup';
 
 export function WhoFilter({ filters, onChange }: FilterFieldProps) {
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const ageFilters = listAgeFilters(filters);
+  const ageCount = ageFilters.length + (filters.childId?.length ?? 0);
+
+  function renderParticipantChip(participant: Participant) {
+    return (
+      <Chip
+        key={participant}
+        label={participantLabels[participant]}
+        selected={filters.participants?.includes(participant)}
+        onPress={() => onChange({ participants: toggleValue(filters.participants, participant) })}
+      />
+    );
+  }
 
   return (
-    <FilterGroup title="Who" detail={ageFilters.length > 1 ? 'Suits every age chosen' : undefined}>
+    <FilterGroup title="Who" detail={ageCount > 1 ? 'Suits every age chosen' : undefined}>
       <ChipGroup>
+        <ChildChips childIds={filters.childId} onChange={(childId) => onChange({ childId })} />
+        {renderParticipantChip('pregnancy')}
         {ageFilters.map(({ key, label, remainingFilters }) => (
           <Chip
             key={key}
@@ -32,23 +48,14 @@ export function WhoFilter({ filters, onChange }: FilterFieldProps) {
         />
         {isPickerOpen && (
           <AgePicker
-            filters={filters}
-            onChange={(changes) => {
+            selectedAges={filters}
+            onSelect={(field, age) => {
               setIsPickerOpen(false);
-              onChange(changes);
+              onChange({ [field]: toggleValue(filters[field], age) });
             }}
           />
         )}
-        {allParticipants.map((participant) => (
-          <Chip
-            key={participant}
-            label={participantLabels[participant]}
-            selected={filters.participants?.includes(participant)}
-            onPress={() =>
-              onChange({ participants: toggleValue(filters.participants, participant) })
-            }
-          />
-        ))}
+        {allParticipants.filter((other) => other !== 'pregnancy').map(renderParticipantChip)}
       </ChipGroup>
     </FilterGroup>
   );

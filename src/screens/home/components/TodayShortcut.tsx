@@ -1,0 +1,59 @@
+import { useNavigation } from '@react-navigation/native';
+import { View } from 'react-native';
+
+import { Icon } from '../../../components/Icon';
+import { Text } from '../../../components/Text';
+import { Touchable } from '../../../components/Touchable';
+import { useSearchLocation } from '../../../contexts/SearchLocationContext';
+import { useCurrentDate } from '../../../hooks/useCurrentDate';
+import { useChildren } from '../../../hooks/useChildren';
+import { createStyles, radii, sizes, spacing } from '../../../theme';
+import { formatList } from '../../../utils/text';
+
+const TITLE = 'What can we do today?';
+
+export function TodayShortcut() {
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const { trip } = useSearchLocation();
+  const currentDate = useCurrentDate();
+  const names = formatList(useChildren().map(({ nickname }) => nickname));
+
+  if (trip && trip.fromDate > currentDate) {
+    return null;
+  }
+  return (
+    <Touchable aria-label={TITLE} onPress={() => navigation.navigate('Today')} style={styles.card}>
+      <View style={styles.icon}>
+        <Icon name="weather-sunny" color="onPrimary" />
+      </View>
+      <View style={styles.texts}>
+        <Text variant="subheading">{TITLE}</Text>
+        <Text variant="caption" color="textSecondary" numberOfLines={1}>
+          {names ? `Starting soon for ${names}` : 'Starting soon or open now'}
+        </Text>
+      </View>
+      <Icon name="chevron-right" size={20} color="onPrimaryTint" />
+    </Touchable>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    padding: spacing.md,
+    borderRadius: radii.card,
+    backgroundColor: colors.primaryTint,
+  },
+  icon: {
+    width: sizes.touchTarget,
+    height: sizes.touchTarget,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.pill,
+    backgroundColor: colors.primary,
+  },
+  texts: { flex: 1 },
+}));
