@@ -16,6 +16,7 @@ export function buildManagedActivity(overrides: Partial<ManagedActivity> = {}): 
     priceCents: 1200,
     currency: 'USD',
     ticketCovers: '',
+    ticketUnit: 'child',
     setting: 'indoor',
     amenities: ['babyChange'],
     lat: 41.92,

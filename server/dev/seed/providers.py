@@ -7,7 +7,7 @@ from sqlalchemy import select
 from dev.factories import Factory
 from dev.seed.accounts import get_seed_user
 from puddlehop.accounts.models import Role
-from puddlehop.activities.enums import ActivityStatus, Category, Participant
+from puddlehop.activities.enums import ActivityStatus, Category, Participant, TicketUnit
 from puddlehop.activities.models import Activity, ActivitySession
 from puddlehop.providers.models import Provider
 
@@ -74,5 +74,7 @@ async def add_ticket_covers_and_series(factory: Factory) -> None:
     rows = await factory.database.execute(select(ActivitySession, Activity).join(Activity))
     for session, activity in rows:
         activity.ticket_covers = TICKET_COVERS_BY_TITLE.get(activity.title, "")
+        if activity.category is Category.SHOWS:
+            activity.ticket_unit = TicketUnit.PERSON
         venue_time = session.starts_at.astimezone(activity.venue_zone).time()
         session.series_id = uuid5(activity.id, venue_time.isoformat())

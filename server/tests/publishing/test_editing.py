@@ -27,6 +27,7 @@ async def test_fields_are_stored_as_sent(provider, create_draft, required_fields
         "priceCents": 1250,
         "currency": "GBP",
         "ticketCovers": "One child",
+        "ticketUnit": "person",
         "setting": "both",
         "amenities": ["cafe"],
         "address": "1 Kiln Lane",

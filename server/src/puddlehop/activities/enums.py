@@ -26,6 +26,14 @@ class Participant(StrEnum):
     FAMILY = "family"
 
 
+class TicketUnit(StrEnum):
+    """Whom one ticket admits. The adults who come with a child need no `CHILD` ticket."""
+
+    CHILD = "child"
+    PERSON = "person"
+    FAMILY = "family"
+
+
 class Setting(StrEnum):
     INDOOR = "indoor"
     OUTDOOR = "outdoor"

@@ -6,7 +6,14 @@ from sqlalchemy import CheckConstraint, ForeignKey, Index, UniqueConstraint, Uui
 from sqlalchemy.dialects.postgresql import ARRAY, JSONB
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
-from puddlehop.activities.enums import ActivityStatus, Amenity, Category, Participant, Setting
+from puddlehop.activities.enums import (
+    ActivityStatus,
+    Amenity,
+    Category,
+    Participant,
+    Setting,
+    TicketUnit,
+)
 from puddlehop.database import Base, PrimaryKey, build_enum_type
 from puddlehop.providers.models import Provider
 
@@ -48,6 +55,9 @@ class Activity(Base):
     price_cents: Mapped[int] = mapped_column(default=0)
     currency: Mapped[str] = mapped_column(default="USD")
     ticket_covers: Mapped[str] = mapped_column(default="", server_default="")
+    ticket_unit: Mapped[TicketUnit] = mapped_column(
+        default=TicketUnit.CHILD, server_default=TicketUnit.CHILD.value
+    )
     setting: Mapped[Setting] = mapped_column(default=Setting.INDOOR)
     amenities: Mapped[list[Amenity]] = mapped_column(ARRAY(build_enum_type(Amenity)), default=list)
     lat: Mapped[float | None]

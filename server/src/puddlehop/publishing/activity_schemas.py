@@ -6,7 +6,14 @@ from uuid import UUID
 from pydantic import AfterValidator, Field
 
 from puddlehop.activities.ages import MAX_AGE_MONTHS, MAX_AGE_YEARS
-from puddlehop.activities.enums import ActivityStatus, Amenity, Category, Participant, Setting
+from puddlehop.activities.enums import (
+    ActivityStatus,
+    Amenity,
+    Category,
+    Participant,
+    Setting,
+    TicketUnit,
+)
 from puddlehop.activities.fields import (
     MAX_PHOTO_COUNT,
     MAX_TITLE_LENGTH,
@@ -45,6 +52,7 @@ class ActivityChanges(RequestModel):
     price_cents: PriceCents = 0
     currency: Currency = "USD"
     ticket_covers: TicketCovers = ""
+    ticket_unit: TicketUnit = TicketUnit.CHILD
     setting: Setting = Setting.INDOOR
     amenities: Annotated[list[Amenity], WithoutRepeats] = Field(default_factory=list)
     lat: Latitude | None = None
@@ -97,6 +105,7 @@ class ManagedActivity(ApiModel):
     price_cents: int
     currency: str
     ticket_covers: str
+    ticket_unit: TicketUnit
     setting: Setting
     amenities: list[Amenity]
     lat: float | None

@@ -29,8 +29,8 @@ from puddlehop.publishing.venues import choose_time_zone, get_position, has_pin_
 
 # The request fields that are stored as they are, in the column of the same name.
 VERBATIM_FIELDS = {
-    "title", "description", "price_cents", "currency", "ticket_covers", "setting", "amenities",
-    "lat", "lng", "address",
+    "title", "description", "price_cents", "currency", "ticket_covers", "ticket_unit", "setting",
+    "amenities", "lat", "lng", "address",
 }  # fmt: skip
 COPIED_COLUMNS = VERBATIM_FIELDS | {
     "category", "participants", "age_min_months", "age_max_months", "time_zone", "photo_ids",

@@ -22,6 +22,7 @@ export function buildActivityChanges(values: ActivityValues): Required<ActivityC
     priceCents: getPriceCents(values),
     currency: values.currency,
     ticketCovers: values.ticketCovers,
+    ticketUnit: values.ticketUnit,
     setting: values.setting,
     amenities: values.amenities,
     lat: values.position?.lat ?? null,

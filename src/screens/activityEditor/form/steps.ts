@@ -15,7 +15,7 @@ export const stepDetails: Record<EditorStep, StepDetails> = {
   basics: {
     label: 'Basics',
     title: 'What is it?',
-    fields: ['title', 'ageMin', 'ageMax', 'price', 'ticketCovers', 'description'],
+    fields: ['title', 'ageMin', 'ageMax', 'price', 'ticketUnit', 'ticketCovers', 'description'],
   },
   photos: { label: 'Photos', title: 'Show it off', fields: ['photoUrls'] },
   where: { label: 'Where', title: 'Where is it?', fields: ['position', 'address', 'timeZone'] },

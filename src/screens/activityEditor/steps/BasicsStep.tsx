@@ -1,4 +1,4 @@
-import type { Category } from '../../../api';
+import type { Category, TicketUnit } from '../../../api';
 import { SelectField } from '../../../components/form/SelectField';
 import { allCategories, categoryDetails } from '../../../utils/activityLabels';
 import { formatPrice } from '../../../utils/price';
@@ -16,6 +16,11 @@ const CATEGORY_OPTIONS = allCategories.map((value) => ({
   label: categoryDetails[value].label,
 }));
 const CURRENCY_OPTIONS = Object.keys(currencyDetails).map((value) => ({ value, label: value }));
+const TICKET_UNIT_OPTIONS: { value: TicketUnit; label: string }[] = [
+  { value: 'child', label: 'Each child' },
+  { value: 'person', label: 'Each person, adults too' },
+  { value: 'family', label: 'The whole family' },
+];
 
 export function BasicsStep({ editor }: EditorProps) {
   const { values, setValues } = editor.form;
@@ -82,6 +87,13 @@ function PriceFields({ editor }: EditorProps) {
           onChange={(currency) => setFieldValue('currency', currency)}
         />
       </FieldRow>
+      <SelectField
+        label="One ticket for"
+        options={TICKET_UNIT_OPTIONS}
+        value={values.ticketUnit}
+        hint="Families see the total for their group."
+        onChange={(ticketUnit) => setFieldValue('ticketUnit', ticketUnit)}
+      />
       {!editor.isPlace && (
         <EditorTextField
           editor={editor}

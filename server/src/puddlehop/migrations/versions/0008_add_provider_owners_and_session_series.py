@@ -15,6 +15,10 @@ def upgrade() -> None:
     op.add_column(
         "activities", sa.Column("ticket_covers", sa.Text(), server_default="", nullable=False)
     )
+    op.add_column(
+        "activities",
+        sa.Column("ticket_unit", sa.String(32), server_default="child", nullable=False),
+    )
     op.add_column("activity_sessions", sa.Column("series_id", sa.Uuid(), nullable=True))
     op.add_column("providers", sa.Column("owner_id", sa.Uuid(), nullable=True))
     op.add_column(
@@ -43,5 +47,6 @@ def downgrade() -> None:
     op.drop_column("providers", "is_operator")
     op.drop_column("providers", "owner_id")
     op.drop_column("activity_sessions", "series_id")
+    op.drop_column("activities", "ticket_unit")
     op.drop_column("activities", "ticket_covers")
     op.drop_column("activities", "was_published")
