@@ -8,6 +8,7 @@ import {
 import { z } from 'zod';
 
 import { client } from '../api/client.gen';
+import { acquireQueueSlot, releaseQueueSlot } from './requestQueue';
 
 const REQUEST_TIMEOUT_MS = 15_000;
 
@@ -108,10 +109,18 @@ async function handleFailure(error: unknown): Promise<unknown> {
 }
 
 client.instance.interceptors.request.use(addAccessToken);
-client.instance.interceptors.response.use((response) => {
-  cancelIfSignedOut(response.config);
-  return response;
-}, handleFailure);
+// Request interceptors run in reverse order, so a queued request gets the token that is then current.
+client.instance.interceptors.request.use((request) =>
+  acquireQueueSlot(request, client.getConfig().baseURL),
+);
+client.instance.interceptors.response.use(
+  (response) => {
+    releaseQueueSlot(response.config);
+    cancelIfSignedOut(response.config);
+    return response;
+  },
+  (error: AxiosError) => handleFailure(error).finally(() => releaseQueueSlot(error.config)),
+);
 
 export function configureHttpClient(apiUrl: string): void {
   client.setConfig({ baseURL: apiUrl.replace(/\/+$/, ''), timeout: REQUEST_TIMEOUT_MS });

@@ -5,6 +5,7 @@ import { getPagedItems } from '../../utils/paging';
 import { joinDetails } from '../../utils/text';
 import { ActivityRow, ActivityRowsSkeleton } from '../activity/ActivityRow';
 import { describeActivity } from '../activity/describeActivity';
+import { FitPill } from '../activity/FitPill';
 import type { PagedQuery } from '../PagedList';
 import { QueryView } from '../QueryView';
 import { ShowMoreButton } from '../ShowMoreButton';
@@ -36,6 +37,7 @@ export function ChoiceList({ activities, emptyState, addedIds, onChoose }: Choic
         key={activity.id}
         title={activity.title}
         photoUrl={activity.photoUrl}
+        badge={<FitPill fit={activity.fit} />}
         subtitle={availability}
         caption={joinDetails(ages, price, distance)}
         trailing={isAdded && <StatusPill tone="success" icon="check" label="Added" />}
