@@ -71,6 +71,15 @@ async def test_socket_without_rights_cannot_send(
     assert await get_json(friend, "/conversations/unread-total") == {"unreadCount": 0}
 
 
+async def test_socket_without_rights_cannot_send_a_receipt(open_socket, family, end_rights):
+    socket = await open_socket(family)
+    await end_rights(family)
+
+    await socket.send_frame("message.received", messageId=str(uuid4()))
+
+    assert await socket.read_until_closed() == REFUSED
+
+
 async def test_socket_without_rights_receives_no_plan_event(
     open_socket, family, friend, end_rights
 ):

@@ -48,13 +48,14 @@ class FrameHandler:
             case AuthFrame():
                 raise InvalidFrameError("auth must be sent once, as the first frame")
 
+    async def check_authorization(self, database: AsyncSession) -> None:
+        if await find_unauthorized_connections(database, [self.connection], self.hub.clock.now()):
+            raise SignInEndedError
+
     @asynccontextmanager
     async def begin_authorized_transaction(self) -> AsyncIterator[AsyncSession]:
         async with self.session_factory.begin() as database:
-            if await find_unauthorized_connections(
-                database, [self.connection], self.hub.clock.now()
-            ):
-                raise SignInEndedError
+            await self.check_authorization(database)
             yield database
 
     async def handle_message_send(self, frame: MessageSendFrame) -> None:
@@ -70,8 +71,8 @@ class FrameHandler:
                 self.connection.send_frame(MessageNewFrame(message=message))
 
     async def handle_message_received(self, frame: MessageReceivedFrame) -> None:
-        # No session check: the delivery that this confirms has just had one.
         async with self.hub.autocommit_session_factory() as database:
+            await self.check_authorization(database)
             await cancel_message_push(database, self.connection.user_id, frame.message_id)
 
     async def handle_plan_join(self, frame: PlanJoinFrame) -> None:
