@@ -92,7 +92,7 @@ test('a removed member’s open plan closes', async ({ api, openSecondDevice, pa
   await openPlan(memberPage, plan);
   await openPlan(page, plan);
 
-  await pressButtons(page, '2 members', 'Remove Priya', 'Remove');
+  await pressButtons(page, '2 members', 'Options for Priya', 'Remove Priya', 'Remove');
   await getHeading(page, '1 member').waitFor();
   await memberPage.clock.fastForward('00:20');
 

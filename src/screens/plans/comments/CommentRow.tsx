@@ -5,6 +5,7 @@ import type { PlanCommentDetail } from '../../../api';
 import { Avatar } from '../../../components/Avatar';
 import { ConfirmDialog } from '../../../components/ConfirmDialog';
 import { IconButton } from '../../../components/IconButton';
+import { ReportUserButton } from '../../../components/report/ReportUserButton';
 import { Text } from '../../../components/Text';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { useDeletePlanComment } from '../../../hooks/usePlanComments';
@@ -37,6 +38,7 @@ export function CommentRow({ planId, comment }: CommentRowProps) {
       </View>
       {/* The key keeps a recycled row's open dialog from deleting another comment. */}
       {canDelete && <DeleteCommentButton key={comment.id} planId={planId} comment={comment} />}
+      <ReportUserButton user={author} />
     </View>
   );
 }

@@ -5,6 +5,7 @@ import { Avatar } from '../../../components/Avatar';
 import { ConfirmDialog } from '../../../components/ConfirmDialog';
 import { IconButton } from '../../../components/IconButton';
 import { ListRow } from '../../../components/ListRow';
+import { ReportSheet } from '../../../components/report/ReportSheet';
 import { useAuth } from '../../../contexts/AuthContext';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { useOpenConversation } from '../../../hooks/useOpenConversation';
@@ -29,7 +30,6 @@ export function MemberRow({ plan, member }: MemberRowProps) {
       trailing={
         !isUser && (
           <>
-            {plan.ownerId === userId && <RemoveMemberButton plan={plan} member={member} />}
             <IconButton
               icon="message-outline"
               label={`Message ${member.displayName}`}
@@ -37,6 +37,7 @@ export function MemberRow({ plan, member }: MemberRowProps) {
               size={36}
               onPress={() => openConversation(member.id)}
             />
+            <MemberMenu plan={plan} member={member} />
           </>
         )
       }
@@ -44,23 +45,41 @@ export function MemberRow({ plan, member }: MemberRowProps) {
   );
 }
 
-function RemoveMemberButton({ plan, member }: MemberRowProps) {
+function MemberMenu({ plan, member }: MemberRowProps) {
+  const { userId } = useAuth();
   const isOnline = useIsOnline();
   const removeMember = useRemovePlanMember(plan.id);
-  const [isConfirming, setIsConfirming] = useState(false);
+  const [overlay, setOverlay] = useState<'menu' | 'remove' | null>(null);
+  const closeOverlay = () => setOverlay(null);
 
   return (
     <>
       <IconButton
-        icon="account-remove-outline"
-        label={`Remove ${member.displayName}`}
+        icon="dots-horizontal"
+        label={`Options for ${member.displayName}`}
         variant="plain"
         size={36}
-        disabled={!isOnline}
-        onPress={() => setIsConfirming(true)}
+        onPress={() => setOverlay('menu')}
       />
+      {overlay === 'menu' && (
+        <ReportSheet
+          title={member.displayName}
+          target={{ type: 'user', id: member.id }}
+          user={member}
+          onClose={closeOverlay}
+        >
+          {plan.ownerId === userId && (
+            <ListRow
+              icon="account-remove-outline"
+              title={`Remove ${member.displayName}`}
+              disabled={!isOnline}
+              onPress={() => setOverlay('remove')}
+            />
+          )}
+        </ReportSheet>
+      )}
       <ConfirmDialog
-        visible={isConfirming}
+        visible={overlay === 'remove'}
         title={`Remove ${member.displayName}?`}
         message="Their votes will be removed. The invite code is reset too, so links that you’ve sent will stop working."
         confirmLabel="Remove"
@@ -68,7 +87,7 @@ function RemoveMemberButton({ plan, member }: MemberRowProps) {
         loading={removeMember.isPending}
         error={removeMember.error}
         onConfirm={() => removeMember.mutate(member.id)}
-        onCancel={() => setIsConfirming(false)}
+        onCancel={closeOverlay}
       />
     </>
   );
