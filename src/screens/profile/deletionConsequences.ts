@@ -39,7 +39,7 @@ const describeCount = {
   conversationCount: (count) => ({
     icon: 'message-outline',
     title: formatCount(count, 'conversation', 'conversations'),
-    subtitle: 'Deleted for you and the other person',
+    subtitle: 'Your messages are deleted for everyone',
   }),
   upcomingBookingCount: (count) => ({
     icon: 'ticket-confirmation-outline',

@@ -16,6 +16,7 @@ from puddlehop.accounts.apple_sign_in import schedule_token_revocation
 from puddlehop.accounts.models import EmailCode, User
 from puddlehop.bookings.deletion import close_user_bookings
 from puddlehop.media.cleanup import expire_user_photos
+from puddlehop.messaging.deletion import delete_sent_messages
 from puddlehop.plans.service import withdraw_from_all_plans
 from puddlehop.publishing.closure import close_provider
 from puddlehop.reviews.anonymisation import release_user_reviews
@@ -50,6 +51,10 @@ async def leave_plans(deletion: AccountDeletion) -> None:
     await withdraw_from_all_plans(deletion.database, deletion.user.id)
 
 
+async def delete_messages(deletion: AccountDeletion) -> None:
+    await delete_sent_messages(deletion.database, deletion.user.id)
+
+
 async def release_reviews(deletion: AccountDeletion) -> None:
     await release_user_reviews(deletion.database, deletion.user.id, deletion.delete_reviews)
 
@@ -67,6 +72,7 @@ DELETION_STEPS: list[Callable[[AccountDeletion], Awaitable[None]]] = [
     close_bookings,
     close_own_provider,
     leave_plans,
+    delete_messages,
     delete_photos,
 ]
 

@@ -37,7 +37,7 @@ export function ThreadHeader({ conversation }: ThreadHeaderProps) {
           </Text>
         ) : null}
       </View>
-      <ThreadMenu conversation={conversation} />
+      <ThreadMenu otherUser={conversation.otherUser} isBlocked={conversation.isBlocked} />
     </View>
   );
 }

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import type { ConversationSummary } from '../../../api';
+import type { PublicUser } from '../../../api';
 import { IconButton } from '../../../components/IconButton';
 import { ListGroup } from '../../../components/ListGroup';
 import { ListRow } from '../../../components/ListRow';
@@ -11,12 +11,13 @@ import { useIsOnline } from '../../../hooks/useIsOnline';
 import { BlockDialog } from '../components/BlockDialog';
 
 interface ThreadMenuProps {
-  conversation: ConversationSummary;
+  otherUser: PublicUser;
+  isBlocked: boolean;
 }
 
 type Overlay = 'menu' | 'report' | 'block' | 'unblock';
 
-export function ThreadMenu({ conversation: { otherUser, isBlocked } }: ThreadMenuProps) {
+export function ThreadMenu({ otherUser, isBlocked }: ThreadMenuProps) {
   const isOnline = useIsOnline();
   const [overlay, setOverlay] = useState<Overlay | null>(null);
   const closeOverlay = () => setOverlay(null);
