@@ -70,3 +70,15 @@ def collect_frames(create_user_client):
         return frames
 
     return collect_frames
+
+
+@pytest.fixture
+def subscribe_to_plan(open_socket, collect_frames):
+    async def subscribe_to_plan(user_client, plan):
+        socket = await open_socket(user_client)
+        await collect_frames(user_client, socket)
+        answer = await socket.exchange_frames("plan.join", planId=plan["id"])
+        assert answer == {"type": "plan.updated", "planId": plan["id"]}
+        return socket
+
+    return subscribe_to_plan

@@ -1,3 +1,5 @@
+from functools import partial
+
 import pytest
 
 from tests.social import create_plan, get_json, post_json, propose_activity
@@ -14,15 +16,8 @@ async def item(family, plan, factory):
 
 
 @pytest.fixture
-def subscribe(open_socket, collect_frames, plan):
-    async def subscribe(user_client):
-        socket = await open_socket(user_client)
-        await collect_frames(user_client, socket)
-        answer = await socket.exchange_frames("plan.join", planId=plan["id"])
-        assert answer == {"type": "plan.updated", "planId": plan["id"]}
-        return socket
-
-    return subscribe
+def subscribe(subscribe_to_plan, plan):
+    return partial(subscribe_to_plan, plan=plan)
 
 
 async def cast_vote(socket, item, voted=True):

@@ -3,7 +3,7 @@
 from dataclasses import dataclass, field
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, delete, select
+from sqlalchemy import ColumnElement, bindparam, delete, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -14,6 +14,13 @@ from puddlehop.bookings.models import Booking
 from puddlehop.events import PlanChanged, publish_event
 from puddlehop.plans.access import get_plan_item, lock_plan
 from puddlehop.plans.models import PlanBookingShare, PlanItem
+
+SHARING_PLAN_IDS = (
+    select(PlanBookingShare.plan_id)
+    .join(PlanItem, PlanItem.id == PlanBookingShare.item_id)
+    .where(PlanBookingShare.user_id == bindparam("user_id"))
+    .where(PlanItem.activity_id == bindparam("activity_id"))
+)
 
 
 @dataclass
@@ -63,6 +70,13 @@ async def load_booking_states(
         if has_booked:
             states.booked_member_ids.setdefault(item_id, []).append(user_id)
     return states
+
+
+async def announce_booking_change(database: AsyncSession, booking: Booking) -> None:
+    """Update the plans in which the booking's user shares a proposal of its activity."""
+    parameters = {"user_id": booking.user_id, "activity_id": booking.activity_id}
+    for plan_id in await database.scalars(SHARING_PLAN_IDS, parameters):
+        await publish_event(database, PlanChanged(plan_id=plan_id))
 
 
 async def set_booking_share(
