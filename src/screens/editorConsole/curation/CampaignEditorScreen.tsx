@@ -1,6 +1,7 @@
 import { useState } from 'react';
 
 import type { EditorCampaignDetail } from '../../../api';
+import { CampaignBanner } from '../../../components/CampaignBanner';
 import { PhotosField } from '../../../components/photos/PhotosField';
 import { useShowToast } from '../../../components/Toast';
 import { useCloseScreen } from '../../../hooks/useCloseScreen';
@@ -11,7 +12,7 @@ import type { RootScreenProps } from '../../../navigation/types';
 import { toIsoDate } from '../../../utils/dates';
 import { ActivitiesField } from './ActivitiesField';
 import { TextFields, WindowFields } from './CurationFields';
-import { buildCampaignValues, campaignSchema } from './curationForm';
+import { buildCampaignValues, campaignSchema, getPublishedCards } from './curationForm';
 import { CurationFormScreen } from './CurationFormScreen';
 import { CurationLoader } from './CurationLoader';
 
@@ -47,7 +48,8 @@ function CampaignForm({ campaign }: { campaign?: EditorCampaignDetail }) {
       closeScreen();
     },
   });
-  const { imageUrl, endsOn } = form.values;
+  const { title, imageUrl, endsOn, entries } = form.values;
+  const banner = { imageUrl: imageUrl ?? '', endsOn: endsOn ?? toIsoDate(new Date()) };
 
   return (
     <CurationFormScreen
@@ -55,7 +57,7 @@ function CampaignForm({ campaign }: { campaign?: EditorCampaignDetail }) {
       title={campaign ? 'Edit campaign' : 'New campaign'}
       submitLabel="Save campaign"
       isSubmitDisabled={uploadStatus !== 'idle'}
-      banner={{ imageUrl: imageUrl ?? '', endsOn: endsOn ?? toIsoDate(new Date()) }}
+      banner={banner}
     >
       <TextFields form={form} titlePlaceholder="Such as Summer splash" />
       <PhotosField
@@ -67,6 +69,11 @@ function CampaignForm({ campaign }: { campaign?: EditorCampaignDetail }) {
         onChange={([url]) => form.setFieldValue('imageUrl', url ?? null)}
         onStatusChange={setUploadStatus}
       />
+      {imageUrl && (
+        <CampaignBanner
+          campaign={{ ...banner, title, activityCount: getPublishedCards(entries).length }}
+        />
+      )}
       <WindowFields form={form} />
       <ActivitiesField form={form} />
     </CurationFormScreen>

@@ -1,8 +1,8 @@
-import { ActivityRow, ActivityRowsSkeleton } from '../../../components/activity/ActivityRow';
+import { ActivityRowsSkeleton } from '../../../components/activity/ActivityRow';
 import type { ChoiceProps } from '../../../components/activityChooser/ChoiceList';
 import { EmptyState } from '../../../components/EmptyState';
 import { QueryView } from '../../../components/QueryView';
-import { StatusPill } from '../../../components/StatusPill';
+import { ChoiceRow } from '../../../components/activityChooser/ChoiceRow';
 import { useTrendingActivities } from '../../../hooks/useEditorCuration';
 import type { MapCircle } from '../../../services/map/types';
 import { stateImages } from '../../../theme';
@@ -26,23 +26,19 @@ export function TrendingChoices({ area, addedIds, onChoose }: TrendingChoicesPro
             message="No one has booked or saved anything nearby in the last two weeks."
           />
         ) : (
-          items.map(({ activity, bookingCount, saveCount }) => {
-            const isAdded = addedIds?.includes(activity.id);
-            return (
-              <ActivityRow
-                key={activity.id}
-                title={activity.title}
-                photoUrl={activity.photoUrl}
-                subtitle={joinDetails(
-                  formatCount(bookingCount, 'booking'),
-                  formatCount(saveCount, 'save'),
-                )}
-                caption="In the last two weeks"
-                trailing={isAdded && <StatusPill tone="success" icon="check" label="Added" />}
-                onPress={isAdded ? undefined : () => onChoose(activity)}
-              />
-            );
-          })
+          items.map(({ activity, bookingCount, saveCount }) => (
+            <ChoiceRow
+              key={activity.id}
+              activity={activity}
+              subtitle={joinDetails(
+                formatCount(bookingCount, 'booking'),
+                formatCount(saveCount, 'save'),
+              )}
+              caption="In the last two weeks"
+              isAdded={addedIds?.includes(activity.id)}
+              onChoose={onChoose}
+            />
+          ))
         )
       }
     </QueryView>

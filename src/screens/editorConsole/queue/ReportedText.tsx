@@ -1,6 +1,6 @@
 import type { ReportedContent } from '../../../api';
 import { Text } from '../../../components/Text';
-import { joinDetails } from '../../../utils/text';
+import { Stars } from '../../reviews/components/Stars';
 import { InsetPanel } from '../components/InsetPanel';
 import { formatElapsedTime } from '../timestamps';
 
@@ -11,22 +11,19 @@ interface ReportedTextProps {
 
 export function ReportedText({ content, numberOfLines }: ReportedTextProps) {
   const { text, rating, editedAt } = content;
-  const caption = joinDetails(
-    rating !== null && `Rated ${rating} of 5`,
-    editedAt && `Edited ${formatElapsedTime(editedAt)}`,
-  );
 
   if (!text) {
     return null;
   }
   return (
     <InsetPanel>
+      {rating !== null && <Stars rating={rating} />}
       <Text variant="label" color="textSecondary" numberOfLines={numberOfLines}>
         “{text}”
       </Text>
-      {caption ? (
+      {editedAt ? (
         <Text variant="caption" weight="semibold" color="textSecondary">
-          {caption}
+          Edited {formatElapsedTime(editedAt)}
         </Text>
       ) : null}
     </InsetPanel>

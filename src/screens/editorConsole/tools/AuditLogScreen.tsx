@@ -63,9 +63,9 @@ export function AuditLogScreen() {
 }
 
 function AuditRow({ entry }: AuditRowProps) {
-  // Removing a reported user suspends the account.
-  const isSuspension = entry.action === 'remove' && entry.targetType === 'user';
-  const { verb, icon, tone } = actionDetails[isSuspension ? 'suspend' : entry.action];
+  const { verb, icon, tone } = actionDetails[entry.action];
+  // Removing a reported user deletes nothing; the suspension has an entry of its own.
+  const isUserReport = entry.action === 'remove' && entry.targetType === 'user';
   const subject = joinDetails(entry.title, entry.affectedUser?.displayName);
   const attribution = joinDetails(
     `By ${entry.editor?.displayName ?? 'a former editor'}`,
@@ -75,7 +75,7 @@ function AuditRow({ entry }: AuditRowProps) {
   return (
     <ListRow
       leading={<IconCircle icon={icon} tone={tone} />}
-      title={`${verb} ${targetLabels[entry.targetType]}`}
+      title={`${isUserReport ? 'Upheld reports about' : verb} ${targetLabels[entry.targetType]}`}
       subtitle={[subject, attribution].filter(Boolean).join('\n')}
     />
   );
