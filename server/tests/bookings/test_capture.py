@@ -208,6 +208,18 @@ async def test_capture_under_review_outlasts_the_hold(family, session, advance_t
     assert (booking["status"], booking["paymentProgress"]) == ("pending", "underReview")
 
 
+async def test_intermittent_404_does_not_end_a_review(family, session, paypal, advance_time):
+    await add_fault(family, "capture", "pending")
+    booking = await create_paid_booking(family, session)
+    order = paypal.orders.pop(booking["paymentOrderId"])
+
+    await advance_time(timedelta(hours=13))
+    paypal.orders[order.id] = order
+    await advance_time(timedelta(hours=12))
+
+    assert (await get_booking(family, booking))["status"] == "confirmed"
+
+
 @pytest.mark.parametrize(
     ("is_successful", "expected_status"), [(True, "confirmed"), (False, "failed")]
 )

@@ -77,14 +77,16 @@ async def request_capture(client: PayPalClient, order_id: str, request_id: UUID)
 
 
 async def read_capture(
-    client: PayPalClient, order_id: str, sent_at: datetime, now: datetime
+    client: PayPalClient, order_id: str, sent_at: datetime, now: datetime, is_under_review: bool
 ) -> CaptureOutcome | None:
     """Find out what the request of `sent_at` did, without capturing. None means no answer yet."""
     not_captured = CaptureOutcome(PaymentStatus.AWAITING_APPROVAL)
     try:
         outcome = interpret_order(await client.get_order(order_id), order_id)
     except PayPalNotFoundError:
-        return not_captured if now - sent_at >= MAX_ORDER_LIFETIME else None
+        # An order with a pending capture does not expire, so its 404 is an intermittent one.
+        is_final = not is_under_review and now - sent_at >= MAX_ORDER_LIFETIME
+        return not_captured if is_final else None
     except PayPalError:
         return None
     return outcome or (not_captured if now - sent_at >= MAX_CAPTURE_DURATION else None)

@@ -52,8 +52,11 @@ async def advance_payment(database: AsyncSession, adapters: Adapters, booking: B
         await database.commit()
         outcome = await request_capture(client, payment.order_id, payment.capture_request_id)
     elif booking.has_unresolved_capture and payment.capture_sent_at:
+        is_under_review = payment.status is PaymentStatus.UNDER_REVIEW
         await database.commit()
-        outcome = await read_capture(client, payment.order_id, payment.capture_sent_at, now)
+        outcome = await read_capture(
+            client, payment.order_id, payment.capture_sent_at, now, is_under_review
+        )
     else:
         return await expire_hold_if_due(database, booking, now)
     return await record_outcome(database, booking, payment, outcome, adapters.clock.now())
