@@ -13,6 +13,7 @@ from puddlehop.bookings.notices import format_start, notify_move
 from puddlehop.bookings.seats import lock_sessions, release_seats, reserve_seats
 from puddlehop.bookings.terms import lock_bookable_session
 from puddlehop.errors import InvalidFieldError
+from puddlehop.plans.booking_shares import announce_booking_change
 
 
 async def move_booking(
@@ -41,4 +42,5 @@ async def move_booking(
     await database.flush()
     schedule_follow_ups(database, booking, now)
     notify_move(database, booking, previous_start)
+    await announce_booking_change(database, booking)
     return booking

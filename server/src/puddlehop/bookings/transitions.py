@@ -22,12 +22,14 @@ from puddlehop.bookings.payloads import BookingPayload
 from puddlehop.bookings.refunds import start_refund
 from puddlehop.bookings.seats import release_seats
 from puddlehop.bookings.statuses import change_status
+from puddlehop.plans.booking_shares import announce_booking_change
 
 
 async def confirm_booking(database: AsyncSession, booking: Booking, now: datetime) -> None:
     if await change_status(database, booking, BookingStatus.CONFIRMED, confirmed_at=now):
         notices.notify_confirmation(database, booking)
         schedule_follow_ups(database, booking, now)
+        await announce_booking_change(database, booking)
 
 
 async def end_booking(
@@ -41,6 +43,8 @@ async def end_booking(
     if not await change_status(database, booking, status, ended_at=now, **ERASED_DETAILS | columns):
         return False
     start_refund(database, booking, now)
+    if booking.confirmed_at:
+        await announce_booking_change(database, booking)
     await release_seats(database, booking.session_id, booking.qty)
     return True
 
