@@ -133,3 +133,33 @@ async def test_editor_sees_an_unverified_providers_balance(
     [item] = (await editor.get("/editor/unverified-providers")).json()["items"]
 
     assert [balance["owedCents"] for balance in item["balances"]] == [1200]
+
+
+@pytest.fixture
+def refund_on_website(paypal, send_webhook):
+    async def refund_on_website(booking, value):
+        order = paypal.orders[booking["paymentOrderId"]]
+        order.partial_refund_values.append(value)
+        await send_webhook("PAYMENT.CAPTURE.REFUNDED", order.build_capture_json(order.capture))
+
+    return refund_on_website
+
+
+async def test_partial_refunds_reduce_the_balance(provider, sell_tickets, refund_on_website, clock):
+    booking = await sell_tickets(qty=2)
+
+    await refund_on_website(booking, "5.00")
+    await refund_on_website(booking, "1.50")
+    clock.advance(timedelta(hours=2))
+
+    [earnings] = await get_currencies(provider)
+    assert (earnings["owedCents"], earnings["netCents"]) == (1750, 1750)
+
+
+async def test_partial_refund_shows_on_its_session(provider, sell_tickets, refund_on_website):
+    booking = await sell_tickets(qty=2)
+
+    await refund_on_website(booking, "5.00")
+
+    [session] = (await list_session_earnings(provider, period="upcoming"))["items"]
+    assert session["amounts"] == [{"currency": "USD", "netCents": 1900, "refundedCents": 500}]

@@ -46,6 +46,8 @@ class FakeOrder:
     capture_request_id: str | None = None
     # By request id.
     refunds: dict[str, Transaction] = field(default_factory=dict)
+    # The amounts, in major units, that a test has refunded as if on PayPal's website.
+    partial_refund_values: list[str] = field(default_factory=list)
 
     @property
     def capture_count(self) -> int:
@@ -77,9 +79,10 @@ class FakeOrder:
 
     def build_capture_json(self, capture: Transaction) -> Json:
         is_refunded = any(refund.status == "COMPLETED" for refund in self.refunds.values())
+        status = "PARTIALLY_REFUNDED" if self.partial_refund_values else capture.status
         return {
             "id": capture.id,
-            "status": "REFUNDED" if is_refunded else capture.status,
+            "status": "REFUNDED" if is_refunded else status,
             "amount": {"currency_code": self.currency, "value": self.value},
             "custom_id": self.custom_id,
             "supplementary_data": {"related_ids": {"order_id": self.id}},
@@ -90,10 +93,17 @@ class FakeOrder:
         links = [{"rel": "up", "href": capture_url, "method": "GET"}]
         return {"id": refund.id, "status": refund.status, "links": links}
 
+    def build_partial_refund_json(self, value: str) -> Json:
+        amount = {"currency_code": self.currency, "value": value}
+        return {"id": generate_resource_id(), "status": "COMPLETED", "amount": amount}
+
     def build_json(self) -> Json:
         unit: Json = {"amount": {"currency_code": self.currency, "value": self.value}}
         if self.capture:
-            unit["payments"] = {"captures": [self.build_capture_json(self.capture)]}
+            unit["payments"] = {
+                "captures": [self.build_capture_json(self.capture)],
+                "refunds": list(map(self.build_partial_refund_json, self.partial_refund_values)),
+            }
         links = [{"rel": "self", "href": f"{API_URL}/v2/checkout/orders/{self.id}"}]
         if self.status == "PAYER_ACTION_REQUIRED":
             links.append(self.build_approval_link())

@@ -41,6 +41,8 @@ class Payment(Base):
     captured_value: Mapped[Decimal | None]
     captured_currency: Mapped[str | None]
     captured_at: Mapped[datetime | None]
+    # What PayPal's website has refunded of a booking that stays confirmed.
+    partial_refund_cents: Mapped[int] = mapped_column(default=0, server_default="0")
 
 
 class Refund(Base):

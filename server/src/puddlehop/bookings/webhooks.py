@@ -6,10 +6,11 @@ from fastapi import APIRouter, Request
 from pydantic import ValidationError
 from sqlalchemy import select
 
+from puddlehop.activities.prices import MINOR_UNIT_DIGITS
 from puddlehop.adapters.paypal.resources import WebhookEvent
 from puddlehop.bookings.capture_outcomes import interpret_order
 from puddlehop.bookings.captures import record_outcome
-from puddlehop.bookings.enums import CancellationReason
+from puddlehop.bookings.enums import BookingStatus, CancellationReason
 from puddlehop.bookings.loading import get_booking, lock_booking
 from puddlehop.bookings.models import Payment
 from puddlehop.bookings.payloads import BookingPayload
@@ -66,3 +67,6 @@ async def order_update_job(context: JobContext, payload: BookingPayload) -> None
     elif outcome and outcome.capture and outcome.capture.status == "REFUNDED":
         await cancel_booking(database, booking, CancellationReason.PAYMENT_REVERSED, now)
         await complete_refund(database, booking, now)
+    elif booking.status is BookingStatus.CONFIRMED:
+        refunded_cents = order.sum_refunds().scaleb(MINOR_UNIT_DIGITS[booking.currency])
+        payment.partial_refund_cents = int(refunded_cents)

@@ -10,15 +10,22 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from puddlehop.activities.models import Activity, ActivitySession
 from puddlehop.bookings.enums import BookingStatus
-from puddlehop.bookings.models import Booking
+from puddlehop.bookings.models import Booking, Payment
 from puddlehop.earnings.models import Payout
 from puddlehop.earnings.schemas import Balance
 
 WAS_PAID = Booking.confirmed_at.is_not(None) & (Booking.total_cents > 0)
 # A cancelled booking stops counting at once, whether or not its refund has completed.
 IS_EARNED = Booking.status == BookingStatus.CONFIRMED
-PAID_BOOKINGS = select(Booking).join(Booking.session).join(Booking.activity).where(WAS_PAID)
-NET_CENTS = func.coalesce(func.sum(Booking.total_cents).filter(IS_EARNED), 0)
+PAID_BOOKINGS = (
+    select(Booking)
+    .join(Booking.session)
+    .join(Booking.activity)
+    .outerjoin(Booking.payment)
+    .where(WAS_PAID)
+)
+KEPT_CENTS = Booking.total_cents - func.coalesce(Payment.partial_refund_cents, 0)
+NET_CENTS = func.coalesce(func.sum(KEPT_CENTS).filter(IS_EARNED), 0)
 
 
 async def load_balances(
@@ -32,8 +39,8 @@ async def load_balances(
         .with_only_columns(
             Activity.provider_id,
             Booking.currency,
-            func.sum(Booking.total_cents).filter(IS_EARNED, is_finished).label("owed"),
-            func.sum(Booking.total_cents).filter(IS_EARNED, ~is_finished).label("upcoming"),
+            func.sum(KEPT_CENTS).filter(IS_EARNED, is_finished).label("owed"),
+            func.sum(KEPT_CENTS).filter(IS_EARNED, ~is_finished).label("upcoming"),
             literal(0).label("paid_out"),
         )
         .group_by(Activity.provider_id, Booking.currency),

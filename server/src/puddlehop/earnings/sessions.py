@@ -7,7 +7,7 @@ from sqlalchemy import exists, func, select
 
 from puddlehop.activities.models import Activity, ActivitySession
 from puddlehop.bookings.models import Booking
-from puddlehop.earnings.balances import NET_CENTS, WAS_PAID
+from puddlehop.earnings.balances import NET_CENTS, PAID_BOOKINGS, WAS_PAID
 from puddlehop.earnings.schemas import SessionAmount, SessionEarnings
 from puddlehop.pagination import Page
 from puddlehop.publishing.context import ViewContext
@@ -27,13 +27,13 @@ async def list_session_earnings(
     )
     rows, next_cursor = await fetch_session_page(context, query, period, cursor)
     amount_rows = await context.database.execute(
-        select(
+        PAID_BOOKINGS.with_only_columns(
             Booking.session_id,
             Booking.currency,
             NET_CENTS.label("net_cents"),
             (func.sum(Booking.total_cents) - NET_CENTS).label("refunded_cents"),
         )
-        .where(Booking.session_id.in_([session.id for session, _activity in rows]), WAS_PAID)
+        .where(Booking.session_id.in_([session.id for session, _activity in rows]))
         .group_by(Booking.session_id, Booking.currency)
         .order_by(Booking.currency)
     )

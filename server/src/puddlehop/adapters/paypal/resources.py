@@ -33,8 +33,15 @@ class Capture(BaseModel):
     custom_id: str | None = None
 
 
+class RefundResource(BaseModel):
+    id: str
+    status: str
+    amount: Money | None = None
+
+
 class Payments(BaseModel):
     captures: list[Capture] = []
+    refunds: list[RefundResource] = []
 
 
 class PurchaseUnit(BaseModel):
@@ -55,14 +62,19 @@ class Order(LinkedResource):
         ]
         return min(captures, key=is_declined, default=None)
 
+    def sum_refunds(self) -> Decimal:
+        """Return what has been refunded, or is being refunded, in major units."""
+        values = [
+            refund.amount.value
+            for unit in self.purchase_units
+            for refund in unit.payments.refunds
+            if refund.amount and refund.status in {"COMPLETED", "PENDING"}
+        ]
+        return sum(values, Decimal(0))
+
 
 def is_declined(capture: Capture) -> bool:
     return capture.status in {"DECLINED", "FAILED"}
-
-
-class RefundResource(BaseModel):
-    id: str
-    status: str
 
 
 class AccessToken(BaseModel):

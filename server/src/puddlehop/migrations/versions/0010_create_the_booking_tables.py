@@ -64,6 +64,7 @@ def upgrade() -> None:
         sa.Column("captured_value", sa.Numeric(), nullable=True),
         sa.Column("captured_currency", sa.Text(), nullable=True),
         sa.Column("captured_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("partial_refund_cents", sa.Integer(), server_default="0", nullable=False),
         sa.ForeignKeyConstraint(
             ["booking_id"], ["bookings.id"], name=op.f("fk_payments_booking_id")
         ),
