@@ -1,3 +1,5 @@
+import type { ReactNode } from 'react';
+
 import type { ActivityCard } from '../../api';
 import { ActivityRow } from '../activity/ActivityRow';
 import { StatusPill } from '../StatusPill';
@@ -6,16 +8,17 @@ interface ChoiceRowProps {
   activity: ActivityCard;
   subtitle: string;
   caption: string;
+  badge?: ReactNode;
   isAdded?: boolean;
   onChoose: (activity: ActivityCard) => void;
 }
 
-export function ChoiceRow({ activity, isAdded, onChoose, ...textProps }: ChoiceRowProps) {
+export function ChoiceRow({ activity, isAdded, onChoose, ...rowProps }: ChoiceRowProps) {
   return (
     <ActivityRow
       title={activity.title}
       photoUrl={activity.photoUrl}
-      {...textProps}
+      {...rowProps}
       trailing={isAdded && <StatusPill tone="success" icon="check" label="Added" />}
       onPress={isAdded ? undefined : () => onChoose(activity)}
     />
