@@ -3,13 +3,13 @@ import type { ReactNode } from 'react';
 import type { ActivityCard } from '../../api';
 import { getPagedItems } from '../../utils/paging';
 import { joinDetails } from '../../utils/text';
-import { ActivityRow, ActivityRowsSkeleton } from '../activity/ActivityRow';
+import { ActivityRowsSkeleton } from '../activity/ActivityRow';
 import { describeActivity } from '../activity/describeActivity';
 import { FitPill } from '../activity/FitPill';
 import type { PagedQuery } from '../PagedList';
 import { QueryView } from '../QueryView';
 import { ShowMoreButton } from '../ShowMoreButton';
-import { StatusPill } from '../StatusPill';
+import { ChoiceRow } from './ChoiceRow';
 
 export interface ChoiceProps {
   addedIds?: string[];
@@ -31,17 +31,15 @@ export function ChoiceList({ activities, emptyState, addedIds, onChoose }: Choic
   }
   return activities.map((activity) => {
     const { availability, ages, price, distance } = describeActivity(activity);
-    const isAdded = addedIds?.includes(activity.id);
     return (
-      <ActivityRow
+      <ChoiceRow
         key={activity.id}
-        title={activity.title}
-        photoUrl={activity.photoUrl}
         badge={<FitPill fit={activity.fit} />}
+        activity={activity}
         subtitle={availability}
         caption={joinDetails(ages, price, distance)}
-        trailing={isAdded && <StatusPill tone="success" icon="check" label="Added" />}
-        onPress={isAdded ? undefined : () => onChoose(activity)}
+        isAdded={addedIds?.includes(activity.id)}
+        onChoose={onChoose}
       />
     );
   });
