@@ -41,6 +41,13 @@ async def test_drop_in_place_changes_are_recorded(editor, factory):
     assert await list_actions(editor) == ["create activity", "update activity", "delete activity"]
 
 
+async def test_creating_the_operators_provider_is_recorded_once(editor):
+    for _ in range(2):
+        await editor.put("/editor/operator-providers")
+
+    assert await list_actions(editor) == ["create provider"]
+
+
 async def test_providers_own_changes_are_not_recorded(editor, provider):
     await provider.post("/activities", json={"title": "Clay Club"})
 

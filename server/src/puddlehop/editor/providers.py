@@ -81,24 +81,25 @@ async def verify_provider(provider_id: UUID, context: RequestEditorContext) -> N
 
 
 @router.put("/operator-providers")
-async def ensure_operator_providers(database: Database, now: CurrentTime) -> OperatorProviders:
+async def ensure_operator_providers(context: RequestEditorContext) -> OperatorProviders:
     """List the operator's providers, creating the first if there is none.
 
     Editors manage drop-in places through the providers' routes, with such an id as `providerId`.
     """
+    database = context.database
     await database.execute(select(func.pg_advisory_xact_lock(func.hashtext(OPERATOR_NAME))))
     query = select(Provider).where(Provider.is_operator).order_by(Provider.name, Provider.id)
     providers = list(await database.scalars(query))
     if not providers:
-        providers.append(
-            Provider(
-                name=OPERATOR_NAME,
-                description=OPERATOR_DESCRIPTION,
-                is_operator=True,
-                verified=True,
-                created_at=now,
-            )
+        provider = Provider(
+            name=OPERATOR_NAME,
+            description=OPERATOR_DESCRIPTION,
+            is_operator=True,
+            verified=True,
+            created_at=context.now,
         )
-        database.add_all(providers)
+        database.add(provider)
         await database.flush()
+        context.record_action(AuditAction.CREATE, AuditTargetType.PROVIDER, provider.id)
+        providers.append(provider)
     return OperatorProviders(items=providers)
