@@ -17,7 +17,7 @@ from puddlehop.errors import ConflictError
 from puddlehop.messaging.models import Message
 from puddlehop.moderation import targets
 from puddlehop.moderation.models import ModerationCase
-from puddlehop.moderation.suspension import set_suspension
+from puddlehop.moderation.suspension import suspend_user
 from puddlehop.posts.models import Post, Visibility
 from puddlehop.posts.service import purge_if_deleted
 from puddlehop.publishing.access import select_future_sessions
@@ -104,6 +104,6 @@ async def remove_target(context: EditorContext, case_id: UUID) -> None:
             # The row stays, because clients expect sequence numbers without a gap.
             message.text, message.activity_id = REMOVED_MESSAGE_TEXT, None
         case User() as user:
-            await set_suspension(context, user.id, is_suspended=True)
+            await suspend_user(context, user.id)
         case post:
             await settle_post(context, post, Visibility.REMOVED)

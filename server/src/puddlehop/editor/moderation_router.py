@@ -11,9 +11,9 @@ from puddlehop.accounts.users import build_public_user
 from puddlehop.audit.service import RequestEditorContext
 from puddlehop.dependencies import Database, PublicUrl
 from puddlehop.editor import decisions
+from puddlehop.moderation import suspension
 from puddlehop.moderation.queue import list_open_cases
 from puddlehop.moderation.schemas import QueuePage
-from puddlehop.moderation.suspension import set_suspension
 from puddlehop.pagination import Page
 from puddlehop.time_paging import fetch_newest_page
 
@@ -62,9 +62,9 @@ async def list_suspended_users(
 
 @router.post("/users/{user_id}/suspend", status_code=HTTPStatus.NO_CONTENT)
 async def suspend_user(user_id: UUID, context: RequestEditorContext) -> None:
-    await set_suspension(context, user_id, is_suspended=True)
+    await suspension.suspend_user(context, user_id)
 
 
 @router.post("/users/{user_id}/restore", status_code=HTTPStatus.NO_CONTENT)
 async def restore_user(user_id: UUID, context: RequestEditorContext) -> None:
-    await set_suspension(context, user_id, is_suspended=False)
+    await suspension.restore_user(context, user_id)

@@ -66,3 +66,13 @@ class Report(Base):
     )
     reason: Mapped[str]
     created_at: Mapped[datetime]
+
+
+class SuspendedActivity(Base):
+    """An activity that its owner's suspension unpublished, and that restoring them republishes."""
+
+    __tablename__ = "suspended_activities"
+
+    activity_id: Mapped[UUID] = mapped_column(
+        ForeignKey("activities.id", ondelete="CASCADE"), primary_key=True
+    )
