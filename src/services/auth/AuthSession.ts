@@ -43,6 +43,8 @@ export class AuthSession implements AccessTokenSource {
       this.tokens = { ...this.tokens, accessToken, refreshToken };
     } catch (error) {
       if (isRefusal(error) && !this.isEnded) {
+        // A request that was still queued must not report the refusal again.
+        this.isEnded = true;
         this.onRefused(this);
       }
       throw error;
