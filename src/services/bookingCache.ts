@@ -14,9 +14,13 @@ const DEPENDENT_OPERATION_IDS = [
   'getBookingOverview',
   'getBookingQuote',
   'listActivitySessions',
+  'listSessionAlternatives',
+  'listBookingAlternatives',
   'getActivity',
   'searchActivities',
 ] as const;
+
+const WATCHED_FIELDS = ['status', 'paymentProgress', 'sessionId', 'isOpenOffer'] as const;
 
 export function getBookingKey(bookingId: string) {
   return getBookingQueryKey({ path: { booking_id: bookingId } });
@@ -50,7 +54,7 @@ export function invalidateBookingQueries(queryClient: QueryClient): void {
 /** Caches the response of a write, and invalidates the dependent queries if it changed anything. */
 export function applyBookingChange(queryClient: QueryClient, detail: BookingDetail): Booking {
   const previous = getCachedBooking(queryClient, detail.id);
-  if (previous?.status !== detail.status || previous.paymentProgress !== detail.paymentProgress) {
+  if (WATCHED_FIELDS.some((field) => previous?.[field] !== detail[field])) {
     invalidateBookingQueries(queryClient);
   }
   return cacheBooking(queryClient, detail);

@@ -37,6 +37,7 @@ export const OFFLINE_QUERIES: OfflineQuery[] = [
   { queryKey: getOperationKey('getBookingOverview'), maxCount: 1 },
   { queryKey: getOperationKey('listBookings'), maxCount: 2, maxPageCount: 3 },
   { queryKey: getOperationKey('getBooking'), maxCount: 120 },
+  { queryKey: getOperationKey('listWaitlistEntries'), maxCount: 1 },
   { queryKey: getOperationKey('listPlans'), maxCount: 2, maxPageCount: 1 },
   { queryKey: getOperationKey('getPlan'), maxCount: 5 },
   { queryKey: getOperationKey('getHighlights'), maxCount: 2 },

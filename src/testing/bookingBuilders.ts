@@ -1,4 +1,4 @@
-import type { BookingDetail, BookingQuote } from '../api';
+import type { BookingDetail, BookingQuote, WaitlistEntryDetail } from '../api';
 import { buildSession } from './activityBuilders';
 
 /** A confirmed, paid booking of two tickets. */
@@ -59,6 +59,39 @@ export function buildHold(overrides: Partial<BookingDetail> = {}): BookingDetail
     holdSecondsLeft: 900,
     ...overrides,
   });
+}
+
+/** A waitlist offer that the family has not answered. */
+export function buildOffer(overrides: Partial<BookingDetail> = {}): BookingDetail {
+  return buildHold({
+    isWaitlistOffer: true,
+    isOpenOffer: true,
+    isMovable: false,
+    approvalUrl: null,
+    paymentOrderId: null,
+    holdSecondsLeft: 7200,
+    ...overrides,
+  });
+}
+
+export function buildWaitlistEntry(
+  overrides: Partial<WaitlistEntryDetail> = {},
+): WaitlistEntryDetail {
+  const { sessionId, qty, totalCents, currency, createdAt, activity, startsAt, endsAt } =
+    buildBooking();
+  return {
+    id: 'entry-1',
+    position: 2,
+    sessionId,
+    qty,
+    totalCents,
+    currency,
+    createdAt,
+    activity,
+    startsAt,
+    endsAt,
+    ...overrides,
+  };
 }
 
 /** A quote of $12 a ticket, for up to `maxQty` tickets. */

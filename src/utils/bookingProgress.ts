@@ -2,13 +2,17 @@ import type { BookingDetail } from '../api';
 
 export const POLL_INTERVAL_MS = 3000;
 
-/** True while the family can still approve the payment. */
-export function isPayable({ status, paymentProgress }: BookingDetail): boolean {
-  return status === 'pending' && ['awaitingApproval', 'declined'].includes(paymentProgress);
+/** True while the family can still approve the payment. An offer must be accepted first. */
+export function isPayable({ status, paymentProgress, isOpenOffer }: BookingDetail): boolean {
+  return (
+    status === 'pending' &&
+    !isOpenOffer &&
+    ['awaitingApproval', 'declined'].includes(paymentProgress)
+  );
 }
 
 function getTimeUntilChangeMs(booking: BookingDetail): number {
-  if (isPayable(booking)) {
+  if (isPayable(booking) || booking.isOpenOffer) {
     return Math.max((booking.holdSecondsLeft ?? 0) * 1000, POLL_INTERVAL_MS);
   }
   const isSettling = booking.status === 'pending' && booking.paymentProgress !== 'underReview';

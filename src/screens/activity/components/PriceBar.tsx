@@ -22,7 +22,8 @@ export function PriceBar({ activity, listingUrl, isBookable }: PriceBarProps) {
   const openUrl = useOpenUrl();
   const requireSignIn = useRequireSignIn();
   const isOnline = useIsOnline();
-  const showsBook = isBookable && availability.kind === 'session';
+  const isFullyBooked = availability.kind === 'fullyBooked';
+  const showsBook = isBookable && (availability.kind === 'session' || isFullyBooked);
   const hasButton = showsBook || Boolean(listingUrl);
 
   return (
@@ -52,7 +53,7 @@ export function PriceBar({ activity, listingUrl, isBookable }: PriceBarProps) {
       </View>
       {showsBook && (
         <Button
-          label="Book"
+          label={isFullyBooked ? 'Join waitlist' : 'Book'}
           disabled={!isOnline}
           onPress={() => requireSignIn({ name: 'Booking', params: { activityId: activity.id } })}
           style={styles.bookButton}

@@ -18,12 +18,13 @@ interface SessionRowProps {
 export function SessionRow({ session, hideDay }: SessionRowProps) {
   const styles = useStyles();
   const navigation = useNavigation();
-  const { activityTitle, startsAt, booked, capacity } = session;
+  const { activityTitle, startsAt, booked, capacity, waitlistLength } = session;
   const isFull = session.seatsLeft === 0;
+  const waitlist = waitlistLength > 0 && `${waitlistLength} on the waitlist`;
 
   return (
     <Touchable
-      aria-label={`${activityTitle}, ${formatVenueDateTime(startsAt)}, ${booked} of ${capacity} seats booked`}
+      aria-label={`${activityTitle}, ${formatVenueDateTime(startsAt)}, ${booked} of ${capacity} seats booked${waitlist ? `, ${waitlist}` : ''}`}
       onPress={() => navigation.navigate('Roster', { sessionId: session.id })}
       style={styles.row}
     >
@@ -49,6 +50,11 @@ export function SessionRow({ session, hideDay }: SessionRowProps) {
           </Text>
         </View>
         <ProgressBar value={booked} max={capacity} />
+        {waitlist && (
+          <Text variant="caption" color="textSecondary">
+            {waitlist}
+          </Text>
+        )}
       </View>
       <Icon name="chevron-right" size={20} color="textMuted" />
     </Touchable>
