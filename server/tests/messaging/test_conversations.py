@@ -135,7 +135,7 @@ async def test_third_user_cannot_reach_a_conversation(create_user_client, conver
     assert get_error(response) == (404, "conversation_not_found")
 
 
-async def test_account_deletion_removes_the_conversation(family, friend, conversation_id):
+async def test_account_deletion_removes_an_unanswered_conversation(family, friend, conversation_id):
     await post_message(friend, conversation_id)
 
     await friend.delete("/me")

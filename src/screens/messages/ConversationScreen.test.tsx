@@ -182,3 +182,19 @@ test('sending is disabled offline', async () => {
 
   expect(screen.getByRole('button', { name: 'Send' })).toBeDisabled();
 });
+
+test('a deleted account leaves a read-only thread of the user’s own messages', async () => {
+  const conversation = buildConversation({ otherUser: null, memberIds: [user.id] });
+  mockApi.onGet(matchPath(PATH)).reply(200, conversation);
+  mockApi.onGet(matchPath(`${PATH}/messages`)).reply(200, { items: [ownMessage, buildMessage(1)] });
+  mockApi.onGet(matchPath(`${PATH}/missed-messages`)).reply(200, { items: [], hasMore: false });
+  mockApi.onPost().reply(204);
+
+  await renderScreen(ConversationScreen, { params: { conversationId: conversation.id }, user });
+  await screen.findByText('Hi');
+  await advanceTime(0);
+
+  expect(getTexts()).toEqual(['Hi']);
+  expect(screen.getByRole('heading', { name: 'Former member' })).toBeOnTheScreen();
+  expect(screen.queryByLabelText('Message')).toBeNull();
+});

@@ -10,9 +10,8 @@ import type { RootScreenProps } from '../../navigation/types';
 import { ApiError } from '../../services/httpClient';
 import { stateImages } from '../../theme';
 import { getErrorMessage, isNotFoundError } from '../../utils/errorMessages';
-import { BlockedBar } from './thread/BlockedBar';
-import { Composer } from './thread/Composer';
 import { MessageList } from './thread/MessageList';
+import { ThreadFooter } from './thread/ThreadFooter';
 import { ThreadHeader } from './thread/ThreadHeader';
 import { ThreadSkeleton } from './thread/ThreadSkeleton';
 
@@ -51,13 +50,7 @@ function Conversation({ conversationId }: { conversationId: string }) {
   return (
     <Screen
       header={<ThreadHeader conversation={conversation} />}
-      footer={
-        conversation.isBlocked ? (
-          <BlockedBar user={conversation.otherUser} />
-        ) : (
-          <Composer conversationId={conversationId} />
-        )
-      }
+      footer={<ThreadFooter conversation={conversation} />}
     >
       <MessageList conversation={conversation} thread={thread} />
     </Screen>

@@ -42,3 +42,7 @@ export function describeRelation({
 }: ConversationSummary): string | undefined {
   return providerName ?? (sharedPlanTitle ? `In ${sharedPlanTitle}` : undefined);
 }
+
+export function getOtherUserName({ otherUser }: ConversationSummary): string {
+  return otherUser?.displayName ?? 'Former member';
+}

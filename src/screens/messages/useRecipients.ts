@@ -17,11 +17,11 @@ export function useRecipients() {
   const plansQuery = useRecipientPlans();
   const blockedUsers = getPagedItems(useBlockedUsers().data);
 
-  const recentRecipients = getPagedItems(conversationsQuery.data).map(
-    (conversation): Recipient => ({
-      user: conversation.otherUser,
-      relation: describeRelation(conversation),
-    }),
+  const recentRecipients = getPagedItems(conversationsQuery.data).flatMap(
+    (conversation): Recipient[] =>
+      conversation.otherUser
+        ? [{ user: conversation.otherUser, relation: describeRelation(conversation) }]
+        : [],
   );
   const excludedIds = new Set([
     userId,

@@ -13,7 +13,7 @@ def build_member_condition(user_id: UserId) -> ColumnElement[bool]:
     return (Conversation.first_user_id == user_id) | (Conversation.second_user_id == user_id)
 
 
-def build_other_user_id(user_id: UserId) -> ColumnElement[UUID]:
+def build_other_user_id(user_id: UserId) -> ColumnElement[UUID | None]:
     return case(
         (Conversation.first_user_id == user_id, Conversation.second_user_id),
         else_=Conversation.first_user_id,

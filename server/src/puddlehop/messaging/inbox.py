@@ -63,7 +63,7 @@ def select_conversations(user_id: UUID) -> Select[*tuple[Any, ...]]:
             build_has_blocked_condition(user_id, User.id).label("is_blocked"),
         )
         .select_from(Conversation)
-        .join(User, User.id == build_other_user_id(user_id))
+        .outerjoin(User, User.id == build_other_user_id(user_id))
         .outerjoin(Provider, Provider.owner_id == User.id)
         .outerjoin(Message, is_last_message)
         .where(build_member_condition(user_id))
@@ -82,8 +82,8 @@ async def load_summaries(
         ConversationSummary(
             **row._asdict(),
             id=row.Conversation.id,
-            member_ids=[row.Conversation.first_user_id, row.Conversation.second_user_id],
-            other_user=build_public_user(row.User, context.public_url),
+            member_ids=row.Conversation.member_ids,
+            other_user=build_public_user(row.User, context.public_url) if row.User else None,
             last_message=last_messages.get(row.Conversation.id),
             last_message_at=row.Conversation.last_message_at,
         )

@@ -8,7 +8,7 @@ from puddlehop.database import Base, PrimaryKey
 
 
 class Conversation(Base):
-    """Two users, with the lower id first, so that a pair has one row."""
+    """Two users, with the lower id first, so that a pair has one row. A deleted user is null."""
 
     __tablename__ = "conversations"
     __table_args__ = (
@@ -17,12 +17,16 @@ class Conversation(Base):
     )
 
     id: Mapped[PrimaryKey]
-    first_user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id", ondelete="CASCADE"))
-    second_user_id: Mapped[UUID] = mapped_column(
-        ForeignKey("users.id", ondelete="CASCADE"), index=True
+    first_user_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id", ondelete="SET NULL"))
+    second_user_id: Mapped[UUID | None] = mapped_column(
+        ForeignKey("users.id", ondelete="SET NULL"), index=True
     )
     last_sequence_number: Mapped[int] = mapped_column(default=0)
     last_message_at: Mapped[datetime | None]
+
+    @property
+    def member_ids(self) -> list[UUID]:
+        return [user_id for user_id in (self.first_user_id, self.second_user_id) if user_id]
 
 
 class Message(Base):
@@ -41,7 +45,7 @@ class Message(Base):
     # 1, 2, 3, ... in commit order within the conversation.
     sequence_number: Mapped[int]
     sender_id: Mapped[UUID] = mapped_column(ForeignKey("users.id", ondelete="CASCADE"))
-    recipient_id: Mapped[UUID] = mapped_column(ForeignKey("users.id", ondelete="CASCADE"))
+    recipient_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id", ondelete="SET NULL"))
     client_message_id: Mapped[UUID]
     text: Mapped[str]
     activity_id: Mapped[UUID | None] = mapped_column(

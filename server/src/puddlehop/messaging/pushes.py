@@ -43,6 +43,7 @@ async def message_push_job(context: JobContext, payload: MessagePushPayload) -> 
         .outerjoin(Provider, Provider.owner_id == User.id)
         .outerjoin(Activity, Activity.id == Message.activity_id)
         .where(Message.id == payload.message_id, ~Message.is_read)
+        .where(Message.recipient_id.is_not(None))
         .where(~build_block_condition(Message.sender_id, Message.recipient_id))
     )
     if row := rows.one_or_none():

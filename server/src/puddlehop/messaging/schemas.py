@@ -41,7 +41,7 @@ class ReadPosition(RequestModel):
 class MessageDetail(ApiModel):
     id: UUID
     conversation_id: UUID
-    sequence_number: int = Field(description="1, 2, 3, ... within the conversation, with no gap")
+    sequence_number: int = Field(description="1, 2, 3, ...; only a deleted account leaves gaps")
     sender_id: UUID
     client_message_id: UUID
     text: str
@@ -60,7 +60,7 @@ class MissedMessages(ApiModel):
 class ConversationSummary(ApiModel):
     id: UUID
     member_ids: list[UUID]
-    other_user: PublicUser
+    other_user: PublicUser | None = Field(description="Null after that account is deleted")
     provider_name: str | None = Field(description="The business that the other user runs")
     shared_plan_title: str | None = Field(description="The newest plan that both users are in")
     last_message: MessageDetail | None

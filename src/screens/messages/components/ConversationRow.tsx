@@ -10,7 +10,7 @@ import { Touchable } from '../../../components/Touchable';
 import { useDrafts } from '../../../contexts/messaging/DraftsContext';
 import { useOutbox } from '../../../contexts/messaging/OutboxContext';
 import { spacing } from '../../../theme';
-import { formatPreview, formatTimeOrDay } from '../messageTexts';
+import { formatPreview, formatTimeOrDay, getOtherUserName } from '../messageTexts';
 
 interface ConversationRowProps {
   conversation: ConversationSummary;
@@ -28,19 +28,20 @@ function usePreview({ id, otherUser, lastMessage, unreadCount }: ConversationSum
   if (unreadCount === 0 && (draft.text.trim() || draft.activity)) {
     return { text: `Draft: ${formatPreview(draft)}`, color: 'primary' } as const;
   }
-  const prefix = lastMessage?.senderId === otherUser.id ? '' : 'You: ';
+  const prefix = lastMessage?.senderId === otherUser?.id ? '' : 'You: ';
   const text = lastMessage ? prefix + formatPreview(lastMessage) : '';
   return { text, color: unreadCount > 0 ? 'text' : 'textSecondary' } as const;
 }
 
 export function ConversationRow({ conversation }: ConversationRowProps) {
   const { id, otherUser, providerName, lastMessageAt, unreadCount } = conversation;
+  const name = getOtherUserName(conversation);
   const navigation = useNavigation();
   const preview = usePreview(conversation);
   const time = lastMessageAt && formatTimeOrDay(lastMessageAt);
   const isUnread = unreadCount > 0;
   const unreadText = isUnread && `${unreadCount} unread`;
-  const phrases = [otherUser.displayName, providerName, unreadText, preview.text, time];
+  const phrases = [name, providerName, unreadText, preview.text, time];
 
   return (
     <Card padding={0}>
@@ -49,11 +50,11 @@ export function ConversationRow({ conversation }: ConversationRowProps) {
         onPress={() => navigation.navigate('Conversation', { conversationId: id })}
         style={styles.row}
       >
-        <Avatar name={otherUser.displayName} photoUrl={otherUser.avatarUrl} size={52} />
+        <Avatar name={name} photoUrl={otherUser?.avatarUrl} size={52} />
         <View style={styles.texts}>
           <View style={styles.line}>
             <Text weight="semibold" numberOfLines={1} style={styles.fill}>
-              {otherUser.displayName}
+              {name}
             </Text>
             <Text variant="caption" color={isUnread ? 'primary' : 'textMuted'}>
               {time}

@@ -8,6 +8,7 @@ import { QueryFallback } from '../../../components/QueryView';
 import { ShowMoreButton } from '../../../components/ShowMoreButton';
 import type { useMessageThread } from '../../../hooks/useMessageThread';
 import { createStyles, spacing, stateImages } from '../../../theme';
+import { getOtherUserName } from '../messageTexts';
 import { MessageRow } from './MessageRow';
 import { MessageSheet } from './MessageSheet';
 import type { ThreadRow } from './threadRows';
@@ -31,7 +32,7 @@ export function MessageList({ conversation, thread }: MessageListProps) {
   const styles = useStyles();
   const { messages, historyQuery, catchUpQuery } = thread;
   const rows = useThreadRows(conversation, messages);
-  const otherUserName = conversation.otherUser.displayName;
+  const otherUserName = getOtherUserName(conversation);
 
   return (
     <View style={styles.thread}>

@@ -7,7 +7,7 @@ import { Text } from '../../../components/Text';
 import { useSocketStatus } from '../../../contexts/SocketContext';
 import { useDebouncedValue } from '../../../hooks/useDebouncedValue';
 import { spacing } from '../../../theme';
-import { describeRelation } from '../messageTexts';
+import { describeRelation, getOtherUserName } from '../messageTexts';
 import { ThreadMenu } from './ThreadMenu';
 
 interface ThreadHeaderProps {
@@ -18,7 +18,8 @@ interface ThreadHeaderProps {
 const STATUS_DELAY_MS = 2000;
 
 export function ThreadHeader({ conversation }: ThreadHeaderProps) {
-  const { displayName, avatarUrl } = conversation.otherUser;
+  const { otherUser, isBlocked } = conversation;
+  const displayName = getOtherUserName(conversation);
   const isConnecting = useSocketStatus() === 'connecting';
   const wasConnecting = useDebouncedValue(isConnecting, STATUS_DELAY_MS);
   const subtitle = isConnecting && wasConnecting ? 'Connecting…' : describeRelation(conversation);
@@ -26,7 +27,7 @@ export function ThreadHeader({ conversation }: ThreadHeaderProps) {
   return (
     <View style={styles.header}>
       <BackButton />
-      <Avatar name={displayName} photoUrl={avatarUrl} />
+      <Avatar name={displayName} photoUrl={otherUser?.avatarUrl} />
       <View style={styles.titles}>
         <Text role="heading" variant="subheading" numberOfLines={1} maxFontSizeMultiplier={1.5}>
           {displayName}
@@ -37,7 +38,7 @@ export function ThreadHeader({ conversation }: ThreadHeaderProps) {
           </Text>
         ) : null}
       </View>
-      <ThreadMenu otherUser={conversation.otherUser} isBlocked={conversation.isBlocked} />
+      {otherUser && <ThreadMenu otherUser={otherUser} isBlocked={isBlocked} />}
     </View>
   );
 }

@@ -30,7 +30,7 @@ function isNewPeriod(sentAt: string, previousSentAt: string | undefined): boolea
   );
 }
 
-function convertMessage(message: MessageDetail, otherUserId: string): RowContent {
+function convertMessage(message: MessageDetail, otherUserId: string | undefined): RowContent {
   const { text, activity, sentAt } = message;
   const isOwn = message.senderId !== otherUserId;
   const isActivityRemoved = message.activityId !== null && !activity;
@@ -47,7 +47,7 @@ function convertPendingMessage(pendingMessage: PendingMessage): RowContent {
 export function buildThreadRows(
   messages: MessageDetail[],
   pendingMessages: PendingMessage[],
-  otherUserId: string,
+  otherUserId: string | undefined,
 ): ThreadRow[] {
   const rows = [
     ...messages.map((message) => convertMessage(message, otherUserId)),

@@ -26,5 +26,10 @@ export function useThreadRows(
     }
   }, [storedMessage, removeMessage]);
 
-  return buildThreadRows(messages, unsentMessages, conversation.otherUser.id);
+  // The cache may still hold the messages of an account that has since been deleted.
+  const memberMessages = messages.filter(({ senderId }) =>
+    conversation.memberIds.includes(senderId),
+  );
+
+  return buildThreadRows(memberMessages, unsentMessages, conversation.otherUser?.id);
 }

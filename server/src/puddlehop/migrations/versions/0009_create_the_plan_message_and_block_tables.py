@@ -26,8 +26,8 @@ def upgrade() -> None:
     op.create_table(
         "conversations",
         sa.Column("id", sa.Uuid(), nullable=False),
-        sa.Column("first_user_id", sa.Uuid(), nullable=False),
-        sa.Column("second_user_id", sa.Uuid(), nullable=False),
+        sa.Column("first_user_id", sa.Uuid(), nullable=True),
+        sa.Column("second_user_id", sa.Uuid(), nullable=True),
         sa.Column("last_sequence_number", sa.Integer(), nullable=False),
         sa.Column("last_message_at", sa.DateTime(timezone=True), nullable=True),
         sa.CheckConstraint(
@@ -37,13 +37,13 @@ def upgrade() -> None:
             ["first_user_id"],
             ["users.id"],
             name=op.f("fk_conversations_first_user_id"),
-            ondelete="CASCADE",
+            ondelete="SET NULL",
         ),
         sa.ForeignKeyConstraint(
             ["second_user_id"],
             ["users.id"],
             name=op.f("fk_conversations_second_user_id"),
-            ondelete="CASCADE",
+            ondelete="SET NULL",
         ),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_conversations")),
         sa.UniqueConstraint(
@@ -115,7 +115,7 @@ def upgrade() -> None:
         sa.Column("conversation_id", sa.Uuid(), nullable=False),
         sa.Column("sequence_number", sa.Integer(), nullable=False),
         sa.Column("sender_id", sa.Uuid(), nullable=False),
-        sa.Column("recipient_id", sa.Uuid(), nullable=False),
+        sa.Column("recipient_id", sa.Uuid(), nullable=True),
         sa.Column("client_message_id", sa.Uuid(), nullable=False),
         sa.Column("text", sa.Text(), nullable=False),
         sa.Column("activity_id", sa.Uuid(), nullable=True),
@@ -138,7 +138,7 @@ def upgrade() -> None:
             ["recipient_id"],
             ["users.id"],
             name=op.f("fk_messages_recipient_id"),
-            ondelete="CASCADE",
+            ondelete="SET NULL",
         ),
         sa.ForeignKeyConstraint(
             ["sender_id"], ["users.id"], name=op.f("fk_messages_sender_id"), ondelete="CASCADE"
