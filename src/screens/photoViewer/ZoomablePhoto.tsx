@@ -1,4 +1,4 @@
-import { Image } from 'expo-image';
+import { Image, type ImageLoadEventData } from 'expo-image';
 import { useState } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
@@ -15,9 +15,15 @@ interface ZoomablePhotoProps extends ZoomOptions {
 
 export function ZoomablePhoto({ url, label, ...zoomOptions }: ZoomablePhotoProps) {
   const { colors } = useTheme();
-  const { gesture, zoomStyle } = useZoomGesture(zoomOptions);
   const [status, setStatus] = useState<'loading' | 'loaded' | 'failed'>('loading');
   const { width, height } = zoomOptions;
+  const [photoSize, setPhotoSize] = useState({ width, height });
+  const { gesture, zoomStyle } = useZoomGesture(zoomOptions, photoSize);
+
+  function handleLoad({ source }: ImageLoadEventData) {
+    setPhotoSize({ width: source.width, height: source.height });
+    setStatus('loaded');
+  }
 
   return (
     <GestureDetector gesture={gesture} touchAction="pan-x">
@@ -31,7 +37,7 @@ export function ZoomablePhoto({ url, label, ...zoomOptions }: ZoomablePhotoProps
             accessibilityLabel={label}
             contentFit="contain"
             allowDownscaling={false}
-            onLoad={() => setStatus('loaded')}
+            onLoad={handleLoad}
             onError={() => setStatus('failed')}
             style={StyleSheet.absoluteFill}
           />

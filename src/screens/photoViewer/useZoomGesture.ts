@@ -3,6 +3,8 @@ import { Gesture } from 'react-native-gesture-handler';
 import { clamp, useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
+import { clampOffset, computeFittedSize, type Size } from './zoomBounds';
+
 export interface ZoomOptions {
   width: number;
   height: number;
@@ -13,14 +15,10 @@ export interface ZoomOptions {
 const DEFAULT_ZOOM_SCALE = 2.5;
 const MAX_SCALE = 5;
 
-function clampOffset(offset: number, length: number, scale: number): number {
-  'worklet';
-  const maxOffset = (length * (scale - 1)) / 2;
-  return clamp(offset, -maxOffset, maxOffset);
-}
-
 /** Pinch or double-tap to zoom, and drag while zoomed. */
-export function useZoomGesture({ width, height, isZoomed, onZoomChange }: ZoomOptions) {
+export function useZoomGesture(options: ZoomOptions, photoSize: Size) {
+  const { width, height, isZoomed, onZoomChange } = options;
+  const fittedSize = computeFittedSize(photoSize, { width, height });
   const scale = useSharedValue(1);
   const offsetX = useSharedValue(0);
   const offsetY = useSharedValue(0);
@@ -41,8 +39,8 @@ export function useZoomGesture({ width, height, isZoomed, onZoomChange }: ZoomOp
   const pan = Gesture.Pan()
     .enabled(isZoomed)
     .onChange(({ changeX, changeY }) => {
-      offsetX.set(clampOffset(offsetX.get() + changeX, width, scale.get()));
-      offsetY.set(clampOffset(offsetY.get() + changeY, height, scale.get()));
+      offsetX.set(clampOffset(offsetX.get() + changeX, fittedSize.width * scale.get(), width));
+      offsetY.set(clampOffset(offsetY.get() + changeY, fittedSize.height * scale.get(), height));
     });
   const doubleTap = Gesture.Tap()
     .numberOfTaps(2)
@@ -51,8 +49,8 @@ export function useZoomGesture({ width, height, isZoomed, onZoomChange }: ZoomOp
 
   const zoomStyle = useAnimatedStyle(() => ({
     transform: [
-      { translateX: clampOffset(offsetX.get(), width, scale.get()) },
-      { translateY: clampOffset(offsetY.get(), height, scale.get()) },
+      { translateX: clampOffset(offsetX.get(), fittedSize.width * scale.get(), width) },
+      { translateY: clampOffset(offsetY.get(), fittedSize.height * scale.get(), height) },
       { scale: scale.get() },
     ],
   }));
