@@ -12,7 +12,7 @@ interface MessageSheetProps {
   onClose: () => void;
 }
 
-/** Opens on a long press, with the message's time and its text to select and copy. */
+/** The message's time, its text to select and copy, and Report. */
 export function MessageSheet({ row, onClose }: MessageSheetProps) {
   const [isReporting, setIsReporting] = useState(false);
 
@@ -21,10 +21,16 @@ export function MessageSheet({ row, onClose }: MessageSheetProps) {
   }
   return (
     <Sheet visible title={formatDayAndTime(row.sentAt)} onClose={onClose}>
-      <Text selectable>{row.text}</Text>
-      <Text variant="caption" color="textMuted">
-        Touch and hold the text to copy it.
-      </Text>
+      {row.text ? (
+        <>
+          <Text selectable>{row.text}</Text>
+          <Text variant="caption" color="textMuted">
+            Touch and hold the text to copy it.
+          </Text>
+        </>
+      ) : (
+        <Text>{row.activity?.title ?? 'An activity that is no longer listed'}</Text>
+      )}
       {!row.isOwn && (
         <Button
           variant="secondary"
