@@ -51,7 +51,7 @@ export function buildSuspensionConfirmation({
     targetId: id,
     title: `Suspend ${displayName}?`,
     message:
-      'They can’t use their account until you restore it. What they posted stays up unless you remove it too.',
+      'They can’t use their account until you restore it. If they run a business, its activities are taken down and families’ upcoming bookings are canceled and refunded. Their reviews and ideas stay up unless you remove them too.',
     confirmLabel: 'Suspend',
     successMessage: `${displayName} is suspended`,
     destructive: true,

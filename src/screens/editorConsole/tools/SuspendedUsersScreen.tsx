@@ -17,7 +17,7 @@ function buildRestorationConfirmation({ id, displayName }: SuspendedUser): Confi
     targetId: id,
     title: `Restore ${displayName}?`,
     message:
-      'They can use their account again right away. Anything that was removed stays removed.',
+      'They can use their account again right away, and any activities that the suspension took down are listed again. Anything that was removed stays removed.',
     confirmLabel: 'Restore',
     successMessage: `${displayName} is restored`,
   };
