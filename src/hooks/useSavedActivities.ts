@@ -1,4 +1,10 @@
-import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import {
+  noop,
+  useInfiniteQuery,
+  useMutation,
+  useQuery,
+  useQueryClient,
+} from '@tanstack/react-query';
 
 import { listSavedActivities, saveActivity, type SavedActivityIds, unsaveActivity } from '../api';
 import {
@@ -10,7 +16,7 @@ import { useShowToast } from '../components/Toast';
 import { useAuth } from '../contexts/AuthContext';
 import { useOptionalSearchLocation } from '../contexts/SearchLocationContext';
 import { getErrorMessage } from '../utils/errorMessages';
-import { usePagedQuery } from './usePagedQuery';
+import { buildPagedQueryOptions } from './usePagedQuery';
 
 interface SavedChange {
   activityId: string;
@@ -19,15 +25,20 @@ interface SavedChange {
 
 const MUTATION_ID = 'setActivitySaved';
 
-export function useSavedActivities() {
+function useSavedActivitiesOptions() {
   const { location } = useOptionalSearchLocation();
   const query = { lat: location?.lat, lng: location?.lng };
 
-  return usePagedQuery({
-    queryKey: listSavedActivitiesInfiniteQueryKey({ query }),
+  return buildPagedQueryOptions({
+    // The key omits the position, so that the offline copy is found after the phone has moved.
+    queryKey: listSavedActivitiesInfiniteQueryKey(),
     fetchPage: (cursor, signal) =>
       listSavedActivities({ query: { ...query, cursor }, signal, throwOnError: true }),
   });
+}
+
+export function useSavedActivities() {
+  return useInfiniteQuery(useSavedActivitiesOptions());
 }
 
 /** The caller renders again only when the result of `select` changes. */
@@ -54,6 +65,7 @@ export function useSetActivitySaved(): (change: SavedChange) => void {
   const queryClient = useQueryClient();
   const showToast = useShowToast();
   const idsQueryKey = listSavedActivityIdsQueryKey();
+  const listOptions = useSavedActivitiesOptions();
 
   function applyChange({ activityId, isSaved }: SavedChange) {
     queryClient.setQueryData<SavedActivityIds>(idsQueryKey, (current) => {
@@ -83,9 +95,13 @@ export function useSetActivitySaved(): (change: SavedChange) => void {
     },
     onSettled: () => {
       // A refetch before the last change is sent would undo that change on screen.
-      if (queryClient.isMutating({ mutationKey: [MUTATION_ID] }) === 1) {
+      const isLastChange = queryClient.isMutating({ mutationKey: [MUTATION_ID] }) === 1;
+      if (isLastChange && queryClient.getQueryData(idsQueryKey)) {
         void queryClient.invalidateQueries({ queryKey: idsQueryKey });
-        void queryClient.invalidateQueries({ queryKey: listSavedActivitiesInfiniteQueryKey() });
+        void queryClient.invalidateQueries({ queryKey: listOptions.queryKey });
+        // Also while the list is not on screen, so that its offline copy has the change.
+        // The list shows a failure from its own query state.
+        queryClient.infiniteQuery(listOptions).catch(noop);
       }
     },
   }).mutate;
