@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useIsNarrowForText } from '../hooks/useIsNarrowForText';
 import { spacing } from '../theme';
 import { Button } from './Button';
 import type { IconName } from './Icon';
@@ -14,9 +15,15 @@ interface SectionHeaderProps {
 }
 
 export function SectionHeader({ title, large, action, trailing }: SectionHeaderProps) {
+  const isStacked = useIsNarrowForText();
+
   return (
-    <View style={styles.row}>
-      <Text role="heading" variant={large ? 'heading' : 'subheading'} style={styles.title}>
+    <View style={isStacked ? styles.column : styles.row}>
+      <Text
+        role="heading"
+        variant={large ? 'heading' : 'subheading'}
+        style={!isStacked && styles.title}
+      >
         {title}
       </Text>
       {trailing}
@@ -27,6 +34,7 @@ export function SectionHeader({ title, large, action, trailing }: SectionHeaderP
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  column: { alignItems: 'flex-start', gap: spacing.sm },
   title: { flex: 1 },
   // The 44-point touch area must not make the row taller than its title.
   action: { marginVertical: -10 },

@@ -1,5 +1,6 @@
 import { type StyleProp, View, type ViewStyle } from 'react-native';
 
+import { useIsNarrowForText } from '../hooks/useIsNarrowForText';
 import { createStyles, radii, sizes, spacing } from '../theme';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -13,6 +14,8 @@ interface SegmentedControlProps<Value extends string> {
   style?: StyleProp<ViewStyle>;
 }
 
+const MAX_NARROW_COLUMN_COUNT = 2;
+
 export function SegmentedControl<Value extends string>({
   label,
   options,
@@ -21,9 +24,14 @@ export function SegmentedControl<Value extends string>({
   style,
 }: SegmentedControlProps<Value>) {
   const styles = useStyles();
+  const isStacked = useIsNarrowForText() && options.length > MAX_NARROW_COLUMN_COUNT;
 
   return (
-    <View role="radiogroup" aria-label={label} style={[styles.track, style]}>
+    <View
+      role="radiogroup"
+      aria-label={label}
+      style={[styles.track, isStacked && styles.stackedTrack, style]}
+    >
       {options.map((option) => {
         const isSelected = option.value === value;
         return (
@@ -34,7 +42,11 @@ export function SegmentedControl<Value extends string>({
             aria-checked={isSelected}
             hitSlop={{ top: spacing.xs, bottom: spacing.xs }}
             onPress={() => onChange(option.value)}
-            style={[styles.segment, isSelected && styles.selected]}
+            style={[
+              styles.segment,
+              isStacked && styles.stackedSegment,
+              isSelected && styles.selected,
+            ]}
           >
             <Text
               variant="label"
@@ -68,5 +80,7 @@ const useStyles = createStyles(({ colors, shadow }) => ({
     paddingHorizontal: spacing.xs,
     borderRadius: radii.pill,
   },
+  stackedTrack: { flexWrap: 'wrap', borderRadius: radii.card },
+  stackedSegment: { flexBasis: '100%', minHeight: sizes.touchTarget },
   selected: { backgroundColor: colors.raised, boxShadow: shadow },
 }));

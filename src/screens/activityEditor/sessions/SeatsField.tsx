@@ -3,6 +3,7 @@ import { TextInput, View } from 'react-native';
 import { Field } from '../../../components/Field';
 import { IconButton } from '../../../components/IconButton';
 import { Text } from '../../../components/Text';
+import { useIsNarrowForText } from '../../../hooks/useIsNarrowForText';
 import { createStyles, fontFamilies, sizes, spacing, typography } from '../../../theme';
 import { MAX_CAPACITY } from '../form/sessionRules';
 
@@ -19,12 +20,13 @@ const LABEL = 'Seats per session';
 /** A stepper whose number can also be typed, since a hall has hundreds of seats. */
 export function SeatsField({ subtitle, value, error, autoFocus, onChange }: SeatsFieldProps) {
   const styles = useStyles();
+  const isStacked = useIsNarrowForText();
   const seatCount = Number.parseInt(value, 10) || 0;
 
   return (
     <Field error={error}>
       <View style={styles.row}>
-        <View style={styles.titles}>
+        <View style={[styles.titles, isStacked && styles.stackedTitles]}>
           <Text weight="medium">{LABEL}</Text>
           <Text variant="caption" color="textMuted">
             {subtitle}
@@ -62,8 +64,9 @@ export function SeatsField({ subtitle, value, error, autoFocus, onChange }: Seat
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  row: { flexDirection: 'row', alignItems: 'center' },
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
   titles: { flex: 1, paddingRight: spacing.sm },
+  stackedTitles: { flexBasis: '100%', paddingBottom: spacing.sm },
   input: {
     width: sizes.control,
     minHeight: sizes.touchTarget,
