@@ -65,6 +65,18 @@ async def test_needs_seats_for_the_quantity(client, full_session, create_class):
     assert await list_titles(client, f"/sessions/{full_session.id}", qty=3) == ["Three seats"]
 
 
+@pytest.mark.parametrize(("ticket_unit", "qty"), [("child", 2), ("person", 3), ("family", 1)])
+async def test_price_is_for_the_party_that_the_tickets_admit(
+    family, mia, leo, create_class, ticket_unit, qty
+):
+    session = await create_class("Full", SATURDAY_MORNING, booked=10, ticket_unit=ticket_unit)
+    await create_class("Clay", SATURDAY_MORNING, price_cents=1000, ticket_unit="child")
+
+    response = await family.get(f"/sessions/{session.id}/alternatives", params={"qty": qty})
+
+    assert [match["totalCents"] for match in response.json()["items"]] == [2000]
+
+
 async def test_suits_the_chosen_children(family, mia, leo, full_session, create_class):
     await create_class("Babies", SATURDAY_MORNING, age_max_months=18)
     await create_class("Preschool", SATURDAY_MORNING, age_min_months=36)

@@ -9,6 +9,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from puddlehop.accounts.models import Child
 from puddlehop.activities.ages import MonthRange
 from puddlehop.activities.cards import CardContext
+from puddlehop.activities.enums import TicketUnit
 from puddlehop.activities.fit import (
     Family,
     build_child_fit,
@@ -58,11 +59,13 @@ async def find_alternatives(
     if activity.lat is None or activity.lng is None:
         return []
     day = starts_at.astimezone(activity.venue_zone).date()
-    children = get_chosen_children(context.family, parameters.child_id)
+    chosen_children = get_chosen_children(context.family, parameters.child_id)
+    children = chosen_children or list_fitting_children(activity, context.family, day)
+    child_count = len(chosen_children) or infer_child_count(activity, parameters.qty, children)
     window = TimeWindow(
         earliest_start=max(starts_at - MAX_START_DIFFERENCE, context.now),
         latest_start=starts_at + MAX_START_DIFFERENCE,
-        party=Party(len(children) or parameters.qty, adult_count=1),
+        party=Party(child_count, adult_count=1),
     )
     criteria = SearchCriteria(
         filters=SearchFilters(
@@ -72,7 +75,7 @@ async def find_alternatives(
         ),
         now=context.now,
         date_range=DateRange(day, day),
-        child_ages=list_required_ages(activity, children, context.family, day),
+        child_ages=list_required_ages(activity, children, day),
         window=window,
     )
     # One extra, because the activity itself may be among the matches.
@@ -84,16 +87,30 @@ async def find_alternatives(
     return await load_party_matches(database, cards, window.party)
 
 
-def list_required_ages(
-    activity: Activity, chosen_children: Sequence[Child], family: Family | None, day: date
-) -> list[MonthRange]:
-    """Return the ages of the chosen children, else of those it suits, else the activity's range."""
-    if is_pregnancy_only(activity.participants):
-        return []
+def list_fitting_children(activity: Activity, family: Family | None, day: date) -> list[Child]:
     ages = get_activity_ages(activity)
-    children = chosen_children or [
+    return [
         child
         for child in (family.children if family else [])
         if build_child_fit(child, ages, day).status is FitStatus.FITS
     ]
-    return [compute_age_months(child, day) for child in children] or [ages]
+
+
+def infer_child_count(activity: Activity, qty: int, fitting_children: Sequence[Child]) -> int:
+    """Return how many children `qty` tickets for `activity` admit, with one adult."""
+    match activity.ticket_unit:
+        case TicketUnit.CHILD:
+            return qty
+        case TicketUnit.PERSON:
+            return qty - 1
+        case TicketUnit.FAMILY:
+            return len(fitting_children) or 1
+
+
+def list_required_ages(
+    activity: Activity, children: Sequence[Child], day: date
+) -> list[MonthRange]:
+    """Return the ages of `children`, or the activity's range if there are none."""
+    if is_pregnancy_only(activity.participants):
+        return []
+    return [compute_age_months(child, day) for child in children] or [get_activity_ages(activity)]

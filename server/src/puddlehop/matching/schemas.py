@@ -60,7 +60,7 @@ class TodayParameters(RequestModel):
 class AlternativeParameters(RequestModel):
     child_id: ChildIds = Field(default=[])
     qty: int = Field(
-        default=1, ge=1, le=MAX_CHILD_COUNT, description="The child count, without childId"
+        default=1, ge=1, le=MAX_CHILD_COUNT, description="Tickets; ignored with childId"
     )
 
 
