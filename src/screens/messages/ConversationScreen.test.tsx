@@ -5,6 +5,7 @@ import { FakeSocketServer } from '../../../dev/fakes/FakeSocketServer';
 import type { MessageDetail } from '../../api';
 import { SEND_TIMEOUT_MS } from '../../contexts/messaging/OutboxContext';
 import { buildUser } from '../../testing/accountBuilders';
+import { buildActivityCard } from '../../testing/builders';
 import { buildConversation, buildMessage } from '../../testing/messageBuilders';
 import { getQueryParameters, getRequests, matchPath, mockApi } from '../../testing/mockApi';
 import { renderScreen } from '../../testing/renderScreen';
@@ -155,6 +156,24 @@ test('a message that timed out but was stored shows once, as sent', async () => 
 
   expect(await screen.findByText(/^Sent /)).toBeOnTheScreen();
   expect(getTexts()).toEqual(['Text 1', 'Hi']);
+});
+
+test('a received message with only an activity card can be reported', async () => {
+  const { server } = await openThread();
+  const activity = buildActivityCard();
+  await deliverMessage(server, buildMessage(2, { text: '', activity, activityId: activity.id }));
+
+  for (const name of ['Message options', 'Report this message']) {
+    await fireEventAsync.press(screen.getByRole('button', { name }));
+  }
+  await fireEventAsync.press(screen.getByText('Spam or scam'));
+  await fireEventAsync.press(screen.getByRole('button', { name: 'Send report' }));
+
+  await waitFor(() =>
+    expect(getRequests('/reports').map(({ data }) => JSON.parse(data))).toEqual([
+      { targetType: 'message', targetId: 'message-2', reason: 'Spam or scam' },
+    ]),
+  );
 });
 
 test('text over the limit is kept and cannot be sent', async () => {

@@ -1,6 +1,7 @@
 import { Pressable, View } from 'react-native';
 
 import { ActivityCard } from '../../../components/activity/ActivityCard';
+import { IconButton } from '../../../components/IconButton';
 import { Notice } from '../../../components/Notice';
 import { Text } from '../../../components/Text';
 import { createStyles, sizes, spacing } from '../../../theme';
@@ -54,6 +55,15 @@ export function MessageRow({ row, senderName, isNewest, onOpenOptions }: Message
         <View style={styles.attachment}>
           <Notice tone="neutral" message="This activity is no longer listed." />
         </View>
+      )}
+      {!isOwn && !text && (
+        <IconButton
+          icon="dots-horizontal"
+          label="Message options"
+          variant="plain"
+          size={32}
+          onPress={onOpenOptions}
+        />
       )}
       {isOwn && <DeliveryStatus row={row} isNewest={isNewest} />}
     </View>
