@@ -48,6 +48,16 @@ async def test_creating_the_operators_provider_is_recorded_once(editor):
     assert await list_actions(editor) == ["create provider"]
 
 
+async def test_cancelling_the_operators_session_is_recorded(editor, factory):
+    operator = await factory.create_provider(is_operator=True)
+    activity = await factory.create_activity(provider_id=operator.id)
+    session = await factory.create_session(activity.id)
+
+    await editor.post(f"/sessions/{session.id}/cancel", json={"reason": "Closed for repairs"})
+
+    assert await list_actions(editor) == ["update activity"]
+
+
 async def test_providers_own_changes_are_not_recorded(editor, provider):
     await provider.post("/activities", json={"title": "Clay Club"})
 

@@ -7,6 +7,8 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from puddlehop.accounts.models import User
 from puddlehop.activities.models import ActivitySession
+from puddlehop.audit.models import AuditAction
+from puddlehop.audit.places import record_activity_change
 from puddlehop.bookings.enums import CancellationReason
 from puddlehop.bookings.models import Booking
 from puddlehop.bookings.transitions import cancel_bookings
@@ -22,7 +24,7 @@ async def cancel_session(
     if session is None:
         raise SessionNotFoundError(session_id)
     # Waits for the bookings in progress, and keeps new ones out until the commit.
-    await lock_managed_activity(session.activity_id, user, database)
+    activity = await lock_managed_activity(session.activity_id, user, database)
     await database.refresh(session)
     if session.cancelled_at is not None:
         return
@@ -32,3 +34,4 @@ async def cancel_session(
         database, Booking.session_id == session_id, CancellationReason.PROVIDER, now, reason
     )
     session.cancelled_at = now
+    record_activity_change(database, user, activity, AuditAction.UPDATE, now)
