@@ -25,13 +25,12 @@ interface PartyMatchCardProps {
 
 /** An activity with the price for a whole party, and a button that books the matched session. */
 export function PartyMatchCard({ match, childIds, onNavigate }: PartyMatchCardProps) {
-  const { activity, ticketCount, ticketCovers, totalCents, isBookable } = match;
+  const { activity, ticketCount, isBookable } = match;
   const openActivity = useOpenActivity();
   const requireSignIn = useRequireSignIn();
   const isOnline = useIsOnline();
   const { availability, distance, ages, setting } = describeActivity(activity);
   const { sessionId } = activity.availability;
-  const total = formatPrice(totalCents, activity.currency);
 
   function openDetail() {
     onNavigate?.();
@@ -63,14 +62,7 @@ export function PartyMatchCard({ match, childIds, onNavigate }: PartyMatchCardPr
         />
         <Divider />
         <View style={styles.footer}>
-          <View accessible style={styles.price}>
-            <Text weight="semibold">{totalCents > 0 ? `${total} total` : total}</Text>
-            <Text variant="caption" color="textSecondary">
-              {totalCents === 0 && !sessionId
-                ? 'Just drop in'
-                : joinDetails(formatCount(ticketCount, 'ticket'), ticketCovers)}
-            </Text>
-          </View>
+          <PartyPrice match={match} />
           {sessionId && isBookable ? (
             <Button
               compact
@@ -93,6 +85,22 @@ export function PartyMatchCard({ match, childIds, onNavigate }: PartyMatchCardPr
         </View>
       </View>
     </Card>
+  );
+}
+
+function PartyPrice({ match }: { match: PartyMatch }) {
+  const { activity, ticketCount, ticketCovers, totalCents } = match;
+  const total = formatPrice(totalCents, activity.currency);
+  const isFreeDropIn = totalCents === 0 && !activity.availability.sessionId;
+
+  return (
+    <View accessible style={styles.price}>
+      <Text weight="semibold">{totalCents > 0 ? `${total} total` : total}</Text>
+      <Text variant="caption" color="textSecondary">
+        {isFreeDropIn ? 'Just drop in' : formatCount(ticketCount, 'ticket')}
+        {ticketCovers ? `${ticketCount > 1 ? ', each' : ''} for:\n${ticketCovers}` : null}
+      </Text>
+    </View>
   );
 }
 

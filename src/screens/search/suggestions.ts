@@ -12,7 +12,7 @@ const droppableFilters: Record<FilterName, { label: string; fields: (keyof Searc
   category: { label: 'Try any category', fields: ['category'] },
   participants: { label: 'Try any group', fields: ['participants'] },
   ages: { label: 'Try any age', fields: ['childId', 'age', 'ageMonths'] },
-  text: { label: 'Clear the words', fields: [] },
+  text: { label: 'Skip the keywords', fields: [] },
 };
 
 /** "Widen to 10 miles: 14 activities", "Try any day: 3 activities". */
