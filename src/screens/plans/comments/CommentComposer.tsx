@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { FormError } from '../../../components/form/FormError';
 import { MessageInput } from '../../../components/MessageInput';
 import { Text } from '../../../components/Text';
+import { useShowToast } from '../../../components/Toast';
 import { useDiscardGuard } from '../../../hooks/useDiscardGuard';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { useAddPlanComment } from '../../../hooks/usePlanComments';
@@ -16,13 +17,18 @@ export function CommentComposer({ planId }: CommentComposerProps) {
   const [text, setText] = useState('');
   const isOnline = useIsOnline();
   const addComment = useAddPlanComment(planId);
+  const showToast = useShowToast();
   const hasText = text.trim() !== '';
   const discardDialog = useDiscardGuard(hasText && !addComment.isPending);
 
   function sendComment() {
     addComment.mutate(text.trim(), {
-      // Keeps whatever was typed during the request.
-      onSuccess: () => setText((currentText) => currentText.replace(text, '').trimStart()),
+      onSuccess: () => {
+        // Keeps whatever was typed during the request.
+        setText((currentText) => currentText.replace(text, '').trimStart());
+        // The new comment is often off screen, below the proposals or behind the keyboard.
+        showToast('Comment posted');
+      },
     });
   }
 

@@ -101,6 +101,16 @@ test('offline, voting and sending are disabled and the typed comment stays', asy
   expect(screen.getByDisplayValue('I can drive')).toBeOnTheScreen();
 });
 
+test('a posted comment is confirmed', async () => {
+  await renderPlan();
+  mockApi.onPost(matchPath(`${PLAN_PATH}/comments`)).reply(201, {});
+  fireEvent.changeText(screen.getByLabelText('Add a comment'), 'I can drive');
+
+  await pressButton('Send');
+
+  expect(await screen.findByText('Comment posted')).toBeOnTheScreen();
+});
+
 test('a failed comment keeps its text', async () => {
   await renderPlan();
   mockApi.onPost(matchPath(`${PLAN_PATH}/comments`)).reply(429, {
