@@ -58,7 +58,7 @@ test('plan', async ({ capture, page, signIn }) => {
   await openPlayDate(page);
   await capture('plan');
   await pressButtons(page, /^Top pick/);
-  await getButton(page, 'Book').waitFor();
+  await getButton(page, 'Book more seats').waitFor();
   await capture('proposal');
   await pressButtons(page, 'Close', 'Plan options');
   await capture('menu');
@@ -77,6 +77,8 @@ test('comments', async ({ capture, page, signIn }) => {
   await pressButtons(page, 'See all 5 comments');
   await page.getByText('Shall we do the morning').waitFor();
   await capture('comments');
+  await pressButtons(page, 'Options for Grandma Ruth’s comment');
+  await capture('comment-menu');
 });
 
 test('inviting', async ({ capture, page, signIn }) => {

@@ -28,7 +28,7 @@ export function PlanGate({ title, query, skeleton = <ListSkeleton />, children }
         <EmptyState
           image={stateImages.noResults}
           title="This plan is no longer available"
-          message="It has been deleted, or you’re no longer a member. Any bookings you made still stand."
+          message="It has been deleted, or you’re no longer a member. Your bookings still stand."
         >
           <Button label="Close" onPress={() => navigation.dispatch(StackActions.popToTop())} />
         </EmptyState>

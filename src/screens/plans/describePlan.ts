@@ -26,7 +26,7 @@ export function getProposalTitle({ activity }: PlanItemDetail): string {
   return activity?.title ?? 'No longer listed';
 }
 
-/** "10:30 AM · $12". The day is included unless it is `planDate`. */
+/** "10:30 AM · $12". A day other than `planDate` is included, and moves the price to a second line. */
 export function describeProposal(item: PlanItemDetail, planDate: string | null): string {
   const { activity, session, isSessionCancelled } = item;
   const price = activity && formatPrice(activity.priceCents, activity.currency);
@@ -36,9 +36,10 @@ export function describeProposal(item: PlanItemDetail, planDate: string | null):
   if (!session) {
     return joinDetails(price);
   }
-  const isOnPlanDate = getVenueDate(session.startsAt) === planDate;
-  const formatStart = isOnPlanDate ? formatVenueTime : formatVenueDateTime;
-  return joinDetails(formatStart(session.startsAt), price);
+  if (getVenueDate(session.startsAt) === planDate) {
+    return joinDetails(formatVenueTime(session.startsAt), price);
+  }
+  return [formatVenueDateTime(session.startsAt), price].filter(Boolean).join('\n');
 }
 
 /** The members with `memberIds`, in that order. */

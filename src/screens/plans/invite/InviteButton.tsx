@@ -31,7 +31,7 @@ export function InviteButton({ plan, ...buttonProps }: InviteButtonProps) {
         {...buttonProps}
       />
       <Sheet visible={isOpen} title="Invite people" onClose={() => setIsOpen(false)}>
-        <Text color="textSecondary">Anyone with the link or the code can join this plan.</Text>
+        <Text color="textSecondary">Anyone with the link or code can join.</Text>
         <InviteCodeCard planId={plan.id} inviteCode={inviteCode} />
         <Button
           label="Share invite link"

@@ -15,7 +15,7 @@ import { useOpenNewPlan } from '../useOpenNewPlan';
 const invalidInviteState = (
   <RemovedState
     title="This invite no longer works"
-    message="The code was reset or the plan was deleted. Ask the organizer for a new invite."
+    message="It was reset, or the plan was deleted. Ask the organizer for a new one."
   />
 );
 

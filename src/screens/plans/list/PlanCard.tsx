@@ -61,10 +61,19 @@ export function PlanCard({ plan }: PlanCardProps) {
 }
 
 export function PlanCardsSkeleton() {
+  const styles = useStyles();
+
   return (
     <SkeletonGroup>
       {Array.from({ length: 3 }, (_, cardIndex) => (
-        <Skeleton key={cardIndex} height={COVER_SIZE + 2 * spacing.md} radius={radii.card} />
+        <Card key={cardIndex} padding={spacing.md} style={styles.card}>
+          <Skeleton width={COVER_SIZE} height={COVER_SIZE} radius={radii.photo} />
+          <View style={styles.skeletonLines}>
+            <Skeleton width="45%" height={12} />
+            <Skeleton width="80%" />
+            <Skeleton width="60%" height={12} />
+          </View>
+        </Card>
       ))}
     </SkeletonGroup>
   );
@@ -79,5 +88,6 @@ const useStyles = createStyles(({ colors }) => ({
     backgroundColor: colors.primaryTint,
   },
   texts: { flex: 1, gap: spacing.xs },
+  skeletonLines: { flex: 1, gap: spacing.md },
   members: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
 }));

@@ -24,7 +24,7 @@ export function PlansScreen() {
       <GuestState
         image={stateImages.noPlans}
         title="Plan days out together"
-        message="Sign in to gather ideas with friends and family, vote on them and see who has booked."
+        message="Sign in to gather ideas with friends and family, and let everyone vote."
       />
     </Screen>
   );

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import type { PlanDetail, PlanMemberProfile } from '../../../api';
 import { Avatar } from '../../../components/Avatar';
@@ -29,7 +30,7 @@ export function MemberRow({ plan, member }: MemberRowProps) {
       leading={<Avatar name={member.displayName} photoUrl={member.avatarUrl} size={40} />}
       trailing={
         !isUser && (
-          <>
+          <View style={styles.actions}>
             <IconButton
               icon="message-outline"
               label={`Message ${member.displayName}`}
@@ -38,7 +39,7 @@ export function MemberRow({ plan, member }: MemberRowProps) {
               onPress={() => openConversation(member.id)}
             />
             <MemberMenu plan={plan} member={member} />
-          </>
+          </View>
         )
       }
     />
@@ -92,3 +93,7 @@ function MemberMenu({ plan, member }: MemberRowProps) {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  actions: { flexDirection: 'row', alignItems: 'center' },
+});

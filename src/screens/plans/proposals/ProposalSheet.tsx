@@ -70,12 +70,13 @@ export function ProposalSheet({ plan, item, onRemove, onClose }: ProposalSheetPr
 }
 
 function ActivityActions({ item, onNavigate }: { item: PlanItemDetail; onNavigate: () => void }) {
-  const { activityId, session, isSessionCancelled } = item;
+  const { activityId, session, isSessionCancelled, hasBooked } = item;
   const navigation = useNavigation();
   const openActivity = useOpenActivity();
   const activity = useActivity(activityId).data;
   const isSessionOver = isSessionCancelled || (session !== null && isPast(session.startsAt));
   const hasSessions = ['session', 'fullyBooked'].includes(activity?.availability.kind ?? '');
+  const bookLabel = hasBooked ? 'Book more seats' : 'Book';
 
   function openBooking() {
     onNavigate();
@@ -96,7 +97,7 @@ function ActivityActions({ item, onNavigate }: { item: PlanItemDetail; onNavigat
     <>
       {activity?.isBookable && hasSessions && (
         <SubmitButton
-          label={isSessionOver ? 'Book another time' : 'Book'}
+          label={isSessionOver ? 'Book another time' : bookLabel}
           offlineMessage="You’re offline. Connect to book."
           onPress={openBooking}
         />

@@ -3,6 +3,7 @@ import { useState } from 'react';
 
 import type { PlanDetail } from '../../../api';
 import { ActivityChooser } from '../../../components/activityChooser/ActivityChooser';
+import { Button } from '../../../components/Button';
 import { EmptyState } from '../../../components/EmptyState';
 import { stateImages } from '../../../theme';
 import { Section } from '../../activity/components/Section';
@@ -15,22 +16,23 @@ interface ProposalsSectionProps {
 export function ProposalsSection({ plan }: ProposalsSectionProps) {
   const navigation = useNavigation();
   const [isChoosing, setIsChoosing] = useState(false);
+  const isEmpty = plan.items.length === 0;
+  const addAction = { label: 'Add an idea', onPress: () => setIsChoosing(true) };
 
   return (
-    <Section
-      title="Vote on ideas"
-      action={{ label: 'Add an idea', onPress: () => setIsChoosing(true) }}
-    >
+    <Section title="Vote on ideas" action={isEmpty ? undefined : addAction}>
       {plan.items.map((item) => (
         <ProposalCard key={item.id} plan={plan} item={item} />
       ))}
-      {plan.items.length === 0 && (
+      {isEmpty && (
         <EmptyState
           compact
           image={stateImages.noPlans}
           title="No ideas yet"
-          message="Add an activity or two, and everyone can vote."
-        />
+          message="Add a few, then vote."
+        >
+          <Button {...addAction} />
+        </EmptyState>
       )}
       <ActivityChooser
         visible={isChoosing}

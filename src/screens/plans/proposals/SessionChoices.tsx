@@ -45,7 +45,7 @@ export function SessionChoices({ activityId, value, hasError, onChange }: Sessio
         label="Time"
         icon="clock-outline"
         placeholder="Any time"
-        hint="Optional. Suggest a session, so that everyone books the same one."
+        hint="Optional. Helps everyone book the same session."
         text={value === null ? undefined : selectedText}
         error={hasError ? 'That session is no longer available. Choose another.' : undefined}
         onPress={() => setIsOpen(true)}
