@@ -73,8 +73,8 @@ export function ActivityDetailScreen({ route }: RootScreenProps<'ActivityDetail'
           <TicketCovers text={activity.ticketCovers} />
           <AmenitiesSection amenities={activity.amenities} summary={reviewSummary} />
           <ScheduleSection activity={activity} sessionsQuery={sessionsQuery} />
-          <ReviewsSection activityId={activityId} activityTitle={activity.title} />
           <AddToPlanButton activityId={activityId} />
+          <ReviewsSection activityId={activityId} activityTitle={activity.title} />
           <LocationSection activity={activity} />
           <ReportActivityButton activityId={activityId} />
         </>
