@@ -4,7 +4,7 @@ import { randomUUID } from 'expo-crypto';
 import {
   cancelSession,
   checkInBooking,
-  type NewSessionMessage,
+  type NewMessage,
   type Roster,
   sendSessionMessage,
   undoCheckIn,
@@ -81,7 +81,7 @@ export function useCancelSession(sessionId: string) {
 /** Returns a function that messages each family on the roster. */
 export function useSendSessionMessage(sessionId: string) {
   const { mutateAsync, isError, variables } = useMutation({
-    mutationFn: (body: NewSessionMessage) =>
+    mutationFn: (body: NewMessage) =>
       sendSessionMessage({ path: { session_id: sessionId }, body, throwOnError: true }),
   });
 

@@ -13,7 +13,6 @@ from puddlehop.messaging.schemas import (
     MissedMessages,
     NewConversation,
     NewMessage,
-    NewSessionMessage,
     ReadPosition,
     SequenceNumber,
     UnreadTotal,
@@ -103,7 +102,7 @@ async def send_message(
 @router.post("/sessions/{session_id}/messages", status_code=HTTPStatus.NO_CONTENT)
 async def send_session_message(
     session_id: UUID,
-    body: NewSessionMessage,
+    body: NewMessage,
     user: CurrentUser,
     database: Database,
     now: CurrentTime,

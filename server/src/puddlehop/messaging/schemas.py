@@ -30,10 +30,6 @@ class NewMessage(RequestModel):
         return self
 
 
-class NewSessionMessage(NewMessage):
-    booking_id: UUID | None = Field(None, description="Limits the message to this booking's family")
-
-
 class ReadPosition(RequestModel):
     sequence_number: SequenceNumber = Field(description="Of the newest message that was shown")
 

@@ -13,7 +13,7 @@ from puddlehop.errors import ConflictError
 from puddlehop.messaging.conditions import build_other_user_id
 from puddlehop.messaging.conversations import create_missing_conversations
 from puddlehop.messaging.models import Conversation
-from puddlehop.messaging.schemas import NewSessionMessage
+from puddlehop.messaging.schemas import NewMessage
 from puddlehop.messaging.sending import (
     LOCK_CONVERSATIONS,
     STORE_MESSAGE,
@@ -32,9 +32,7 @@ class NoBookedFamilyError(ConflictError):
     code = "no_booked_families"
 
 
-async def list_family_ids(
-    database: AsyncSession, sender_id: UUID, session_id: UUID, booking_id: UUID | None
-) -> set[UUID]:
+async def list_family_ids(database: AsyncSession, sender_id: UUID, session_id: UUID) -> set[UUID]:
     query = (
         select(User.id)
         .join(Booking, Booking.user_id == User.id)
@@ -42,8 +40,6 @@ async def list_family_ids(
         .where(User.id != sender_id)
         .with_for_update(of=User, read=True, key_share=True)
     )
-    if booking_id is not None:
-        query = query.where(Booking.id == booking_id)
     return set(await database.scalars(query))
 
 
@@ -51,16 +47,16 @@ async def send_session_message(
     database: AsyncSession,
     sender: User,
     session_id: UUID,
-    message: NewSessionMessage,
+    message: NewMessage,
     now: datetime,
 ) -> None:
     session = await get_session(database, session_id)
     await get_managed_activity(session.activity_id, sender, database)
     await check_attachment(database, message)
     await SESSION_MESSAGE_LIMIT.consume(database, sender.id, now)
-    family_ids = await list_family_ids(database, sender.id, session_id, message.booking_id)
+    family_ids = await list_family_ids(database, sender.id, session_id)
     if not family_ids:
-        raise NoBookedFamilyError(f"session_id={session_id} has no matching confirmed booking")
+        raise NoBookedFamilyError(f"session_id={session_id} has no confirmed booking")
 
     await create_missing_conversations(database, sender.id, family_ids)
     conversations = await database.execute(
