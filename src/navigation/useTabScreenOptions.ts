@@ -19,7 +19,13 @@ export function useTabScreenOptions() {
     tabBarInactiveTintColor: colors.textMuted,
     tabBarLabelPosition: 'below-icon',
     tabBarAllowFontScaling: false,
-    tabBarLabelStyle: { ...typography.caption, fontFamily: fontFamilies.medium },
+    tabBarLabelStyle: {
+      ...typography.caption,
+      fontFamily: fontFamilies.medium,
+      // Five labels fit a 320-point screen only by extending into their tabs' padding.
+      marginHorizontal: -spacing.xs,
+      maxWidth: '120%',
+    },
     tabBarBadgeStyle: {
       backgroundColor: colors.primary,
       color: colors.onPrimary,
