@@ -15,7 +15,7 @@ import { businessScreens } from './businessScreens';
 import { BookingSync, bookingScreens } from './bookingScreens';
 import { collectionScreens } from './collectionScreens';
 import { deviceScreens } from './deviceScreens';
-import { activityScreens, searchScreen } from './discoveryScreens';
+import { activityScreens, searchScreens } from './discoveryScreens';
 import { editorConsoleScreens } from './editorConsoleScreens';
 import { locationEntryScreen, locationPickerScreen } from './homeScreens';
 import { LinkNavigation } from './LinkNavigation';
@@ -62,7 +62,7 @@ export function RootNavigator() {
           {isSignedIn && isEditor && editorConsoleScreens}
           {isSignedIn && planScreens}
           {informationScreens}
-          {location && searchScreen}
+          {location && searchScreens}
           {activityScreens}
           {collectionScreens}
           {createPostScreens({ isSignedIn, hasLocation: Boolean(location) })}

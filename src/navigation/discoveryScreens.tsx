@@ -13,7 +13,7 @@ export type DiscoveryParamList = {
 };
 
 /** These require a saved search location. */
-export const searchScreen = (
+export const searchScreens = (
   <Stack.Group>
     <Stack.Screen name="Search" component={SearchScreen} />
     <Stack.Screen name="Today" component={TodayScreen} />
