@@ -10,6 +10,7 @@ import {
   listPlansInfiniteQueryKey,
 } from '../api/@tanstack/react-query.gen';
 import { useAuth } from '../contexts/AuthContext';
+import { refetchQuery } from '../services/refetchQuery';
 import { usePagedQuery } from './usePagedQuery';
 
 export function useConversations() {
@@ -30,13 +31,7 @@ export function useUnreadTotal(): number {
 /** Refetches the conversation list and the unread total. */
 export async function refreshInbox(queryClient: QueryClient): Promise<void> {
   const queryKeys = [listConversationsInfiniteQueryKey(), getUnreadTotalQueryKey()];
-  await Promise.all(
-    queryKeys.map(async (queryKey) => {
-      // Invalidation alone would join a first fetch, whose response may predate the change.
-      await queryClient.cancelQueries({ queryKey });
-      await queryClient.invalidateQueries({ queryKey });
-    }),
-  );
+  await Promise.all(queryKeys.map((queryKey) => refetchQuery(queryClient, queryKey)));
 }
 
 export function useConversation(conversationId: string) {

@@ -2,6 +2,7 @@ import { useMutation, useQueryClient } from '@tanstack/react-query';
 
 import { addPlanComment, deletePlanComment, listPlanComments } from '../api';
 import { listPlanCommentsInfiniteQueryKey } from '../api/@tanstack/react-query.gen';
+import { refetchQuery } from '../services/refetchQuery';
 import { usePagedQuery } from './usePagedQuery';
 import { useRefetchOnFocusOptions, useRefetchPlan } from './usePlans';
 
@@ -21,7 +22,7 @@ export function useRefetchPlanAndComments(planId: string): () => Promise<unknown
   const refetchPlan = useRefetchPlan();
   const queryKey = listPlanCommentsInfiniteQueryKey({ path: { plan_id: planId } });
 
-  return () => Promise.all([refetchPlan(planId), queryClient.invalidateQueries({ queryKey })]);
+  return () => Promise.all([refetchPlan(planId), refetchQuery(queryClient, queryKey)]);
 }
 
 export function useAddPlanComment(planId: string) {

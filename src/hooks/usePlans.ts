@@ -16,6 +16,7 @@ import {
   getPlanQueryKey,
   listPlansInfiniteQueryKey,
 } from '../api/@tanstack/react-query.gen';
+import { refetchQuery } from '../services/refetchQuery';
 import { toIsoDate } from '../utils/dates';
 import { isNotFoundError } from '../utils/errorMessages';
 import { usePagedQuery } from './usePagedQuery';
@@ -45,21 +46,15 @@ export function usePlan(planId: string) {
   return useQuery({
     ...getPlanOptions({ path: { plan_id: planId } }),
     ...useRefetchOnFocusOptions(),
-    // The socket reports neither the user's own removal nor a member's cancelled booking.
+    // The socket does not report the user's own removal.
     refetchInterval: ({ state }) => !isNotFoundError(state.error) && PLAN_REFETCH_INTERVAL_MS,
   });
 }
 
-/** Returns a function that refetches the plan, and drops a response that may predate the change. */
 export function useRefetchPlan(): (planId: string) => Promise<void> {
   const queryClient = useQueryClient();
 
-  return async (planId) => {
-    const queryKey = getPlanKey(planId);
-    // Invalidation alone would reuse a first request that is still in flight.
-    await queryClient.cancelQueries({ queryKey });
-    await queryClient.invalidateQueries({ queryKey });
-  };
+  return (planId) => refetchQuery(queryClient, getPlanKey(planId));
 }
 
 /** A mutation whose response is the whole plan, which replaces the cached one. */
