@@ -2,5 +2,6 @@ export const messagingErrorMessages = {
   conversation_not_found: 'This conversation is no longer available.',
   recipient_unavailable: 'This person can’t receive your messages.',
   too_many_conversations: 'You’ve started a lot of conversations today. Please try again tomorrow.',
+  too_many_frames: 'You’re sending too quickly. Wait a moment and try again.',
   user_not_found: 'This person is no longer on Puddlehop.',
 };
