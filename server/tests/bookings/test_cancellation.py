@@ -146,3 +146,16 @@ async def test_failed_refunds_are_for_editors_only(family, booking, route):
     response = await family.request(*route.format(**booking).split())
 
     assert response.status_code == 403
+
+
+@pytest.mark.parametrize(("hour_count", "expected_status"), [(1, "pending"), (25, "failed")])
+async def test_refund_of_an_unknown_capture_fails_after_a_day(
+    family, session, paypal, advance_time, hour_count, expected_status
+):
+    booking = await create_paid_booking(family, session)
+    paypal.orders.clear()
+
+    await cancel_booking(family, booking)
+    await advance_time(timedelta(hours=hour_count))
+
+    assert (await get_booking(family, booking))["refundStatus"] == expected_status

@@ -1,12 +1,12 @@
 """Returning a captured payment. The job retries until PayPal gives a final answer."""
 
 import logging
-from datetime import datetime
+from datetime import datetime, timedelta
 from uuid import UUID, uuid4
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from puddlehop.adapters.paypal.client import PayPalClient, PayPalRefusalError
+from puddlehop.adapters.paypal.client import PayPalClient, PayPalNotFoundError, PayPalRefusalError
 from puddlehop.bookings.enums import BookingStatus, RefundStatus
 from puddlehop.bookings.loading import get_booking, lock_booking
 from puddlehop.bookings.models import Booking, Refund
@@ -14,6 +14,9 @@ from puddlehop.bookings.notices import notify_refund
 from puddlehop.bookings.payloads import BookingPayload
 from puddlehop.bookings.statuses import change_status
 from puddlehop.jobs.definitions import JobContext, RetryLaterError, define_job
+
+# PayPal also answers 404 intermittently, so only a refund of this age fails on one.
+MAX_NOT_FOUND_DURATION = timedelta(days=1)
 
 logger = logging.getLogger(__name__)
 
@@ -48,7 +51,7 @@ def fail_refund(refund: Refund, issue: str) -> None:
 
 
 async def request_refund(
-    client: PayPalClient, capture_id: str, refund: Refund
+    client: PayPalClient, capture_id: str, refund: Refund, now: datetime
 ) -> tuple[str | None, str]:
     """Return the id of PayPal's refund, if there is one, and its status or the refusal's issue."""
     if refund.paypal_refund_id:
@@ -58,6 +61,10 @@ async def request_refund(
             resource = await client.refund_capture(capture_id, refund.request_id)
         except PayPalRefusalError as refusal:
             return None, refusal.issue
+        except PayPalNotFoundError:
+            if now - refund.created_at < MAX_NOT_FOUND_DURATION:
+                raise
+            return None, "RESOURCE_NOT_FOUND"
     return resource.id, resource.status
 
 
@@ -69,8 +76,10 @@ async def refund_job(context: JobContext, payload: BookingPayload) -> None:
     refund, capture_id = booking.refund, booking.payment.capture_id if booking.payment else None
     if refund is None or capture_id is None or refund.status is not RefundStatus.PENDING:
         return
-    request_id = refund.request_id
-    refund_id, result = await request_refund(context.adapters.paypal_client, capture_id, refund)
+    request_id, client = refund.request_id, context.adapters.paypal_client
+    refund_id, result = await request_refund(
+        client, capture_id, refund, context.adapters.clock.now()
+    )
 
     await lock_booking(database, booking.id)
     if refund.status is not RefundStatus.PENDING or refund.request_id != request_id:
