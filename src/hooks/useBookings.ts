@@ -8,11 +8,13 @@ import {
 } from '@tanstack/react-query';
 
 import {
+  type BookingDetail,
   type BookingPeriod,
   cancelBooking,
   getBooking,
   getBookingOverview,
   listBookings,
+  moveBooking,
 } from '../api';
 import {
   getBookingOverviewQueryKey,
@@ -25,9 +27,11 @@ import {
   applyBookingChange,
   cacheBooking,
   getBookingKey,
+  invalidateBookingQueries,
 } from '../services/bookingCache';
 import { getRefetchInterval } from '../utils/bookingProgress';
 import { getPagedItems } from '../utils/paging';
+import { formatVenueDateTime } from '../utils/venueTime';
 import { usePagedQuery } from './usePagedQuery';
 
 function createListOptions(queryClient: QueryClient, period: BookingPeriod) {
@@ -48,7 +52,8 @@ export function createOverviewOptions(queryClient: QueryClient) {
     queryFn: async () => {
       const { data } = await getBookingOverview({ throwOnError: true });
       const nextBooking = data.nextBooking && cacheBooking(queryClient, data.nextBooking);
-      return { ...data, nextBooking };
+      const openOffers = data.openOffers.map((offer) => cacheBooking(queryClient, offer));
+      return { ...data, nextBooking, openOffers };
     },
   });
 }
@@ -69,7 +74,8 @@ export function useBookingOverview() {
   return useQuery({
     ...createOverviewOptions(useQueryClient()),
     enabled: isSignedIn,
-    refetchInterval: ({ state }) => getRefetchInterval(state.data?.pendingBookings ?? []),
+    refetchInterval: ({ state: { data } }) =>
+      getRefetchInterval(data ? [...data.pendingBookings, ...data.openOffers] : []),
   });
 }
 
@@ -97,7 +103,7 @@ export function useBooking(bookingId: string) {
   });
 }
 
-export function useCancelBooking(bookingId: string) {
+export function useCancelBooking({ id: bookingId, isOpenOffer }: BookingDetail) {
   const queryClient = useQueryClient();
   const showToast = useShowToast();
 
@@ -105,7 +111,22 @@ export function useCancelBooking(bookingId: string) {
     mutationFn: () => cancelBooking({ path: { booking_id: bookingId }, throwOnError: true }),
     onSuccess: ({ data }) => {
       applyBookingChange(queryClient, data);
-      showToast('Your booking is canceled.');
+      showToast(isOpenOffer ? 'You’ve declined the offer.' : 'Your booking is canceled.');
     },
+  });
+}
+
+export function useMoveBooking(bookingId: string) {
+  const queryClient = useQueryClient();
+  const showToast = useShowToast();
+
+  return useMutation({
+    mutationFn: (sessionId: string) =>
+      moveBooking({ path: { booking_id: bookingId }, body: { sessionId }, throwOnError: true }),
+    onSuccess: ({ data }) => {
+      applyBookingChange(queryClient, data);
+      showToast(`Moved to ${formatVenueDateTime(data.startsAt)}.`);
+    },
+    onError: () => invalidateBookingQueries(queryClient),
   });
 }

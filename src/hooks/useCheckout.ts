@@ -104,7 +104,10 @@ export function useFinishPaying(bookingId: string) {
   });
 }
 
-/** On mount, opens the newest unfinished payment and captures the others in the background. */
+/**
+ * On mount, opens the newest unfinished payment and captures the others in the background.
+ * `pendingBookings` omits open offers, which only the family may accept.
+ */
 export function useResumePayments(): void {
   const queryClient = useQueryClient();
   const navigation = useNavigation();

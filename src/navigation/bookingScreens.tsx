@@ -3,6 +3,7 @@ import { useResumePayments } from '../hooks/useCheckout';
 import { BookingScreen } from '../screens/booking/BookingScreen';
 import { PaymentScreen } from '../screens/booking/PaymentScreen';
 import { BookingDetailScreen } from '../screens/bookings/BookingDetailScreen';
+import { MoveBookingScreen } from '../screens/bookings/MoveBookingScreen';
 import { Stack } from './Stack';
 
 export type BookingParamList = {
@@ -10,6 +11,7 @@ export type BookingParamList = {
   /** With `approvalUrl`, the screen opens PayPal before it asks the server for the result. */
   Payment: { bookingId: string; approvalUrl?: string | null };
   BookingDetail: { bookingId: string };
+  MoveBooking: { bookingId: string; activityId: string };
 };
 
 // With `getId`, the return link that Android also delivers to the navigator reuses the open screen.
@@ -30,6 +32,7 @@ export const bookingScreens = (
       component={BookingDetailScreen}
       getId={({ params }) => params.bookingId}
     />
+    <Stack.Screen name="MoveBooking" component={MoveBookingScreen} />
   </Stack.Group>
 );
 

@@ -1,17 +1,8 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { z } from 'zod';
 
 import { useBookingQuote, useCreateBooking } from '../../hooks/useCheckout';
-import { useForm } from '../../hooks/useForm';
-import { createTextSchema } from '../../utils/textSchema';
-
-export const MAX_NOTE_LENGTH = 1000;
-
-const detailsSchema = z.object({
-  phone: z.string().trim(),
-  note: createTextSchema(MAX_NOTE_LENGTH),
-});
+import { useDetailsForm } from './useDetailsForm';
 
 export interface InitialParty {
   childIds?: string[];
@@ -31,31 +22,28 @@ export function useBookingForm(initialSessionId: string, initialParty: InitialPa
   const options = quoteQuery.data?.options ?? [];
   const option = options.find(({ qty }) => qty === requestedQty) ?? options.at(-1);
 
-  const form = useForm({
-    schema: detailsSchema,
-    initialValues: { phone: '', note: '' },
-    onSubmit: async (details) => {
-      if (!option) {
-        return;
-      }
-      const { id: bookingId, approvalUrl } = await createMutation.mutateAsync({
-        ...details,
-        sessionId,
-        childIds,
-        qty: option.qty,
-        expectedTotalCents: option.totalCents,
-      });
-      // After a double tap or Back, `replace` would remove whichever screen is on top by now.
-      if (navigation.isFocused()) {
-        navigation.dispatch(StackActions.replace('Payment', { bookingId, approvalUrl }));
-      }
-    },
+  const form = useDetailsForm(async (details) => {
+    if (!option) {
+      return;
+    }
+    const { id: bookingId, approvalUrl } = await createMutation.mutateAsync({
+      ...details,
+      sessionId,
+      childIds,
+      qty: option.qty,
+      expectedTotalCents: option.totalCents,
+    });
+    // After a double tap or Back, `replace` would remove whichever screen is on top by now.
+    if (navigation.isFocused()) {
+      navigation.dispatch(StackActions.replace('Payment', { bookingId, approvalUrl }));
+    }
   });
 
   return {
     form,
     submitError: createMutation.variables?.sessionId === sessionId ? form.submitError : undefined,
     quoteQuery,
+    requestedQty,
     option,
     canSubmit: option !== undefined && quoteQuery.isSuccess && !quoteQuery.isPlaceholderData,
     sessionId,

@@ -6,11 +6,13 @@ import { useBooking } from '../../hooks/useBookings';
 import type { RootScreenProps } from '../../navigation/types';
 import { isPayable } from '../../utils/bookingProgress';
 import { isNotFoundError } from '../../utils/errorMessages';
+import { BookingAlternatives } from './components/AlternativesSection';
 import { BookingFacts } from './components/BookingFacts';
 import { BookingNotFound } from './components/BookingNotFound';
 import { BookingSummary } from './components/BookingSummary';
 import { CancellationSection } from './components/CancellationSection';
 import { HoldActions } from './components/HoldActions';
+import { OfferForm } from './components/OfferForm';
 import { OutcomeNotices } from './components/OutcomeNotices';
 import { ProviderContact } from './components/ProviderContact';
 import { VisitActions } from './components/VisitActions';
@@ -29,6 +31,11 @@ export function BookingDetailScreen({ navigation, route }: RootScreenProps<'Book
       </Screen>
     );
   }
+  if (booking.isOpenOffer) {
+    return <OfferForm booking={booking} />;
+  }
+  const isCancelledByProvider =
+    booking.cancellationReason === 'provider' || booking.cancellationReason === 'accountDeletion';
   return (
     <Screen
       title="Your booking"
@@ -45,6 +52,7 @@ export function BookingDetailScreen({ navigation, route }: RootScreenProps<'Book
       </Card>
       <OutcomeNotices booking={booking} />
       {booking.status === 'confirmed' && <VisitActions booking={booking} />}
+      {isCancelledByProvider && <BookingAlternatives bookingId={booking.id} />}
       <BookingFacts booking={booking} />
       <ProviderContact provider={booking.provider} />
       {!isPayable(booking) && <CancellationSection booking={booking} />}

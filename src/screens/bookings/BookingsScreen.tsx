@@ -12,10 +12,12 @@ import { Screen } from '../../components/Screen';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { useAuth } from '../../contexts/AuthContext';
 import { useBookingOverview, useBookings } from '../../hooks/useBookings';
+import { useWaitlistEntries } from '../../hooks/useWaitlist';
 import { spacing, stateImages } from '../../theme';
 import { formatNumber } from '../../utils/text';
 import { LatestReviewPrompt } from '../reviews/components/ReviewPrompt';
 import { BookingCard } from './components/BookingCard';
+import { WaitlistEntries } from './components/WaitlistEntries';
 
 const PERIOD_OPTIONS = [
   { value: 'upcoming', label: 'Upcoming' },
@@ -68,19 +70,25 @@ function BookingList({ period }: { period: BookingPeriod }) {
   const navigation = useNavigation();
   const bookingsQuery = useBookings(period);
   const overviewQuery = useBookingOverview();
+  const entriesQuery = useWaitlistEntries();
+  const showsEntries = period === 'upcoming' && Boolean(entriesQuery.data?.length);
 
   return (
     <PagedList
       query={bookingsQuery}
-      header={period === 'past' && <LatestReviewPrompt />}
+      header={period === 'past' ? <LatestReviewPrompt /> : <WaitlistEntries query={entriesQuery} />}
       renderItem={(booking) => <BookingCard booking={booking} />}
       skeleton={<ActivityRowsSkeleton />}
       offlineMessage="Connect to book, pay or cancel."
-      onRefresh={() => Promise.all([bookingsQuery.refetch(), overviewQuery.refetch()])}
+      onRefresh={() =>
+        Promise.all([bookingsQuery.refetch(), overviewQuery.refetch(), entriesQuery.refetch()])
+      }
       emptyState={
-        <EmptyState image={stateImages.noBookings} {...emptyTexts[period]}>
-          <Button label="Find an activity" onPress={() => navigation.navigate('Search')} />
-        </EmptyState>
+        !showsEntries && (
+          <EmptyState image={stateImages.noBookings} {...emptyTexts[period]}>
+            <Button label="Find an activity" onPress={() => navigation.navigate('Search')} />
+          </EmptyState>
+        )
       }
     />
   );

@@ -1,3 +1,5 @@
+import { enUS } from 'date-fns/locale/en-US';
+
 import type { BookingDetail, PaymentProgress } from '../../api';
 import type { IconName } from '../../components/Icon';
 import type { Tone } from '../../theme';
@@ -31,13 +33,27 @@ export function formatTotal({
 }
 
 /** "2 tickets · $24.00". */
-export function formatTickets(booking: BookingDetail): string {
+export function formatTickets(
+  booking: Pick<BookingDetail, 'qty' | 'totalCents' | 'currency'>,
+): string {
   return joinDetails(formatCount(booking.qty, 'ticket'), formatTotal(booking));
 }
 
-/** 761 as "12:41". */
+/** 761 as "12:41", and 7199 as "1:59:59". */
 export function formatCountdown(secondCount: number): string {
-  return `${Math.floor(secondCount / 60)}:${String(secondCount % 60).padStart(2, '0')}`;
+  const hours = Math.floor(secondCount / 3600);
+  const minutes = String(Math.floor(secondCount / 60) % 60);
+  const seconds = String(secondCount % 60).padStart(2, '0');
+  return hours > 0 ? `${hours}:${minutes.padStart(2, '0')}:${seconds}` : `${minutes}:${seconds}`;
+}
+
+/** 2 as "2nd in line". */
+export function formatPosition(position: number): string {
+  return `${enUS.localize.ordinalNumber(position)} in line`;
+}
+
+export function isExpiredOffer({ isWaitlistOffer, failureReason }: BookingDetail): boolean {
+  return isWaitlistOffer && failureReason === 'holdExpired';
 }
 
 /** Undefined for a running hold, which shows a countdown instead. */
@@ -52,7 +68,9 @@ export function describeStatus(booking: BookingDetail): StatusDescription | unde
         icon: 'check',
       };
     case 'failed':
-      return { label: 'Failed', tone: 'error', icon: 'alert-circle-outline' };
+      return isExpiredOffer(booking)
+        ? { ...EXPIRED_STATUS, label: 'Offer ended' }
+        : { label: 'Failed', tone: 'error', icon: 'alert-circle-outline' };
     case 'cancelled':
       return booking.refundStatus === 'pending'
         ? { label: 'Refund on its way', tone: 'info', icon: 'undo-variant' }

@@ -1,4 +1,5 @@
 import type { BookingDetail, CancellationReason, FailureReason } from '../../api';
+import { isExpiredOffer } from './describeBooking';
 
 interface Outcome {
   title: string;
@@ -71,6 +72,12 @@ function describePendingOutcome({ paymentProgress }: BookingDetail): Outcome {
 
 export function describeOutcome(booking: BookingDetail): Outcome {
   const { status, failureReason, cancellationReason, cancellationMessage } = booking;
+  if (isExpiredOffer(booking)) {
+    return {
+      title: 'This offer has ended',
+      message: joinSentences('Time ran out, so the seats were released.', describeCharge(booking)),
+    };
+  }
   switch (status) {
     case 'pending':
       return describePendingOutcome(booking);

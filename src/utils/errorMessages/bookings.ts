@@ -9,4 +9,9 @@ export const bookingErrorMessages = {
   too_many_holds: 'You have other bookings waiting for payment. Pay for or cancel one first.',
   cancellation_closed: 'This session has started, so it can no longer be canceled.',
   payment_unavailable: 'We can’t reach PayPal right now. Please try again in a moment.',
+  seats_available: 'Seats have just opened up, so you can book them now.',
+  already_waitlisted: 'You’re already waiting for this session. You’ll find it in My bookings.',
+  too_many_waitlists: 'You’re on as many waitlists as we allow. Leave one to join this one.',
+  offer_closed: 'This offer has ended, and its seats have been released.',
+  booking_not_movable: 'This booking has started or was canceled, so it can’t be moved.',
 };

@@ -2,19 +2,23 @@ import { differenceInMinutes } from 'date-fns';
 
 import type { ActivityDetail, SessionSummary } from '../../../api';
 import { ActivityRow } from '../../../components/activity/ActivityRow';
-import { FormTextField } from '../../../components/form/FormTextField';
 import type { PagedQuery } from '../../../components/PagedList';
 import { Screen } from '../../../components/Screen';
 import { useDiscardGuard } from '../../../hooks/useDiscardGuard';
 import { formatDuration } from '../../../utils/dates';
 import { getPagedItems } from '../../../utils/paging';
 import { joinDetails } from '../../../utils/text';
-import { Section } from '../../activity/components/Section';
-import { type InitialParty, MAX_NOTE_LENGTH, useBookingForm } from '../useBookingForm';
+import { type InitialParty, useBookingForm } from '../useBookingForm';
+import { useWaitlistRequest } from '../useWaitlistRequest';
+import { AgeWarning } from './AgeWarning';
 import { CheckoutFooter } from './CheckoutFooter';
 import { ChildPicker } from './ChildPicker';
+import { DetailsFields } from './DetailsFields';
 import { SessionPicker } from './SessionPicker';
 import { TicketSection } from './TicketSection';
+import { WaitlistFooter } from './WaitlistFooter';
+import { MoreSeatsPrompt, WaitlistPrompt } from './WaitlistPrompt';
+import { WaitlistSection } from './WaitlistSection';
 
 interface BookingFormProps {
   activity: ActivityDetail;
@@ -33,14 +37,24 @@ export function BookingForm({
   const { form, sessionId } = state;
   const discardDialog = useDiscardGuard(form.dirty && !form.isSubmitting);
   const session = getPagedItems(sessionsQuery.data).find(({ id }) => id === sessionId);
+  const waitlist = useWaitlistRequest(state, session?.capacity);
   const duration = session && formatDuration(differenceInMinutes(session.endsAt, session.startsAt));
 
+  const footer = waitlist.isActive ? (
+    !waitlist.entry && (
+      <WaitlistFooter
+        key={sessionId}
+        sessionId={sessionId}
+        qty={waitlist.qty}
+        disabled={state.quoteQuery.isPlaceholderData}
+      />
+    )
+  ) : (
+    <CheckoutFooter state={state} listedPriceCents={activity.priceCents} />
+  );
+
   return (
-    <Screen
-      title="Book tickets"
-      scrollable
-      footer={<CheckoutFooter state={state} listedPriceCents={activity.priceCents} />}
-    >
+    <Screen title="Book tickets" scrollable footer={footer}>
       <ActivityRow
         title={activity.title}
         photoUrl={activity.photoUrl}
@@ -48,25 +62,22 @@ export function BookingForm({
       />
       <SessionPicker query={sessionsQuery} sessionId={sessionId} onChange={state.setSessionId} />
       <ChildPicker childIds={state.childIds} onChange={state.setChildIds} />
-      <TicketSection state={state} ticketCovers={activity.ticketCovers} />
-      <Section title="For the provider">
-        <FormTextField
-          form={form}
-          name="phone"
-          label="Phone (optional)"
-          hint="In case plans change on the day."
-          keyboardType="phone-pad"
-          autoComplete="tel"
+      <AgeWarning session={session} childIds={state.childIds} />
+      {waitlist.isActive ? (
+        <WaitlistSection
+          key={sessionId}
+          state={state}
+          waitlist={waitlist}
+          ticketCovers={activity.ticketCovers}
         />
-        <FormTextField
-          form={form}
-          name="note"
-          label="Note (optional)"
-          placeholder="Allergies, access needs or anything else"
-          multiline
-          characterLimit={MAX_NOTE_LENGTH}
-        />
-      </Section>
+      ) : (
+        <>
+          <WaitlistPrompt state={state} waitlist={waitlist} />
+          <TicketSection state={state} ticketCovers={activity.ticketCovers} />
+          <MoreSeatsPrompt state={state} waitlist={waitlist} />
+          <DetailsFields form={form} />
+        </>
+      )}
       {discardDialog}
     </Screen>
   );

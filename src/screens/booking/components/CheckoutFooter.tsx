@@ -1,9 +1,8 @@
-import { FormError } from '../../../components/form/FormError';
 import { SubmitButton } from '../../../components/form/SubmitButton';
-import { Notice } from '../../../components/Notice';
 import { Text } from '../../../components/Text';
 import { formatCount } from '../../../utils/text';
 import type { BookingFormState } from '../useBookingForm';
+import { DetailsError } from './DetailsFields';
 
 interface CheckoutFooterProps {
   state: BookingFormState;
@@ -15,18 +14,10 @@ export function CheckoutFooter({ state, listedPriceCents }: CheckoutFooterProps)
   const { form, quoteQuery, canSubmit, submitError } = state;
   const quote = quoteQuery.data;
   const isFree = (quote?.priceCents ?? listedPriceCents) === 0;
-  // The fields are at the end of the form, so their error is usually scrolled out of view.
-  const phoneError = form.getFieldError('phone');
-  const noteError = form.getFieldError('note');
-  const fieldError = (phoneError && `Phone: ${phoneError}`) ?? (noteError && `Note: ${noteError}`);
 
   return (
     <>
-      {fieldError ? (
-        <Notice tone="error" message={fieldError} />
-      ) : (
-        <FormError error={submitError} />
-      )}
+      <DetailsError form={form} submitError={submitError} />
       {quote && !isFree && (
         <Text variant="caption" color="textSecondary" align="center">
           We hold your seats for {formatCount(quote.holdMinutes, 'minute')} while you pay.

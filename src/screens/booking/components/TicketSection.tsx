@@ -2,8 +2,6 @@ import { StyleSheet, View } from 'react-native';
 
 import { Card } from '../../../components/Card';
 import { Divider } from '../../../components/Divider';
-import { Stepper } from '../../../components/form/Stepper';
-import { Notice } from '../../../components/Notice';
 import { QueryNotice } from '../../../components/QueryNotice';
 import { Skeleton, SkeletonGroup } from '../../../components/Skeleton';
 import { Text } from '../../../components/Text';
@@ -12,6 +10,7 @@ import { formatAmount } from '../../../utils/price';
 import { formatTotal } from '../../bookings/describeBooking';
 import { CancellationTerms } from '../../bookings/components/CancellationTerms';
 import type { BookingFormState } from '../useBookingForm';
+import { TicketCount } from './TicketCount';
 
 interface TicketSectionProps {
   state: BookingFormState;
@@ -29,37 +28,22 @@ export function TicketSection({ state, ticketCovers }: TicketSectionProps) {
       </SkeletonGroup>
     );
   }
-  if (!quote || quoteQuery.isError) {
+  if (!quote || !option || quoteQuery.isError) {
     return (
       <QueryNotice query={quoteQuery} offlineMessage="Tickets will load when you’re connected." />
-    );
-  }
-  if (!option) {
-    return (
-      <Notice tone="warning" title="This session is full" message="Pick another day or time." />
     );
   }
   const total = formatTotal({ totalCents: option.totalCents, currency: quote.currency });
   return (
     <>
       <Card style={styles.card}>
-        <View style={styles.row}>
-          <View style={styles.labels}>
-            <Text weight="semibold">Tickets</Text>
-            {ticketCovers ? (
-              <Text variant="caption" color="textSecondary">
-                Each covers: {ticketCovers}
-              </Text>
-            ) : null}
-          </View>
-          <Stepper
-            label="tickets"
-            value={option.qty}
-            min={1}
-            max={quote.options.length}
-            onChange={setChosenQty}
-          />
-        </View>
+        <TicketCount
+          ticketCovers={ticketCovers}
+          value={option.qty}
+          min={1}
+          max={quote.options.length}
+          onChange={setChosenQty}
+        />
         <Divider />
         {quote.priceCents > 0 && (
           <View accessible style={styles.row}>
@@ -92,5 +76,4 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     gap: spacing.md,
   },
-  labels: { flex: 1 },
 });

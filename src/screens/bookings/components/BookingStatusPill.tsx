@@ -13,18 +13,21 @@ export function BookingStatusPill({ booking }: BookingStatusPillProps) {
   return status ? (
     <StatusPill {...status} />
   ) : (
-    <HoldCountdown deadlineMs={booking.holdDeadlineMs ?? 0} />
+    <HoldCountdown
+      label={booking.isOpenOffer ? 'Offer ends in' : 'Seats held'}
+      deadlineMs={booking.holdDeadlineMs ?? 0}
+    />
   );
 }
 
-function HoldCountdown({ deadlineMs }: { deadlineMs: number }) {
+function HoldCountdown({ label, deadlineMs }: { label: string; deadlineMs: number }) {
   const secondsLeft = useSecondsUntil(deadlineMs);
 
   return secondsLeft > 0 ? (
     <StatusPill
       tone="warning"
       icon="timer-outline"
-      label={`Seats held ${formatCountdown(secondsLeft)}`}
+      label={`${label} ${formatCountdown(secondsLeft)}`}
     />
   ) : (
     <StatusPill {...EXPIRED_STATUS} />

@@ -22,9 +22,26 @@ function describeConsequences(booking: Booking): string {
     : `${release} Anything PayPal has taken will be refunded.`;
 }
 
+function describeDialog(booking: Booking) {
+  if (booking.isOpenOffer) {
+    return {
+      title: 'Decline this offer?',
+      message: `You’ll give up your turn for ${booking.activity.title}, and the next family gets it.`,
+      confirmLabel: 'Yes, decline',
+      cancelLabel: 'Keep offer',
+    };
+  }
+  return {
+    title: 'Cancel this booking?',
+    message: describeConsequences(booking),
+    confirmLabel: 'Yes, cancel it',
+    cancelLabel: 'Keep booking',
+  };
+}
+
 export function CancelButton({ booking, ...buttonProps }: CancelButtonProps) {
   const isOnline = useIsOnline();
-  const cancelMutation = useCancelBooking(booking.id);
+  const cancelMutation = useCancelBooking(booking);
   const [isConfirming, setIsConfirming] = useState(false);
 
   function closeDialog() {
@@ -37,10 +54,7 @@ export function CancelButton({ booking, ...buttonProps }: CancelButtonProps) {
       <Button disabled={!isOnline} onPress={() => setIsConfirming(true)} {...buttonProps} />
       <ConfirmDialog
         visible={isConfirming}
-        title="Cancel this booking?"
-        message={describeConsequences(booking)}
-        confirmLabel="Yes, cancel it"
-        cancelLabel="Keep booking"
+        {...describeDialog(booking)}
         destructive
         loading={cancelMutation.isPending}
         error={cancelMutation.error}

@@ -1,3 +1,7 @@
+import { useNavigation } from '@react-navigation/native';
+
+import { Button } from '../../../components/Button';
+import { useIsOnline } from '../../../hooks/useIsOnline';
 import type { Booking } from '../../../services/bookingCache';
 import { CancelButton } from './CancelButton';
 import { CancellationTerms } from './CancellationTerms';
@@ -7,6 +11,9 @@ interface CancellationSectionProps {
 }
 
 export function CancellationSection({ booking }: CancellationSectionProps) {
+  const navigation = useNavigation();
+  const isOnline = useIsOnline();
+
   if (!booking.cancellableUntil) {
     return null;
   }
@@ -16,6 +23,20 @@ export function CancellationSection({ booking }: CancellationSectionProps) {
         cancellableUntil={booking.cancellableUntil}
         isFree={booking.totalCents === 0}
       />
+      {booking.isMovable && (
+        <Button
+          label="Change session"
+          icon="calendar-arrow-right"
+          variant="secondary"
+          disabled={!isOnline}
+          onPress={() =>
+            navigation.navigate('MoveBooking', {
+              bookingId: booking.id,
+              activityId: booking.activity.id,
+            })
+          }
+        />
+      )}
       <CancelButton booking={booking} label="Cancel booking" variant="danger" />
     </>
   );

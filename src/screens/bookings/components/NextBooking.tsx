@@ -7,12 +7,18 @@ import { Text } from '../../../components/Text';
 import { useBookingOverview } from '../../../hooks/useBookings';
 import { spacing } from '../../../theme';
 import { formatVenueDateTime } from '../../../utils/venueTime';
+import { BookingCard } from './BookingCard';
 
-/** Home's card for the next confirmed booking. Renders nothing without one. */
+/** Home's card for the newest open offer, or else for the next confirmed booking, if any. */
 export function NextBooking() {
   const navigation = useNavigation();
-  const booking = useBookingOverview().data?.nextBooking;
+  const overview = useBookingOverview().data;
+  const offer = overview?.openOffers[0];
+  const booking = overview?.nextBooking;
 
+  if (offer) {
+    return <BookingCard booking={offer} />;
+  }
   if (!booking) {
     return null;
   }

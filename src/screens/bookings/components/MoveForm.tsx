@@ -1,0 +1,81 @@
+import { useState } from 'react';
+
+import type { SessionSummary } from '../../../api';
+import { Card } from '../../../components/Card';
+import { FormError } from '../../../components/form/FormError';
+import { SubmitButton } from '../../../components/form/SubmitButton';
+import { Notice } from '../../../components/Notice';
+import type { PagedQuery } from '../../../components/PagedList';
+import { Screen } from '../../../components/Screen';
+import { Text } from '../../../components/Text';
+import { useMoveBooking } from '../../../hooks/useBookings';
+import { useCloseScreen } from '../../../hooks/useCloseScreen';
+import type { Booking } from '../../../services/bookingCache';
+import { getPagedItems } from '../../../utils/paging';
+import { formatCount } from '../../../utils/text';
+import { formatVenueDateTime } from '../../../utils/venueTime';
+import { AgeWarning } from '../../booking/components/AgeWarning';
+import { SessionPicker } from '../../booking/components/SessionPicker';
+import { BookingSummary } from './BookingSummary';
+
+interface MoveFormProps {
+  booking: Booking;
+  sessionsQuery: PagedQuery<SessionSummary>;
+  initialSessionId: string;
+}
+
+/** Why `booking` cannot move to `session`; undefined if it can. */
+function describeMoveRestriction(booking: Booking, session: SessionSummary): string | undefined {
+  if (session.id === booking.sessionId) {
+    return 'You’re booked on this session. Pick another day or time.';
+  }
+  if (session.seatsLeft < booking.qty) {
+    return `This session has no room for your ${formatCount(booking.qty, 'ticket')}. Pick another day or time.`;
+  }
+  return undefined;
+}
+
+export function MoveForm({ booking, sessionsQuery, initialSessionId }: MoveFormProps) {
+  const closeScreen = useCloseScreen();
+  const moveMutation = useMoveBooking(booking.id);
+  const [sessionId, setSessionId] = useState(initialSessionId);
+  const session = getPagedItems(sessionsQuery.data).find(({ id }) => id === sessionId);
+  const restriction = session && describeMoveRestriction(booking, session);
+
+  return (
+    <Screen
+      title="Change session"
+      scrollable
+      footer={
+        <>
+          <FormError error={moveMutation.variables === sessionId ? moveMutation.error : null} />
+          <Text variant="caption" color="textSecondary" align="center">
+            Your tickets move with you, with nothing more to pay.
+          </Text>
+          <SubmitButton
+            label="Move booking"
+            icon="calendar-arrow-right"
+            loading={moveMutation.isPending}
+            disabled={!session || Boolean(restriction)}
+            onPress={() => moveMutation.mutate(sessionId, { onSuccess: closeScreen })}
+          />
+        </>
+      }
+    >
+      <Card>
+        <BookingSummary booking={booking} />
+      </Card>
+      <SessionPicker query={sessionsQuery} sessionId={sessionId} onChange={setSessionId} />
+      {restriction && <Notice tone="neutral" message={restriction} />}
+      {session && !restriction && (
+        <Notice
+          tone="info"
+          icon="calendar-arrow-right"
+          title={`Moving to ${formatVenueDateTime(session.startsAt)}`}
+          message="You keep your current seats until the new ones are yours."
+        />
+      )}
+      <AgeWarning session={session} childIds={booking.children.map(({ id }) => id)} />
+    </Screen>
+  );
+}
