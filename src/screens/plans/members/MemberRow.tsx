@@ -11,6 +11,7 @@ import { useAuth } from '../../../contexts/AuthContext';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { useOpenConversation } from '../../../hooks/useOpenConversation';
 import { useRemovePlanMember } from '../../../hooks/usePlans';
+import { spacing } from '../../../theme';
 import { joinDetails } from '../../../utils/text';
 
 interface MemberRowProps {
@@ -95,5 +96,6 @@ function MemberMenu({ plan, member }: MemberRowProps) {
 }
 
 const styles = StyleSheet.create({
-  actions: { flexDirection: 'row', alignItems: 'center' },
+  // The gap keeps the buttons' 44-point touch targets from overlapping.
+  actions: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
 });
