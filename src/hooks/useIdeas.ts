@@ -16,7 +16,8 @@ import {
 import { useAuth } from '../contexts/AuthContext';
 import { useSearchLocation } from '../contexts/SearchLocationContext';
 import { usePagedQuery } from './usePagedQuery';
-import { useInvalidatePosts, useRequestId } from './usePosts';
+import { useInvalidatePosts } from './usePosts';
+import { useRequestId } from './useRequestId';
 
 export function useIdeas({ enabled = true } = {}) {
   const { location, radiusKm } = useSearchLocation();

@@ -1,10 +1,12 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { useState } from 'react';
 
 import { addPlanComment, deletePlanComment, listPlanComments } from '../api';
 import { listPlanCommentsInfiniteQueryKey } from '../api/@tanstack/react-query.gen';
 import { refetchQuery } from '../services/refetchQuery';
 import { usePagedQuery } from './usePagedQuery';
 import { useRefetchOnFocusOptions, useRefetchPlan } from './usePlans';
+import { useRequestId } from './useRequestId';
 
 export function usePlanComments(planId: string) {
   const path = { plan_id: planId };
@@ -27,12 +29,20 @@ export function useRefetchPlanAndComments(planId: string): () => Promise<unknown
 
 export function useAddPlanComment(planId: string) {
   const refetch = useRefetchPlanAndComments(planId);
+  const getRequestId = useRequestId();
+  // Part of a request's identity, so that the same text can be posted again on purpose.
+  const [postedCount, setPostedCount] = useState(0);
 
   return useMutation({
-    mutationFn: (text: string) =>
-      addPlanComment({ path: { plan_id: planId }, body: { text }, throwOnError: true }),
-    // Not awaited: a refetch pauses offline, and the composer must not keep a posted comment.
-    onSuccess: () => void refetch(),
+    mutationFn: (text: string) => {
+      const body = { text, clientRequestId: getRequestId({ text, postedCount }) };
+      return addPlanComment({ path: { plan_id: planId }, body, throwOnError: true });
+    },
+    onSuccess: () => {
+      setPostedCount((count) => count + 1);
+      // Not awaited: a refetch pauses offline, and the composer must not keep a posted comment.
+      void refetch();
+    },
   });
 }
 

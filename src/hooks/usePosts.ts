@@ -1,6 +1,4 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
-import { randomUUID } from 'expo-crypto';
-import { useRef } from 'react';
 
 import { deleteIdea, deleteReview } from '../api';
 import { createReportMutation } from '../api/@tanstack/react-query.gen';
@@ -30,22 +28,6 @@ export function useInvalidatePosts(): (type: PostType) => void {
     for (const operationId of type === 'idea' ? IDEA_OPERATIONS : REVIEW_OPERATIONS) {
       void queryClient.invalidateQueries({ queryKey: getOperationKey(operationId) });
     }
-  };
-}
-
-/**
- * Returns a function that gives the `clientRequestId` of `body`. An unchanged retry keeps its id. An
- * edited one gets a new id, because the server answers a repeated id with the first body's post.
- */
-export function useRequestId(): (body: object) => string {
-  const lastRequestRef = useRef<{ json: string; id: string }>(undefined);
-
-  return (body) => {
-    const json = JSON.stringify(body);
-    if (lastRequestRef.current?.json !== json) {
-      lastRequestRef.current = { json, id: randomUUID() };
-    }
-    return lastRequestRef.current.id;
   };
 }
 

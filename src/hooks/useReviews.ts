@@ -22,7 +22,8 @@ import {
 } from '../api/@tanstack/react-query.gen';
 import { ApiError } from '../services/httpClient';
 import { usePagedQuery } from './usePagedQuery';
-import { useInvalidatePosts, useRequestId } from './usePosts';
+import { useInvalidatePosts } from './usePosts';
+import { useRequestId } from './useRequestId';
 
 export interface ReviewComposerData {
   activityTitle: string;

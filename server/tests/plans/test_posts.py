@@ -1,5 +1,5 @@
 import asyncio
-from uuid import UUID
+from uuid import UUID, uuid4
 
 import pytest
 
@@ -112,6 +112,15 @@ async def test_comment_notifies_the_other_members(owner, member, plan_path, sent
     assert [(push.user_id, push.body) for push in sent_pushes] == [
         (member.user_id, "Nora Bennett: I can drive")
     ]
+
+
+async def test_repeated_comment_request_is_stored_once(member, plan_path):
+    request_id = str(uuid4())
+
+    for _ in range(2):
+        await post_json(member, f"{plan_path}/comments", text="Hi", clientRequestId=request_id)
+
+    assert len(await fetch_all_items(member, f"{plan_path}/comments")) == 1
 
 
 async def test_comments_page_from_the_newest_with_authors(owner, member, plan_path):

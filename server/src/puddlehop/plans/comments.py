@@ -1,5 +1,5 @@
 from datetime import datetime
-from uuid import UUID
+from uuid import UUID, uuid4, uuid5
 
 from pydantic import Field
 from sqlalchemy import ColumnElement, func, select
@@ -40,9 +40,20 @@ def build_comment_detail(
 
 
 async def add_comment(
-    database: AsyncSession, plan: Plan, author: User, text: str, now: datetime
+    database: AsyncSession,
+    plan: Plan,
+    author: User,
+    text: str,
+    now: datetime,
+    client_request_id: UUID | None = None,
 ) -> PlanComment:
-    comment = PlanComment(plan_id=plan.id, author_id=author.id, text=text, created_at=now)
+    """Add a comment to the locked `plan`, or return the one that `client_request_id` added."""
+    comment_id = uuid5(plan.id, f"{author.id}/{client_request_id or uuid4()}")
+    if existing_comment := await database.get(PlanComment, comment_id):
+        return existing_comment
+    comment = PlanComment(
+        id=comment_id, plan_id=plan.id, author_id=author.id, text=text, created_at=now
+    )
     database.add(comment)
     await database.flush()
     await announce_post(database, plan, author, f"{author.public_name}: {text}", now)

@@ -77,7 +77,9 @@ async def add_plan_comment(
     public_url: PublicUrl,
 ) -> PlanCommentDetail:
     plan = await lock_plan(database, user.id, plan_id)
-    comment = await comments.add_comment(database, plan, user, body.text, now)
+    comment = await comments.add_comment(
+        database, plan, user, body.text, now, body.client_request_id
+    )
     return comments.build_comment_detail(plan, comment, user, user.id, public_url)
 
 

@@ -49,6 +49,7 @@ class NewPlanItem(RequestModel):
 
 class NewPlanComment(RequestModel):
     text: str = Field(min_length=1, max_length=MAX_COMMENT_LENGTH)
+    client_request_id: UUID | None = Field(None, description="A repeat returns the first comment")
 
 
 class InvitePreview(ApiModel):
