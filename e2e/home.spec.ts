@@ -28,6 +28,8 @@ function recordSearchRequests(page: Page) {
 async function collectRowTitles(page: Page) {
   const list = page.getByTestId('activity-list');
   const titlesByOffset = new Map<number, string>();
+  // The ideas section loads after the first page, and changes the offset of every row below it.
+  await page.getByRole('button', { name: /^Share an idea/ }).waitFor();
 
   await expect(async () => {
     const rows = await list.evaluate((element) => {

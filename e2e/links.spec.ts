@@ -35,13 +35,13 @@ test('a linked screen opens once after a sign-in that spans a relaunch', async (
   await page.goto('/');
   await enterCode(api, page, EMAIL);
 
-  await expect(page.getByRole('button', { name: 'Share' })).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Share', exact: true })).toBeVisible();
   await expect(getHeading(page, 'Clay Club')).toBeVisible();
   await pressButton(page, 'Back');
   await expect(getHeading(page, 'Near you')).toBeVisible();
   await page.goto('/');
   await expect(getHeading(page, 'Near you')).toBeVisible();
-  await expect(page.getByRole('button', { name: 'Share' })).toHaveCount(0);
+  await expect(page.getByRole('button', { name: 'Share', exact: true })).toHaveCount(0);
 });
 
 test.describe('on a fresh install', () => {
@@ -75,7 +75,7 @@ test('a tapped notification opens its path', async ({ api, page }) => {
 
   await tapNotification(page, `/links/activities/${activityId}`);
 
-  await expect(page.getByRole('button', { name: 'Share' })).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Share', exact: true })).toBeVisible();
 });
 
 test('a malformed link says so', async ({ page }) => {
