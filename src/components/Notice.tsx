@@ -22,6 +22,9 @@ const toneIcons: Record<Tone, IconName> = {
   error: 'alert-circle-outline',
 };
 
+// A longer label beside the message would squeeze it into a narrow column.
+const MAX_INLINE_ACTION_LENGTH = 10;
+
 export function Notice({
   tone = 'info',
   title,
@@ -32,7 +35,8 @@ export function Notice({
   const styles = useStyles();
   const { colors } = useTheme();
   const { foreground, background } = toneColors[tone];
-  const isActionBelow = useIsNarrowForText();
+  const isActionBelow =
+    useIsNarrowForText() || (action?.label.length ?? 0) > MAX_INLINE_ACTION_LENGTH;
 
   return (
     <View
