@@ -1,4 +1,5 @@
 import { expect, test } from './support/fixtures';
+import { createProviderSession, pressButton } from './support/rosters';
 
 test('Activity Detail shows the seats left in a session', async ({ api, page }) => {
   const response = await api.post('/dev/activities', { data: [{ title: 'Clay Club' }] });
@@ -46,4 +47,18 @@ test('a tapped card’s data shows while the detail request is pending', async (
 
   await expect(page.getByRole('heading', { name: 'Clay Club' })).toBeVisible();
   await expect(page.getByText('$18 per ticket')).toBeVisible();
+});
+
+test('a family reports a provider from its page', async ({ api, page, signIn }) => {
+  await createProviderSession(api);
+  await signIn({ displayName: 'Nora' });
+  await page.goto('/');
+  await page.getByRole('button', { name: /^Clay Club,/ }).click();
+
+  await page.getByRole('button', { name: /See all their activities/ }).click();
+  for (const name of ['Report this provider', 'Spam or scam', 'Send report']) {
+    await pressButton(page, name);
+  }
+
+  await expect(page.getByText('Our editors will take a look')).toBeVisible();
 });

@@ -82,3 +82,16 @@ test('a refusal to unpublish leads to the roster', async ({ api, page }) => {
 
   await expect(page.getByRole('checkbox', { name: 'Check in Grace Okafor' })).toBeVisible();
 });
+
+test('a provider reports a family from the roster', async ({ api, page }) => {
+  const { email, sessionId } = await createProviderSession(api);
+  await addPayingFamily(api, sessionId, 'Grace Okafor');
+  await openRoster(api, page, email);
+
+  await page.getByText('Grace Okafor').click();
+  for (const name of ['Report or block', 'Report this person', 'Rude or hateful', 'Send report']) {
+    await pressButton(page, name);
+  }
+
+  await expect(page.getByText('Our editors will take a look')).toBeVisible();
+});

@@ -1,7 +1,10 @@
+import { useState } from 'react';
+
 import type { RosterEntry } from '../../api';
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
 import { Notice } from '../../components/Notice';
+import { ReportSheet } from '../../components/report/ReportSheet';
 import { Sheet } from '../../components/Sheet';
 import { useOpenConversation } from '../../hooks/useOpenConversation';
 import { useOpenUrl } from '../../hooks/useOpenUrl';
@@ -16,6 +19,7 @@ interface FamilySheetProps {
 export function FamilySheet({ entry, onClose }: FamilySheetProps) {
   const openConversation = useOpenConversation();
   const openUrl = useOpenUrl();
+  const [isReporting, setIsReporting] = useState(false);
   const { family, phone, note } = entry;
 
   function messageFamily(userId: string) {
@@ -23,6 +27,16 @@ export function FamilySheet({ entry, onClose }: FamilySheetProps) {
     openConversation(userId);
   }
 
+  if (isReporting && family) {
+    return (
+      <ReportSheet
+        title={family.displayName}
+        target={{ type: 'user', id: family.id }}
+        user={family}
+        onClose={onClose}
+      />
+    );
+  }
   return (
     <Sheet visible title={getFamilyName(entry)} onClose={onClose}>
       {note ? <Notice tone="warning" message={note} /> : null}
@@ -41,6 +55,13 @@ export function FamilySheet({ entry, onClose }: FamilySheetProps) {
             icon="message-outline"
             title="Message"
             onPress={() => messageFamily(family.id)}
+          />
+        )}
+        {family && (
+          <ListRow
+            icon="flag-outline"
+            title="Report or block"
+            onPress={() => setIsReporting(true)}
           />
         )}
       </ListGroup>

@@ -10,6 +10,7 @@ export const bookingErrorMessages = {
   cancellation_closed: 'This session has started, so it can no longer be canceled.',
   payment_unavailable: 'We can’t reach PayPal right now. Please try again in a moment.',
   seats_available: 'Seats have just opened up, so you can book them now.',
+  waitlist_entry_not_found: 'You’re no longer on this waitlist.',
   already_waitlisted: 'You’re already waiting for this session. You’ll find it in My bookings.',
   too_many_waitlists: 'You’re on as many waitlists as we allow. Leave one to join this one.',
   offer_closed: 'This offer has ended, and its seats have been released.',
