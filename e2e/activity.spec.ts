@@ -1,5 +1,6 @@
+import { pressButton } from './support/buttons';
 import { expect, test } from './support/fixtures';
-import { createProviderSession, pressButton } from './support/rosters';
+import { createProviderSession } from './support/rosters';
 
 test('Activity Detail shows the seats left in a session', async ({ api, page }) => {
   const response = await api.post('/dev/activities', { data: [{ title: 'Clay Club' }] });

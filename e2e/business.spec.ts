@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { openTab, signInByEmail } from './support/accounts';
+import { pressButton } from './support/buttons';
 import { expect, test } from './support/fixtures';
 import {
   createProvider,
@@ -9,10 +10,6 @@ import {
   PROVIDER_NAME,
   setUpBusiness,
 } from './support/providers';
-
-async function pressButton(page: Page, name: string | RegExp) {
-  await page.getByRole('button', { name, exact: true }).click();
-}
 
 async function runCommand(page: Page, label: string) {
   await pressButton(page, /^Actions for/);

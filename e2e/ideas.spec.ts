@@ -1,6 +1,7 @@
+import { pressButton } from './support/buttons';
 import { expect, test } from './support/fixtures';
 import { CHICAGO } from './support/locations';
-import { createActivity, createApiUser, pressButton } from './support/reviews';
+import { createActivity, createApiUser } from './support/reviews';
 
 const IDEA_TEXT = 'Freeze toy dinosaurs and dig them out.';
 const IDEA = { text: IDEA_TEXT, audience: 'nearby', lat: CHICAGO.lat, lng: CHICAGO.lng };

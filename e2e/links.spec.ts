@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 import { randomUUID } from 'node:crypto';
 
 import { enterCode, requestCode, signInByEmail } from './support/accounts';
+import { pressButton } from './support/buttons';
 import { createActivity, openLink, tapNotification } from './support/device';
 import { expect, test } from './support/fixtures';
 
@@ -9,10 +10,6 @@ const EMAIL = 'nora@example.com';
 
 function getHeading(page: Page, name: string) {
   return page.getByRole('heading', { name, exact: true });
-}
-
-function pressButton(page: Page, name: string) {
-  return page.getByRole('button', { name, exact: true }).click();
 }
 
 test('acceptance check 9: deep link after sign-in', async ({ api, page }) => {

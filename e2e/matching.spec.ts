@@ -1,6 +1,7 @@
 import type { APIRequestContext, Page } from '@playwright/test';
 
 import { openTab } from './support/accounts';
+import { pressButton } from './support/buttons';
 import { expect, test } from './support/fixtures';
 import {
   addChild,
@@ -8,7 +9,6 @@ import {
   chooseDestination,
   createClass,
   fillTripDates,
-  pressButton,
   setChicagoHour,
 } from './support/matching';
 

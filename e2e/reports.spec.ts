@@ -1,6 +1,7 @@
+import { pressButton } from './support/buttons';
 import { expect, test } from './support/fixtures';
 import { postMessage, startConversation } from './support/messages';
-import { createActivity, pressButton } from './support/reviews';
+import { createActivity } from './support/reviews';
 
 const CONFIRMATION = 'Thank you. Our editors will take a look.';
 const LONG_PRESS_MS = 1000;

@@ -1,5 +1,6 @@
 import { openTab, signInByEmail } from './support/accounts';
 import { advanceClock, createBookableSession, holdSeat } from './support/bookings';
+import { pressButton } from './support/buttons';
 import { expect, test } from './support/fixtures';
 import { choosePhotos } from './support/photos';
 import {
@@ -10,7 +11,6 @@ import {
   getReviews,
   openReviewComposer,
   postReview,
-  pressButton,
   reportFromNewAccounts,
   reportReview,
   REVIEW_TEXT,

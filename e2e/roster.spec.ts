@@ -1,12 +1,12 @@
 import { openTab } from './support/accounts';
 import { advanceClock } from './support/bookings';
+import { pressButton } from './support/buttons';
 import { expect, test } from './support/fixtures';
 import { openDashboard } from './support/providers';
 import {
   addPayingFamily,
   createProviderSession,
   openRoster,
-  pressButton,
   requestCancellation,
 } from './support/rosters';
 

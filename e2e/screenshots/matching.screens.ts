@@ -2,7 +2,8 @@ import type { Page } from '@playwright/test';
 
 import { NORA } from '../support/accounts';
 import { advanceClock } from '../support/bookings';
-import { chooseDestination, fillTripDates, pressButton, setChicagoHour } from '../support/matching';
+import { pressButton } from '../support/buttons';
+import { chooseDestination, fillTripDates, setChicagoHour } from '../support/matching';
 import { test as baseTest } from '../support/screenshots';
 
 const test = baseTest.extend<{ setHour: (hour: number) => Promise<void> }>({

@@ -1,13 +1,13 @@
 import type { APIRequestContext, Page } from '@playwright/test';
 
 import { NORA, openTab } from '../support/accounts';
+import { pressButton } from '../support/buttons';
 import { CHICAGO } from '../support/locations';
 import { choosePhotos } from '../support/photos';
 import {
   fillReview,
   openReviewComposer,
   postReview,
-  pressButton,
   reportFromNewAccounts,
 } from '../support/reviews';
 import { test } from '../support/screenshots';

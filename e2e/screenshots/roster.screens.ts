@@ -1,9 +1,9 @@
+import { pressButton } from '../support/buttons';
 import { openDashboard } from '../support/providers';
 import {
   addPayingFamily,
   createProviderSession,
   openRoster,
-  pressButton,
   requestCancellation,
 } from '../support/rosters';
 import { test } from '../support/screenshots';

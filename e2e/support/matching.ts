@@ -2,6 +2,7 @@ import type { APIRequestContext, Page } from '@playwright/test';
 
 import type { TestUser } from './accounts';
 import { advanceClock } from './bookings';
+import { pressButton } from './buttons';
 
 const MS_PER_HOUR = 3_600_000;
 const TIME_ZONE = 'America/Chicago';
@@ -49,10 +50,6 @@ export async function createClass(api: APIRequestContext, activity: object, star
   const data = [{ providerId: provider.id, ...activity }];
   const [{ id: activityId }] = await (await api.post('/dev/activities', { data })).json();
   await api.post('/dev/sessions', { data: { activityId, startsAt } });
-}
-
-export async function pressButton(page: Page, name: string | RegExp): Promise<void> {
-  await page.getByRole('button', { name, exact: true }).click();
 }
 
 export async function chooseDestination(page: Page, text: string): Promise<void> {

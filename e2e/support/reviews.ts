@@ -2,6 +2,7 @@ import type { APIRequestContext, Page } from '@playwright/test';
 
 import type { NewReview, ReviewDetail } from '../../src/api';
 import type { TestUser } from './accounts';
+import { pressButton } from './buttons';
 
 export type ApiUser = Pick<TestUser, 'headers'>;
 
@@ -44,10 +45,6 @@ export async function reportFromNewAccounts(
     const { headers } = await createApiUser(api, `Reporter ${accountIndex}`);
     await api.post('/reports', { headers, data: { ...target, reason: 'Spam' } });
   }
-}
-
-export async function pressButton(page: Page, name: string): Promise<void> {
-  await page.getByRole('button', { name, exact: true }).click();
 }
 
 export async function openReviewComposer(page: Page, activityId: string): Promise<void> {

@@ -3,6 +3,7 @@ import type { APIRequestContext, Page } from '@playwright/test';
 import type { BookingDetail, SignInResponse } from '../../src/api';
 import type { TestUser } from './accounts';
 import { approveOrder } from './bookings';
+import { pressButton } from './buttons';
 import { openDashboard } from './providers';
 
 type FamilyHeaders = TestUser['headers'];
@@ -56,10 +57,6 @@ export async function openRoster(
     .first()
     .click();
   return user;
-}
-
-export async function pressButton(page: Page, name: string | RegExp): Promise<void> {
-  await page.getByRole('button', { name, exact: true }).click();
 }
 
 /** Goes from the roster to the dialog that confirms the cancellation. */

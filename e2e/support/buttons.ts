@@ -1,0 +1,5 @@
+import type { Page } from '@playwright/test';
+
+export async function pressButton(page: Page, name: string | RegExp): Promise<void> {
+  await page.getByRole('button', { name, exact: true }).click();
+}
