@@ -24,6 +24,8 @@ async function measurePeakRequestCount(page: Page, apiUrl: string): Promise<numb
   await page.goto('/');
   await page.getByRole('button', { name: /^Clay Club,.*Indoor/ }).waitFor();
   await page.waitForLoadState('networkidle');
+  // Otherwise a late request's handler is still waiting when the page closes, and throws.
+  await page.unrouteAll({ behavior: 'wait' });
   return peakCount;
 }
 

@@ -19,7 +19,7 @@ import {
 const NEW_TEXT = 'Even better on our second visit.';
 const THREE_DAYS_IN_SECONDS = 3 * 24 * 60 * 60;
 
-test('Duplicate review: the existing review opens for editing', async ({ api, page, signIn }) => {
+test('acceptance check 7: duplicate review', async ({ api, page, signIn }) => {
   const activityId = await createActivity(api);
   const review = await postReview(api, await signIn(), activityId);
 
