@@ -32,7 +32,7 @@ async function collectRowTitles(page: Page) {
   await page.getByRole('button', { name: /^Share an idea/ }).waitFor();
 
   await expect(async () => {
-    const rows = await list.evaluate((element) => {
+    const { rows, remainingHeight } = await list.evaluate((element) => {
       const titleElements = [...element.querySelectorAll('div')].filter(
         (div) => div.childElementCount === 0 && /^Class \d+$/.test(div.textContent),
       );
@@ -40,19 +40,17 @@ async function collectRowTitles(page: Page) {
         .map((div) => ({ top: div.getBoundingClientRect().top, title: div.textContent }))
         .filter(({ top }) => top > 0 && top < window.innerHeight)
         .map(({ top, title }) => ({ offset: top + element.scrollTop, title }));
+      // Measured before the scroll, so that the rows at the very end are read too.
+      const remainingHeight = element.scrollHeight - element.scrollTop - element.clientHeight;
       // Scrolling past rows that are not rendered yet would skip them.
       if (visibleRows.length >= 2 || element.scrollTop === 0) {
         element.scrollTop += 300;
       }
-      return visibleRows;
+      return { rows: visibleRows, remainingHeight };
     });
     rows.forEach(({ offset, title }) => titlesByOffset.set(Math.round(offset / 50), title));
     expect(titlesByOffset.size).toBeGreaterThanOrEqual(ACTIVITY_COUNT);
-    expect(
-      await list.evaluate(
-        (element) => element.scrollHeight - element.scrollTop - element.clientHeight,
-      ),
-    ).toBeLessThan(2);
+    expect(remainingHeight).toBeLessThan(2);
   }).toPass({ intervals: [100], timeout: 60_000 });
 
   return [...titlesByOffset.values()];
