@@ -37,6 +37,12 @@ async def test_malformed_frame_gets_an_error_and_the_socket_still_works(
     assert (await socket.send_message(conversation_id))["type"] == "message.new"
 
 
+async def test_ping_is_answered_with_pong(open_socket, family):
+    socket = await open_socket(family)
+
+    assert await socket.exchange_frames("ping") == {"type": "pong"}
+
+
 async def test_long_text_error_names_the_message_and_the_limit(
     open_socket, family, conversation_id
 ):

@@ -39,7 +39,13 @@ class VoteCastFrame(RequestModel):
     voted: bool
 
 
-AnyClientFrame = AuthFrame | MessageSendFrame | MessageReceivedFrame | PlanJoinFrame | VoteCastFrame
+class PingFrame(RequestModel):
+    type: Literal["ping"]
+
+
+AnyClientFrame = (
+    AuthFrame | MessageSendFrame | MessageReceivedFrame | PlanJoinFrame | VoteCastFrame | PingFrame
+)
 
 
 class ClientFrame(RootModel[Annotated[AnyClientFrame, Field(discriminator="type")]]):
@@ -68,6 +74,10 @@ class VoteUpdatedFrame(ApiModel):
     top_item_id: UUID | None
 
 
+class PongFrame(ApiModel):
+    type: Literal["pong"] = "pong"
+
+
 class FrameReference(ApiModel):
     """The ids by which an error names the frame that it answers."""
 
@@ -83,7 +93,12 @@ class ErrorFrame(FrameReference):
 
 
 AnyServerFrame = (
-    AuthAcceptedFrame | MessageNewFrame | PlanUpdatedFrame | VoteUpdatedFrame | ErrorFrame
+    AuthAcceptedFrame
+    | MessageNewFrame
+    | PlanUpdatedFrame
+    | VoteUpdatedFrame
+    | PongFrame
+    | ErrorFrame
 )
 
 

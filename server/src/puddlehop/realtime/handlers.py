@@ -21,8 +21,10 @@ from puddlehop.realtime.frames import (
     MessageNewFrame,
     MessageReceivedFrame,
     MessageSendFrame,
+    PingFrame,
     PlanJoinFrame,
     PlanUpdatedFrame,
+    PongFrame,
     VoteCastFrame,
 )
 from puddlehop.realtime.hub import Hub
@@ -45,6 +47,8 @@ class FrameHandler:
                 await self.handle_plan_join(frame)
             case VoteCastFrame():
                 await self.handle_vote_cast(frame)
+            case PingFrame():
+                self.connection.send_frame(PongFrame())
             case AuthFrame():
                 raise InvalidFrameError("auth must be sent once, as the first frame")
 
