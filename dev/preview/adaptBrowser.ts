@@ -1,4 +1,4 @@
-import { Linking } from 'react-native';
+import { Dimensions, Linking } from 'react-native';
 
 /** Fills the gaps between a browser and a phone that the app's source must not know about. */
 export function adaptBrowser(): void {
@@ -12,6 +12,11 @@ export function adaptBrowser(): void {
     'div:has(+ input[role="switch"]) { background-color: white !important; }',
   ].join('\n');
   document.head.append(style);
+
+  // react-native-web always reports a fontScale of 1. This listener runs before those of the app.
+  Dimensions.addEventListener('change', (dimensions) => {
+    dimensions.window.fontScale = window.puddlehopFontScale ?? 1;
+  });
 
   // react-native-web has no openSettings.
   Linking.openSettings = async () => window.alert('On a phone, this opens the app’s settings.');
