@@ -38,10 +38,8 @@ export default defineConfig({
       name: 'screenshots',
       testDir: 'e2e/screenshots',
       testMatch: '*.screens.ts',
-      use: {
-        viewport: { width: Number(process.env.SCREENSHOT_WIDTH ?? 390), height: 844 },
-        deviceScaleFactor: 2,
-      },
+      timeout: 600_000,
+      use: { deviceScaleFactor: 2 },
     },
   ],
 });
