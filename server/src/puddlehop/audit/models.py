@@ -27,6 +27,7 @@ class AuditTargetType(StrEnum):
     IDEA = "idea"
     ACTIVITY = "activity"
     MESSAGE = "message"
+    PLAN_COMMENT = "planComment"
     USER = "user"
     PROVIDER = "provider"
     LIST = "list"

@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import update
+from sqlalchemy import delete, update
 
 from puddlehop.accounts.models import User
 from puddlehop.activities.enums import ActivityStatus
@@ -14,10 +14,12 @@ from puddlehop.bookings.enums import CancellationReason
 from puddlehop.bookings.models import Booking
 from puddlehop.bookings.transitions import cancel_bookings
 from puddlehop.errors import ConflictError
+from puddlehop.events import PlanChanged, publish_event
 from puddlehop.messaging.models import Message
 from puddlehop.moderation import targets
-from puddlehop.moderation.models import ModerationCase
+from puddlehop.moderation.models import ModerationCase, ReportedVersion
 from puddlehop.moderation.suspension import suspend_user
+from puddlehop.plans.models import PlanComment
 from puddlehop.posts.models import Post, Visibility
 from puddlehop.posts.service import purge_if_deleted
 from puddlehop.publishing.access import select_future_sessions
@@ -34,35 +36,38 @@ class CaseClosedError(ConflictError):
         super().__init__(f"case_id={case_id} is already decided, or its target no longer exists")
 
 
-async def get_activity_title(context: EditorContext, target: targets.Target) -> str:
+async def get_activity_title(context: EditorContext, target: targets.Target | None) -> str:
     if isinstance(target, Activity):
         return target.title
-    if isinstance(target, User) or target.activity_id is None:
+    if not isinstance(target, Post | Message) or target.activity_id is None:
         return ""
     return (await context.database.get_one(Activity, target.activity_id)).title
 
 
-async def close_case(context: EditorContext, case_id: UUID, action: AuditAction) -> targets.Target:
-    """Resolve the case, record `action`, and return the locked target."""
+async def close_case(
+    context: EditorContext, case_id: UUID, action: AuditAction
+) -> targets.Target | None:
+    """Resolve the case, record `action`, and return the locked target; None if it was deleted."""
     database = context.database
     case = await database.get(ModerationCase, case_id)
     if case is None:
         raise CaseClosedError(case_id)
     target = await targets.lock_target(database, case.target_type, case.target_id)
-    closed_id = await database.scalar(
+    target_id = await database.scalar(
         update(ModerationCase)
         .where(ModerationCase.id == case_id, ModerationCase.resolved_at.is_(None))
         .values(resolved_at=context.now)
-        .returning(ModerationCase.id)
+        .returning(ModerationCase.target_id)
     )
-    if target is None or closed_id is None:
+    if target_id is None:
         raise CaseClosedError(case_id)
+    await database.execute(delete(ReportedVersion).filter_by(case_id=case_id))
     context.record_action(
         action,
         AuditTargetType(case.target_type),
-        target.id,
+        target_id,
         title=await get_activity_title(context, target),
-        affected_user_id=await targets.get_author_id(database, target),
+        affected_user_id=await targets.get_author_id(database, target) if target else case.user_id,
     )
     return target
 
@@ -103,7 +108,10 @@ async def remove_target(context: EditorContext, case_id: UUID) -> None:
         case Message() as message:
             # The row stays, because clients expect sequence numbers without a gap.
             message.text, message.activity_id = REMOVED_MESSAGE_TEXT, None
+        case PlanComment() as comment:
+            await context.database.delete(comment)
+            await publish_event(context.database, PlanChanged(plan_id=comment.plan_id))
         case User() as user:
             await suspend_user(context, user.id)
-        case post:
+        case Post() as post:
             await settle_post(context, post, Visibility.REMOVED)

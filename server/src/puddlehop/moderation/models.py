@@ -3,7 +3,8 @@ from enum import StrEnum
 from typing import Annotated
 from uuid import UUID
 
-from sqlalchemy import Computed, ForeignKey, Index, UniqueConstraint, text
+from sqlalchemy import Computed, ForeignKey, Index, UniqueConstraint, Uuid, text
+from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import Mapped, mapped_column
 
 from puddlehop.database import Base, PrimaryKey
@@ -19,6 +20,7 @@ class ReportTargetType(StrEnum):
     IDEA = "idea"
     ACTIVITY = "activity"
     MESSAGE = "message"
+    PLAN_COMMENT = "planComment"
     USER = "user"
 
 
@@ -36,9 +38,12 @@ class ModerationCase(Base):
     id: Mapped[PrimaryKey]
     target_type: Mapped[ReportTargetType]
     target_id: Mapped[UUID] = mapped_column(
-        Computed("COALESCE(review_id, idea_id, activity_id, message_id, user_id)", persisted=True)
+        Computed(
+            "COALESCE(review_id, idea_id, activity_id, message_id, plan_comment_id, user_id)",
+            persisted=True,
+        )
     )
-    # Exactly one is set, so that deleting the target deletes its cases.
+    # Exactly one foreign key is set, so that deleting the target deletes its cases.
     review_id: Mapped[TargetKey | None] = mapped_column(
         ForeignKey("reviews.id", ondelete="CASCADE")
     )
@@ -50,6 +55,8 @@ class ModerationCase(Base):
         ForeignKey("messages.id", ondelete="CASCADE")
     )
     user_id: Mapped[TargetKey | None] = mapped_column(ForeignKey("users.id", ondelete="CASCADE"))
+    # Set with its author's `user_id`. It has no foreign key, so the case outlives the comment.
+    plan_comment_id: Mapped[UUID | None]
     last_reported_at: Mapped[datetime]
     resolved_at: Mapped[datetime | None]
 
@@ -65,6 +72,21 @@ class Report(Base):
         ForeignKey("users.id", ondelete="SET NULL"), index=True
     )
     reason: Mapped[str]
+    created_at: Mapped[datetime]
+
+
+class ReportedVersion(Base):
+    """A copy of a post or plan comment as a reporter saw it, kept while its case is open."""
+
+    __tablename__ = "reported_versions"
+
+    id: Mapped[PrimaryKey]
+    case_id: Mapped[TargetKey] = mapped_column(
+        ForeignKey("moderation_cases.id", ondelete="CASCADE")
+    )
+    author_id: Mapped[TargetKey | None] = mapped_column(ForeignKey("users.id", ondelete="CASCADE"))
+    text: Mapped[str]
+    photo_ids: Mapped[list[UUID]] = mapped_column(ARRAY(Uuid))
     created_at: Mapped[datetime]
 
 

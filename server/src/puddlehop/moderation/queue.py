@@ -16,8 +16,9 @@ from puddlehop.ideas.models import Idea
 from puddlehop.media.images import PhotoSize
 from puddlehop.media.service import build_photo_url
 from puddlehop.messaging.models import Message
-from puddlehop.moderation.models import ModerationCase, Report
+from puddlehop.moderation.models import ModerationCase, Report, ReportedVersion
 from puddlehop.moderation.schemas import (
+    EarlierVersion,
     ModeratedUser,
     QueueItem,
     QueuePage,
@@ -44,6 +45,7 @@ class CaseRows:
     activities: dict[UUID | None, Activity]
     providers: dict[UUID | None, Provider]
     users: dict[UUID | None, User]
+    versions_by_case_id: dict[UUID, list[ReportedVersion]]
 
 
 async def load_by_id(
@@ -51,6 +53,19 @@ async def load_by_id(
 ) -> dict[UUID | None, RowT]:
     rows = await database.scalars(select(model).where(model.id.in_(set(row_ids))))
     return {row.id: row for row in rows}
+
+
+async def load_versions(
+    database: AsyncSession, cases: Sequence[ModerationCase]
+) -> dict[UUID, list[ReportedVersion]]:
+    versions_by_case_id = defaultdict(list)
+    for version in await database.scalars(
+        select(ReportedVersion)
+        .where(ReportedVersion.case_id.in_([case.id for case in cases]))
+        .order_by(ReportedVersion.created_at)
+    ):
+        versions_by_case_id[version.case_id].append(version)
+    return versions_by_case_id
 
 
 async def load_case_rows(database: AsyncSession, cases: Sequence[ModerationCase]) -> CaseRows:
@@ -70,7 +85,8 @@ async def load_case_rows(database: AsyncSession, cases: Sequence[ModerationCase]
     user_ids += [message.sender_id for message in messages.values()]
     user_ids += [provider.owner_id for provider in providers.values()]
     users = await load_by_id(database, User, user_ids)
-    return CaseRows(posts, messages, activities, providers, users)
+    versions_by_case_id = await load_versions(database, cases)
+    return CaseRows(posts, messages, activities, providers, users, versions_by_case_id)
 
 
 def build_moderated_user(user: User, public_url: str) -> ModeratedUser:
@@ -79,11 +95,18 @@ def build_moderated_user(user: User, public_url: str) -> ModeratedUser:
     )
 
 
+def build_photo_urls(photo_ids: list[UUID], public_url: str) -> list[str]:
+    return [build_photo_url(public_url, photo_id, PhotoSize.FULL) for photo_id in photo_ids]
+
+
 def build_content(case: ModerationCase, rows: CaseRows, public_url: str) -> ReportedContent:
     content = ReportedContent(author=None)
     author_id, activity = case.user_id, rows.activities.get(case.activity_id)
     photo_ids: list[UUID] = []
-    if activity:
+    versions = rows.versions_by_case_id[case.id]
+    if case.plan_comment_id:
+        content.text = versions[0].text
+    elif activity:
         author_id, photo_ids = rows.providers[activity.provider_id].owner_id, activity.photo_ids
         content.text = activity.description
     elif message := rows.messages.get(case.message_id):
@@ -96,12 +119,19 @@ def build_content(case: ModerationCase, rows: CaseRows, public_url: str) -> Repo
         content.rating = post.rating if isinstance(post, Review) else None
         content.is_hidden = post.visibility is Visibility.HIDDEN
         content.is_deleted = post.deleted_at is not None
+        content.earlier_versions = [
+            EarlierVersion(
+                text=version.text, photo_urls=build_photo_urls(version.photo_ids, public_url)
+            )
+            for version in versions
+            if (version.text, version.photo_ids) != (post.text, post.photo_ids)
+        ]
 
     if author := rows.users.get(author_id):
         content.author = build_moderated_user(author, public_url)
     if activity:
         content.activity_id, content.activity_title = activity.id, activity.title
-    content.photo_urls = [build_photo_url(public_url, key, PhotoSize.FULL) for key in photo_ids]
+    content.photo_urls = build_photo_urls(photo_ids, public_url)
     return content
 
 

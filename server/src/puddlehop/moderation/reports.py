@@ -3,15 +3,23 @@
 from datetime import datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import exists, func, or_, select
+from sqlalchemy import and_, exists, func, or_, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from puddlehop.accounts.models import User
 from puddlehop.errors import ForbiddenError, NotFoundError
+from puddlehop.ideas.models import Idea
 from puddlehop.moderation import targets
-from puddlehop.moderation.models import IS_OPEN, ModerationCase, Report, ReportTargetType
+from puddlehop.moderation.models import (
+    IS_OPEN,
+    ModerationCase,
+    Report,
+    ReportedVersion,
+    ReportTargetType,
+)
 from puddlehop.moderation.schemas import NewReport
+from puddlehop.plans.models import PlanComment
 from puddlehop.posts.models import Post, Visibility
 from puddlehop.posts.service import lock_user
 from puddlehop.rate_limits.service import RateLimit
@@ -31,17 +39,15 @@ class OwnContentError(ForbiddenError):
 
 async def has_reported(database: AsyncSession, reporter: User, target: targets.Target) -> bool:
     """Whether `reporter` has an open report, or one about a post that was kept as it is now."""
-    is_current = ModerationCase.resolved_at.is_(None)
-    is_current_or_kept = (
-        or_(is_current, ModerationCase.resolved_at >= (target.edited_at or target.created_at))
-        if isinstance(target, Post)
-        else is_current
-    )
+    is_relevant = and_(ModerationCase.target_id == target.id, ModerationCase.resolved_at.is_(None))
+    if isinstance(target, Post):
+        is_kept = and_(
+            targets.CASE_COLUMNS[type(target)] == target.id,
+            ModerationCase.resolved_at >= (target.edited_at or target.created_at),
+        )
+        is_relevant = or_(is_relevant, is_kept)
     has_report = exists().where(
-        Report.case_id == ModerationCase.id,
-        Report.reporter_id == reporter.id,
-        targets.CASE_COLUMNS[type(target)] == target.id,
-        is_current_or_kept,
+        Report.case_id == ModerationCase.id, Report.reporter_id == reporter.id, is_relevant
     )
     return bool(await database.scalar(select(has_report)))
 
@@ -52,9 +58,12 @@ async def open_case(
     """Return the id of the open case about `target`, locked, and create it if there is none."""
     if isinstance(target, Review):
         target_type = ReportTargetType(target.kind)
+    target_keys = {targets.CASE_COLUMNS[type(target)]: target.id}
+    if isinstance(target, PlanComment):
+        target_keys[ModerationCase.user_id] = target.author_id
     case_ids = await database.scalars(
         insert(ModerationCase)
-        .values({targets.CASE_COLUMNS[type(target)]: target.id})
+        .values(target_keys)
         .values(target_type=target_type, last_reported_at=now)
         .on_conflict_do_update(
             index_elements=[ModerationCase.target_id],
@@ -64,6 +73,20 @@ async def open_case(
         .returning(ModerationCase.id)
     )
     return case_ids.one()
+
+
+async def save_version(
+    database: AsyncSession, case_id: UUID, target: Review | Idea | PlanComment, now: datetime
+) -> None:
+    """Copy the content of `target`, so that an edit or deletion cannot hide it from editors."""
+    columns = {
+        "case_id": case_id,
+        "author_id": await targets.get_author_id(database, target),
+        "text": target.text,
+        "photo_ids": target.photo_ids if isinstance(target, Post) else [],
+    }
+    if await database.scalar(select(ReportedVersion.id).filter_by(**columns)) is None:
+        database.add(ReportedVersion(**columns, created_at=now))
 
 
 async def file_report(
@@ -84,6 +107,8 @@ async def file_report(
     database.add(
         Report(case_id=case_id, reporter_id=reporter.id, reason=request.reason, created_at=now)
     )
+    if isinstance(target, Post | PlanComment):
+        await save_version(database, case_id, target, now)
     if isinstance(target, Post):
         target.has_open_reports = True
         reporter_counts = await database.scalars(

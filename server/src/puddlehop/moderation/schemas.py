@@ -21,6 +21,11 @@ class ModeratedUser(PublicUser):
     is_suspended: bool
 
 
+class EarlierVersion(ApiModel):
+    text: str
+    photo_urls: list[str]
+
+
 class ReportedContent(ApiModel):
     author: ModeratedUser | None = Field(description="For an activity, its provider's owner")
     text: str = ""
@@ -31,6 +36,10 @@ class ReportedContent(ApiModel):
     is_hidden: bool = False
     is_deleted: bool = Field(False, description="By its author, after it was reported")
     edited_at: datetime | None = None
+    earlier_versions: list[EarlierVersion] = Field(
+        default_factory=list,
+        description="What reporters saw before the author's edits, oldest first",
+    )
 
 
 class ReportReason(ApiModel):

@@ -12,6 +12,7 @@ from puddlehop.ideas.models import Idea, IdeaAudience
 from puddlehop.ideas.views import build_co_member_filter
 from puddlehop.messaging.models import Message
 from puddlehop.moderation.models import ModerationCase, ReportTargetType
+from puddlehop.plans.models import PlanComment, PlanMember
 from puddlehop.posts.models import Post, Visibility
 from puddlehop.posts.service import lock_post
 from puddlehop.providers.models import Provider
@@ -19,7 +20,7 @@ from puddlehop.reviews.models import Review
 from puddlehop.reviews.service import lock_review
 from puddlehop.reviews.tallies import track_tallies
 
-Target = Review | Idea | Activity | Message | User
+Target = Review | Idea | Activity | Message | PlanComment | User
 
 TARGET_MODELS: dict[ReportTargetType, type[Target]] = {
     ReportTargetType.REVIEW: Review,
@@ -27,6 +28,7 @@ TARGET_MODELS: dict[ReportTargetType, type[Target]] = {
     ReportTargetType.IDEA: Idea,
     ReportTargetType.ACTIVITY: Activity,
     ReportTargetType.MESSAGE: Message,
+    ReportTargetType.PLAN_COMMENT: PlanComment,
     ReportTargetType.USER: User,
 }
 CASE_COLUMNS = {
@@ -34,6 +36,7 @@ CASE_COLUMNS = {
     Idea: ModerationCase.idea_id,
     Activity: ModerationCase.activity_id,
     Message: ModerationCase.message_id,
+    PlanComment: ModerationCase.plan_comment_id,
     User: ModerationCase.user_id,
 }
 
@@ -57,6 +60,8 @@ async def get_author_id(database: AsyncSession, target: Target) -> UUID | None:
             return provider.owner_id
         case Message():
             return target.sender_id
+        case PlanComment():
+            return target.author_id
         case User():
             return target.id
         case _:
@@ -81,6 +86,8 @@ async def can_see_target(database: AsyncSession, viewer: User, target: Target) -
             return target.status is ActivityStatus.PUBLISHED
         case Message():
             return viewer.id in (target.sender_id, target.recipient_id)
+        case PlanComment():
+            return await database.get(PlanMember, (viewer.id, target.plan_id)) is not None
         case _:
             return True
 
