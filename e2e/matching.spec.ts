@@ -9,6 +9,7 @@ import {
   chooseDestination,
   createClass,
   fillTripDates,
+  formatChicagoDate,
   setChicagoHour,
 } from './support/matching';
 
@@ -131,6 +132,23 @@ test('an empty search offers the change that helps most', async ({ api, page }) 
   await pressButton(page, 'Try any price: 2 activities');
 
   await expect(page.getByRole('heading', { name: '2 activities' })).toBeVisible();
+});
+
+test('a card found by date opens its activity at that date', async ({ api, page }) => {
+  const now = await setChicagoHour(api, page, 21);
+  const activityId = await createClass(api, UNDER_SEVENS, addHours(now, 1));
+  await api.post('/dev/sessions', { data: { activityId, startsAt: addHours(now, 13) } });
+  await page.goto('/');
+  await pressButton(page, 'Filters');
+  await pressButton(page, 'Pick a date');
+  await page.locator('input[aria-label="Which day?"]').fill(formatChicagoDate(addHours(now, 13)));
+  await pressButton(page, 'Done');
+  await pressButton(page, 'Show 1 activity');
+
+  await pressButton(page, /^Clay Club, Tomorrow/);
+
+  await page.getByRole('heading', { name: /^Sessions from/ }).waitFor();
+  await expect(page.getByLabel('Upcoming sessions').getByRole('button')).toHaveText([/^Tomorrow/]);
 });
 
 test.describe('trips', () => {

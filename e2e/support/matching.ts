@@ -11,9 +11,14 @@ export function addHours(date: Date, hourCount: number): Date {
   return new Date(date.getTime() + hourCount * MS_PER_HOUR);
 }
 
-/** Chicago's date in `dayCount` days, as "2027-07-02". */
+/** Chicago's date at `time`, as "2027-07-02". */
+export function formatChicagoDate(time: Date): string {
+  return time.toLocaleDateString('en-CA', { timeZone: TIME_ZONE });
+}
+
+/** Chicago's date in `dayCount` days. */
 export function getChicagoDate(dayCount: number): string {
-  return addHours(new Date(), dayCount * 24).toLocaleDateString('en-CA', { timeZone: TIME_ZONE });
+  return formatChicagoDate(addHours(new Date(), dayCount * 24));
 }
 
 function getChicagoHour(date: Date): number {
@@ -44,12 +49,13 @@ export async function addChild(
   await api.post('/me/children', { headers, data });
 }
 
-/** Creates a bookable activity with one session. */
+/** Creates a bookable activity with one session, and returns its id. */
 export async function createClass(api: APIRequestContext, activity: object, startsAt: Date) {
   const { provider } = await (await api.post('/dev/providers', { data: {} })).json();
   const data = [{ providerId: provider.id, ...activity }];
   const [{ id: activityId }] = await (await api.post('/dev/activities', { data })).json();
   await api.post('/dev/sessions', { data: { activityId, startsAt } });
+  return activityId as string;
 }
 
 export async function chooseDestination(page: Page, text: string): Promise<void> {

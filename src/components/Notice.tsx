@@ -101,6 +101,12 @@ const useStyles = createStyles(({ colors }) => ({
     maxWidth: '35%',
     justifyContent: 'center',
   },
-  actionBelow: { width: '100%', maxWidth: '100%' },
+  // The touch area overlaps the padding, so that the action sits close under the message.
+  actionBelow: {
+    width: '100%',
+    maxWidth: '100%',
+    marginTop: -spacing.lg,
+    marginBottom: -spacing.sm,
+  },
   actionLabel: { textDecorationLine: 'underline' },
 }));

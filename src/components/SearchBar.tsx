@@ -2,66 +2,16 @@ import type { PropsWithChildren } from 'react';
 import { type StyleProp, View, type ViewStyle } from 'react-native';
 
 import { createStyles, radii, sizes, spacing } from '../theme';
-import { Icon } from './Icon';
 import { IconButton } from './IconButton';
-import { Text } from './Text';
-import { Touchable } from './Touchable';
 
-interface SearchBarFrameProps extends PropsWithChildren {
+interface SearchBarProps extends PropsWithChildren {
   onPressFilters: () => void;
   filterCount?: number;
   style?: StyleProp<ViewStyle>;
 }
 
-interface SearchBarProps extends Omit<SearchBarFrameProps, 'children'> {
-  /** The current search; without it the bar shows its placeholder. */
-  title?: string;
-  subtitle?: string;
-  onPress: () => void;
-}
-
-const PLACEHOLDER = 'Search activities';
-
-/** A search field that acts as a button. */
-export function SearchBar({ title, subtitle, onPress, ...frameProps }: SearchBarProps) {
-  const styles = useStyles();
-
-  return (
-    <SearchBarFrame {...frameProps}>
-      <Touchable
-        aria-label={[PLACEHOLDER, title, subtitle].filter(Boolean).join(', ')}
-        onPress={onPress}
-        style={styles.field}
-      >
-        <Icon name="magnify" />
-        <View style={styles.texts}>
-          {title ? (
-            <Text variant="label" weight="semibold" numberOfLines={1}>
-              {title}
-            </Text>
-          ) : (
-            <Text color="textMuted" numberOfLines={1}>
-              {PLACEHOLDER}
-            </Text>
-          )}
-          {subtitle ? (
-            <Text variant="caption" color="textMuted" numberOfLines={1}>
-              {subtitle}
-            </Text>
-          ) : null}
-        </View>
-      </Touchable>
-    </SearchBarFrame>
-  );
-}
-
-/** The pill and its filter button, around a button or a text input. */
-export function SearchBarFrame({
-  onPressFilters,
-  filterCount,
-  style,
-  children,
-}: SearchBarFrameProps) {
+/** A pill with a filter button, around a button or a text input. */
+export function SearchBar({ onPressFilters, filterCount, style, children }: SearchBarProps) {
   const styles = useStyles();
 
   return (
@@ -91,12 +41,4 @@ const useStyles = createStyles(({ colors, shadow }) => ({
     backgroundColor: colors.card,
     boxShadow: shadow,
   },
-  field: {
-    flex: 1,
-    alignSelf: 'stretch',
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-  },
-  texts: { flex: 1 },
 }));

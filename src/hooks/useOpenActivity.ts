@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useQueryClient } from '@tanstack/react-query';
+import { useState } from 'react';
 
 import type { ActivityCard } from '../api';
 
@@ -20,5 +21,10 @@ export function useOpenActivity(): (activity: ActivityCard) => void {
 
 /** The card that `useOpenActivity` was called with; undefined after a deep link. */
 export function useOpenedActivityCard(activityId: string): ActivityCard | undefined {
-  return useQueryClient().getQueryData(getCardQueryKey(activityId));
+  const queryClient = useQueryClient();
+  // Read once, because the cache discards a query that has no observer.
+  const [card] = useState(() =>
+    queryClient.getQueryData<ActivityCard>(getCardQueryKey(activityId)),
+  );
+  return card;
 }

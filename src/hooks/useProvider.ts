@@ -13,9 +13,9 @@ export function useProvider(providerId: string) {
 }
 
 export function useProviderActivities(providerId: string) {
-  const { location } = useOptionalSearchLocation();
+  const { location, trip } = useOptionalSearchLocation();
   const path = { provider_id: providerId };
-  const query = { lat: location?.lat, lng: location?.lng };
+  const query = { lat: location?.lat, lng: location?.lng, ...trip };
   return usePagedQuery({
     queryKey: listProviderActivitiesInfiniteQueryKey({ path, query }),
     fetchPage: (cursor, signal) =>

@@ -13,6 +13,8 @@ import { usePagedQuery } from './usePagedQuery';
 
 export type SearchCriteria = CountActivitiesData['query'];
 
+export const MAX_SEARCH_TEXT_LENGTH = 200;
+
 export function useSearchResults(criteria: SearchCriteria) {
   return usePagedQuery({
     queryKey: searchActivitiesInfiniteQueryKey({ query: criteria }),
@@ -39,9 +41,11 @@ export function useActivityClusters(criteria: SearchCriteria, bounds: MapBounds)
 
 export function useActivityCards(
   activityIds: string[],
-  { lat, lng, fromDate, toDate }: SearchCriteria,
+  { lat, lng, fromDate, toDate }: Partial<SearchCriteria>,
+  { enabled = true } = {},
 ) {
-  return useQuery(
-    listActivityCardsOptions({ query: { id: activityIds, lat, lng, fromDate, toDate } }),
-  );
+  return useQuery({
+    ...listActivityCardsOptions({ query: { id: activityIds, lat, lng, fromDate, toDate } }),
+    enabled,
+  });
 }

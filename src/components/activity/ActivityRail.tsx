@@ -31,7 +31,7 @@ export function ActivityRail({ activities }: { activities: ActivityCard[] }) {
   );
 }
 
-export function ActivityRailCard({ activity }: { activity: ActivityCard }) {
+function ActivityRailCard({ activity }: { activity: ActivityCard }) {
   const openActivity = useOpenActivity();
   const { price, distance, accessibilityLabel } = describeActivity(activity);
 

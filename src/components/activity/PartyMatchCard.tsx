@@ -7,7 +7,7 @@ import { useRequireSignIn } from '../../hooks/useRequireSignIn';
 import { spacing } from '../../theme';
 import { formatPrice } from '../../utils/price';
 import { formatCount, joinDetails } from '../../utils/text';
-import { Button } from '../Button';
+import { Button, type ButtonProps } from '../Button';
 import { Card } from '../Card';
 import { Divider } from '../Divider';
 import { Text } from '../Text';
@@ -48,6 +48,21 @@ export function PartyMatchCard({ match, childIds, onNavigate }: PartyMatchCardPr
     requireSignIn({ name: 'Booking', params });
   }
 
+  const action: ButtonProps =
+    sessionId && isBookable
+      ? {
+          label: isOnline ? 'Book' : 'Connect to book',
+          accessibilityLabel: `Book ${activity.title}, ${availability}`,
+          disabled: !isOnline,
+          onPress: () => bookSession(sessionId),
+        }
+      : {
+          variant: 'tinted',
+          label: 'Details',
+          accessibilityLabel: `Details of ${activity.title}`,
+          onPress: openDetail,
+        };
+
   return (
     <Card padding={spacing.md}>
       <View style={styles.content}>
@@ -63,25 +78,7 @@ export function PartyMatchCard({ match, childIds, onNavigate }: PartyMatchCardPr
         <Divider />
         <View style={styles.footer}>
           <PartyPrice match={match} />
-          {sessionId && isBookable ? (
-            <Button
-              compact
-              label={isOnline ? 'Book' : 'Connect to book'}
-              accessibilityLabel={`Book ${activity.title}, ${availability}`}
-              disabled={!isOnline}
-              onPress={() => bookSession(sessionId)}
-              style={styles.button}
-            />
-          ) : (
-            <Button
-              compact
-              variant="tinted"
-              label="Details"
-              accessibilityLabel={`Details of ${activity.title}`}
-              onPress={openDetail}
-              style={styles.button}
-            />
-          )}
+          <Button compact {...action} style={styles.button} />
         </View>
       </View>
     </Card>

@@ -4,13 +4,15 @@ import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { useProviderActivities } from '../../hooks/useProvider';
 import { useRecentActivities } from '../../hooks/useRecentActivities';
 import { useSavedActivities } from '../../hooks/useSavedActivities';
-import { type SearchCriteria, useSearchResults } from '../../hooks/useSearch';
+import {
+  MAX_SEARCH_TEXT_LENGTH,
+  type SearchCriteria,
+  useSearchResults,
+} from '../../hooks/useSearch';
 import { stateImages } from '../../theme';
 import { EmptyState } from '../EmptyState';
 import { TextField } from '../TextField';
 import { ChoiceList, type ChoiceProps, PagedChoiceList } from './ChoiceList';
-
-const MAX_SEARCH_LENGTH = 200;
 
 export function SavedChoices(choiceProps: ChoiceProps) {
   return (
@@ -82,7 +84,7 @@ export function SearchChoices({ area, ...choiceProps }: ChoiceProps & { area: Se
         icon="magnify"
         value={text}
         onChangeText={setText}
-        maxLength={MAX_SEARCH_LENGTH}
+        maxLength={MAX_SEARCH_TEXT_LENGTH}
         autoCapitalize="none"
         autoCorrect={false}
         returnKeyType="search"

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { Chip, ChipGroup } from '../Chip';
 import { Sheet } from '../Sheet';
@@ -46,6 +47,7 @@ export function SelectField<Value>({
               label={option.label}
               selected={option.value === value}
               onPress={() => selectValue(option.value)}
+              style={styles.option}
             />
           ))}
         </ChipGroup>
@@ -53,3 +55,8 @@ export function SelectField<Value>({
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  // Short options, such as years, line up in four columns.
+  option: { minWidth: '22.5%' },
+});

@@ -45,6 +45,12 @@ test('a drop-in activity shows its weekly hours', async () => {
   expect(screen.getAllByText('Closed')).toHaveLength(6);
 });
 
+test('a drop-in activity’s main action is directions', async () => {
+  await renderActivity({ availability: { kind: 'opensLater', startsAt: null, endsAt: null } });
+
+  expect(screen.getByRole('button', { name: 'Get directions' })).toBeOnTheScreen();
+});
+
 test('an activity without dates says so in its schedule and its price bar', async () => {
   await renderActivity({ availability: { kind: 'noDates', startsAt: null, endsAt: null } });
 

@@ -4,14 +4,18 @@ import { StyleSheet } from 'react-native';
 import { BrandHero } from '../../components/BrandHero';
 import { Button } from '../../components/Button';
 import { Text } from '../../components/Text';
+import { useAppMode } from '../../contexts/AppModeContext';
+import { useAuth } from '../../contexts/AuthContext';
 import { useOptionalSearchLocation } from '../../contexts/SearchLocationContext';
 import { useLocateDevice } from '../../hooks/useDeviceLocation';
+import { useOwnProvider } from '../../hooks/useOwnProvider';
 import { spacing } from '../../theme';
 
 export function FirstLaunchScreen() {
   const navigation = useNavigation();
   const { setLocation } = useOptionalSearchLocation();
   const { locate, isLocating } = useLocateDevice(setLocation);
+  const { isSignedIn } = useAuth();
 
   return (
     <BrandHero title="Find fun close to home">
@@ -30,7 +34,22 @@ export function FirstLaunchScreen() {
         variant="secondary"
         onPress={() => navigation.navigate('LocationEntry')}
       />
+      {isSignedIn && <ProviderModeButton />}
     </BrandHero>
+  );
+}
+
+/** Profile, which has the usual switch, is out of reach until a location is saved. */
+function ProviderModeButton() {
+  const { setMode } = useAppMode();
+  const provider = useOwnProvider().data;
+
+  return (
+    <Button
+      label={provider ? 'Back to provider view' : 'List your activities instead'}
+      variant="link"
+      onPress={() => setMode('provider')}
+    />
   );
 }
 

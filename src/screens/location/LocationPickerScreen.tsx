@@ -3,8 +3,8 @@ import { type SearchLocation, useSearchLocation } from '../../contexts/SearchLoc
 import type { RootScreenProps } from '../../navigation/types';
 import { CurrentLocationCard } from './components/CurrentLocationCard';
 import { LocationForm } from './components/LocationForm';
+import { LocationSettings } from './components/LocationSettings';
 import { RecentLocations } from './components/RecentLocations';
-import { TripSettings } from './components/TripSettings';
 
 export function LocationPickerScreen({ navigation }: RootScreenProps<'LocationPicker'>) {
   const { setLocation } = useSearchLocation();
@@ -18,7 +18,7 @@ export function LocationPickerScreen({ navigation }: RootScreenProps<'LocationPi
     <Screen title="Location" backButton="close" scrollable>
       <LocationForm onSelect={selectLocation} />
       <CurrentLocationCard />
-      <TripSettings onSelect={selectLocation} />
+      <LocationSettings onSelect={selectLocation} />
       <RecentLocations onSelect={selectLocation} />
     </Screen>
   );

@@ -60,24 +60,38 @@ export function PhotoViewerScreen({ navigation, route }: RootScreenProps<'PhotoV
         />
       </View>
       {photoUrls.length > 1 && (
-        <View style={[styles.controls, { bottom: insets.bottom + spacing.lg }]}>
-          <IconButton
-            icon="chevron-left"
-            label="Previous photo"
-            disabled={pageIndex <= 0}
-            onPress={() => showPage(pageIndex - 1)}
-          />
-          <Text variant="label" weight="semibold" color="onPhoto" style={styles.counter}>
-            {pageIndex + 1} of {photoUrls.length}
-          </Text>
-          <IconButton
-            icon="chevron-right"
-            label="Next photo"
-            disabled={pageIndex >= photoUrls.length - 1}
-            onPress={() => showPage(pageIndex + 1)}
-          />
-        </View>
+        <PageControls pageIndex={pageIndex} pageCount={photoUrls.length} onChange={showPage} />
       )}
+    </View>
+  );
+}
+
+interface PageControlsProps {
+  pageIndex: number;
+  pageCount: number;
+  onChange: (pageIndex: number) => void;
+}
+
+function PageControls({ pageIndex, pageCount, onChange }: PageControlsProps) {
+  const insets = useSafeAreaInsets();
+
+  return (
+    <View style={[styles.controls, { bottom: insets.bottom + spacing.lg }]}>
+      <IconButton
+        icon="chevron-left"
+        label="Previous photo"
+        disabled={pageIndex <= 0}
+        onPress={() => onChange(pageIndex - 1)}
+      />
+      <Text variant="label" weight="semibold" color="onPhoto" style={styles.counter}>
+        {pageIndex + 1} of {pageCount}
+      </Text>
+      <IconButton
+        icon="chevron-right"
+        label="Next photo"
+        disabled={pageIndex >= pageCount - 1}
+        onPress={() => onChange(pageIndex + 1)}
+      />
     </View>
   );
 }

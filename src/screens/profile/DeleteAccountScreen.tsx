@@ -2,17 +2,13 @@ import { useState } from 'react';
 
 import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { SubmitButton } from '../../components/form/SubmitButton';
-import { SwitchRow } from '../../components/form/SwitchRow';
 import { LargeTitle } from '../../components/LargeTitle';
-import { ListGroup } from '../../components/ListGroup';
-import { ListRow } from '../../components/ListRow';
 import { QueryView } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
 import { ListSkeleton } from '../../components/Skeleton';
 import { Text } from '../../components/Text';
 import { useDeleteAccount, useDeletionPreview } from '../../hooks/useProfile';
-import { formatCount } from '../../utils/text';
-import { listConsequences } from './deletionConsequences';
+import { ConsequenceList } from './components/ConsequenceList';
 
 export function DeleteAccountScreen() {
   const previewQuery = useDeletionPreview();
@@ -40,20 +36,11 @@ export function DeleteAccountScreen() {
       </Text>
       <QueryView query={previewQuery} compact skeleton={<ListSkeleton rowCount={3} />}>
         {(preview) => (
-          <ListGroup>
-            {listConsequences(preview).map((consequence) => (
-              <ListRow key={consequence.title} {...consequence} />
-            ))}
-            {preview.reviewCount > 0 && (
-              <SwitchRow
-                icon="star-outline"
-                title={`Also delete my ${formatCount(preview.reviewCount, 'review or tip', 'reviews and tips')}`}
-                subtitle="Otherwise they stay, without your name"
-                value={shouldDeleteReviews}
-                onChange={setShouldDeleteReviews}
-              />
-            )}
-          </ListGroup>
+          <ConsequenceList
+            preview={preview}
+            shouldDeleteReviews={shouldDeleteReviews}
+            onChange={setShouldDeleteReviews}
+          />
         )}
       </QueryView>
       <ConfirmDialog

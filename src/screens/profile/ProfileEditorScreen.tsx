@@ -3,6 +3,9 @@ import { useState } from 'react';
 import type { UserProfile } from '../../api';
 import { FormScreen } from '../../components/form/FormScreen';
 import { AvatarField } from '../../components/photos/AvatarField';
+import { QueryFallback } from '../../components/QueryView';
+import { Screen } from '../../components/Screen';
+import { ListSkeleton } from '../../components/Skeleton';
 import { useCloseScreen } from '../../hooks/useCloseScreen';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
 import { useForm } from '../../hooks/useForm';
@@ -12,9 +15,15 @@ import { profileFormSchema } from '../../utils/accountSchemas';
 import { NameField } from './components/NameField';
 
 export function ProfileEditorScreen() {
-  const user = useCurrentUser().data;
+  const userQuery = useCurrentUser();
 
-  return user ? <ProfileForm user={user} /> : null;
+  return userQuery.data ? (
+    <ProfileForm user={userQuery.data} />
+  ) : (
+    <Screen title="Edit profile" backButton="close" scrollable>
+      <QueryFallback query={userQuery} skeleton={<ListSkeleton rowCount={2} />} />
+    </Screen>
+  );
 }
 
 function ProfileForm({ user: { displayName, avatarUrl } }: { user: UserProfile }) {

@@ -2,7 +2,6 @@ import { ActivityRow } from '../../components/activity/ActivityRow';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
-import { Icon } from '../../components/Icon';
 import { OfflineNotice } from '../../components/OfflineNotice';
 import { Screen } from '../../components/Screen';
 import { useRecentActivities } from '../../hooks/useRecentActivities';
@@ -22,7 +21,10 @@ export function RecentlyViewedScreen({ navigation }: RootScreenProps<'RecentlyVi
           title="Nothing viewed yet"
           message="Activities you open are kept here, so you can read them without a connection."
         >
-          <Button label="Go back" variant="secondary" onPress={() => navigation.goBack()} />
+          <Button
+            label="Find activities"
+            onPress={() => navigation.popTo('Tabs', { screen: 'Home' })}
+          />
         </EmptyState>
       )}
       {activities.map((activity) => (
@@ -32,7 +34,6 @@ export function RecentlyViewedScreen({ navigation }: RootScreenProps<'RecentlyVi
             photoUrl={activity.photoUrl}
             subtitle={activity.provider.name}
             caption={activity.address}
-            trailing={<Icon name="chevron-right" size={20} color="textMuted" />}
             onPress={() => navigation.navigate('ActivityDetail', { activityId: activity.id })}
           />
         </Card>

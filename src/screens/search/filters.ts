@@ -1,5 +1,5 @@
 import type { Amenity, Category, ChildProfile, Participant, RelativeDate } from '../../api';
-import type { SearchCriteria } from '../../hooks/useSearch';
+import { MAX_SEARCH_TEXT_LENGTH, type SearchCriteria } from '../../hooks/useSearch';
 import type { Coordinate } from '../../services/map/types';
 import type { TripDates } from '../../utils/trips';
 
@@ -26,8 +26,6 @@ export interface SearchFilters {
 export interface SearchArea extends Coordinate {
   radiusKm: number;
 }
-
-export const MAX_SEARCH_TEXT_LENGTH = 200;
 
 export function buildSearchCriteria(
   text: string,

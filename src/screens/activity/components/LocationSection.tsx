@@ -4,10 +4,9 @@ import type { ActivityDetail } from '../../../api';
 import { MapPin } from '../../../components/MapPin';
 import { Text } from '../../../components/Text';
 import { useServices } from '../../../contexts/ServicesContext';
-import { useOpenUrl } from '../../../hooks/useOpenUrl';
 import { getRegionForRadius } from '../../../services/map/region';
 import { radii } from '../../../theme';
-import { buildDirectionsUrl } from '../directions';
+import { useOpenDirections } from '../directions';
 import { Section } from './Section';
 
 interface LocationSectionProps {
@@ -19,7 +18,7 @@ const MAP_RADIUS_KM = 0.4;
 export function LocationSection({ activity }: LocationSectionProps) {
   const { id, title, address, lat, lng } = activity;
   const { MapView } = useServices();
-  const openUrl = useOpenUrl();
+  const openDirections = useOpenDirections();
 
   return (
     <Section
@@ -27,7 +26,7 @@ export function LocationSection({ activity }: LocationSectionProps) {
       action={{
         label: 'Directions',
         icon: 'directions',
-        onPress: () => openUrl(buildDirectionsUrl(activity), 'We couldn’t open your maps app.'),
+        onPress: () => openDirections(activity),
       }}
     >
       <MapView

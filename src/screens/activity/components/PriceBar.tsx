@@ -1,8 +1,9 @@
+import type { PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { ActivityCard } from '../../../api';
 import { ActionBar } from '../../../components/ActionBar';
-import { Button } from '../../../components/Button';
+import { Button, type ButtonProps } from '../../../components/Button';
 import { Text } from '../../../components/Text';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { useOpenUrl } from '../../../hooks/useOpenUrl';
@@ -10,59 +11,91 @@ import { useRequireSignIn } from '../../../hooks/useRequireSignIn';
 import { spacing } from '../../../theme';
 import { formatAvailability } from '../../../utils/availability';
 import { formatPrice } from '../../../utils/price';
+import { useOpenDirections } from '../directions';
 
 interface PriceBarProps {
   activity: ActivityCard;
   listingUrl?: string | null;
   isBookable?: boolean;
+  /** The session that Book starts with; by default the next one. */
+  sessionId?: string | null;
 }
 
-export function PriceBar({ activity, listingUrl, isBookable }: PriceBarProps) {
-  const { priceCents, currency, availability } = activity;
-  const openUrl = useOpenUrl();
-  const requireSignIn = useRequireSignIn();
-  const isOnline = useIsOnline();
-  const isFullyBooked = availability.kind === 'fullyBooked';
-  const showsBook = isBookable && (availability.kind === 'session' || isFullyBooked);
-  const hasButton = showsBook || Boolean(listingUrl);
+interface PriceSummaryProps extends PropsWithChildren {
+  activity: ActivityCard;
+  isNextDate: boolean;
+  isFullWidth: boolean;
+}
+
+export function PriceBar(props: PriceBarProps) {
+  const action = useMainAction(props);
 
   return (
     <ActionBar style={styles.bar}>
-      <View accessible style={[styles.summary, !hasButton && styles.fullWidthSummary]}>
-        <Text variant="heading" maxFontSizeMultiplier={1.5}>
-          {formatPrice(priceCents, currency)}
-          {priceCents > 0 && (
-            <Text variant="label" color="textSecondary" maxFontSizeMultiplier={1.5}>
-              {' per ticket'}
-            </Text>
-          )}
-        </Text>
-        <Text
-          variant={hasButton ? 'caption' : 'label'}
-          color="textSecondary"
-          maxFontSizeMultiplier={1.5}
-        >
-          {availability.kind === 'session' && 'Next: '}
-          {formatAvailability(availability)}
-        </Text>
-        {showsBook && !isOnline && (
+      <PriceSummary activity={props.activity} isNextDate={!props.sessionId} isFullWidth={!action}>
+        {action?.disabled && (
           <Text variant="caption" weight="medium" color="warning" maxFontSizeMultiplier={1.5}>
             Connect to book
           </Text>
         )}
-      </View>
-      {showsBook && (
-        <Button
-          label={isFullyBooked ? 'Join waitlist' : 'Book'}
-          disabled={!isOnline}
-          onPress={() => requireSignIn({ name: 'Booking', params: { activityId: activity.id } })}
-          style={styles.bookButton}
-        />
-      )}
-      {listingUrl && !showsBook ? (
-        <Button label="View listing" onPress={() => openUrl(listingUrl)} style={styles.button} />
-      ) : null}
+      </PriceSummary>
+      {action && <Button {...action} style={styles.button} />}
     </ActionBar>
+  );
+}
+
+function useMainAction({
+  activity,
+  listingUrl,
+  isBookable,
+  sessionId,
+}: PriceBarProps): ButtonProps | undefined {
+  const openUrl = useOpenUrl();
+  const openDirections = useOpenDirections();
+  const requireSignIn = useRequireSignIn();
+  const isOnline = useIsOnline();
+  const { kind } = activity.availability;
+
+  if (isBookable && (kind === 'session' || kind === 'fullyBooked')) {
+    const params = { activityId: activity.id, sessionId: sessionId ?? undefined };
+    return {
+      label: kind === 'session' ? 'Book' : 'Join waitlist',
+      disabled: !isOnline,
+      onPress: () => requireSignIn({ name: 'Booking', params }),
+    };
+  }
+  if (listingUrl) {
+    return { label: 'View listing', onPress: () => openUrl(listingUrl) };
+  }
+  if (kind === 'openNow' || kind === 'opensLater') {
+    return { label: 'Get directions', onPress: () => openDirections(activity) };
+  }
+  return undefined;
+}
+
+function PriceSummary({ activity, isNextDate, isFullWidth, children }: PriceSummaryProps) {
+  const { priceCents, currency, availability } = activity;
+
+  return (
+    <View accessible style={[styles.summary, isFullWidth && styles.fullWidthSummary]}>
+      <Text variant="heading" maxFontSizeMultiplier={1.5}>
+        {formatPrice(priceCents, currency)}
+        {priceCents > 0 && (
+          <Text variant="label" color="textSecondary" maxFontSizeMultiplier={1.5}>
+            {' per ticket'}
+          </Text>
+        )}
+      </Text>
+      <Text
+        variant={isFullWidth ? 'label' : 'caption'}
+        color="textSecondary"
+        maxFontSizeMultiplier={1.5}
+      >
+        {isNextDate && availability.kind === 'session' && 'Next: '}
+        {formatAvailability(availability)}
+      </Text>
+      {children}
+    </View>
   );
 }
 
@@ -76,6 +109,5 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: spacing.md,
   },
-  bookButton: { width: '42%' },
-  button: { maxWidth: '50%' },
+  button: { minWidth: '42%', maxWidth: '55%', paddingHorizontal: spacing.md },
 });

@@ -1,20 +1,24 @@
+import { useEffect } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 
 import type { SessionSummary } from '../../../api';
 import { Notice } from '../../../components/Notice';
 import type { PagedQuery } from '../../../components/PagedList';
-import { QueryView } from '../../../components/QueryView';
+import { QueryFallback } from '../../../components/QueryView';
 import { Skeleton, SkeletonGroup } from '../../../components/Skeleton';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { useRequireSignIn } from '../../../hooks/useRequireSignIn';
 import { radii, spacing } from '../../../theme';
 import { getPagedItems } from '../../../utils/paging';
+import { getVenueDate } from '../../../utils/venueTime';
 import { SessionTile } from './SessionTile';
 
 interface SessionListProps {
   query: PagedQuery<SessionSummary>;
   activityId: string;
   isBookable?: boolean;
+  /** Omits the sessions before this venue date. */
+  fromDate?: string;
 }
 
 export function loadLaterSessions(query: PagedQuery<SessionSummary>): void {
@@ -23,9 +27,19 @@ export function loadLaterSessions(query: PagedQuery<SessionSummary>): void {
   }
 }
 
-export function SessionList({ query, activityId, isBookable }: SessionListProps) {
+export function SessionList({ query, activityId, isBookable, fromDate = '' }: SessionListProps) {
   const requireSignIn = useRequireSignIn();
   const canBook = useIsOnline() && isBookable;
+  const sessions = getPagedItems(query.data).filter(
+    ({ startsAt }) => getVenueDate(startsAt) >= fromDate,
+  );
+  const needsNextPage = sessions.length === 0 && query.hasNextPage && !query.isError;
+
+  useEffect(() => {
+    if (needsNextPage && query.fetchStatus === 'idle') {
+      loadLaterSessions(query);
+    }
+  }, [needsNextPage, query]);
 
   function renderSession(session: SessionSummary) {
     const params = { activityId, sessionId: session.id };
@@ -33,24 +47,23 @@ export function SessionList({ query, activityId, isBookable }: SessionListProps)
     return <SessionTile session={session} onPress={canBook ? openBooking : undefined} />;
   }
 
+  if (!query.data || needsNextPage) {
+    return <QueryFallback query={query} skeleton={<SessionListSkeleton />} compact />;
+  }
   return (
-    <QueryView query={query} skeleton={<SessionListSkeleton />} compact>
-      {(data) => (
-        <>
-          <FlatList
-            horizontal
-            aria-label="Upcoming sessions"
-            data={getPagedItems(data)}
-            renderItem={({ item }) => renderSession(item)}
-            onEndReached={() => loadLaterSessions(query)}
-            showsHorizontalScrollIndicator={false}
-            style={styles.list}
-            contentContainerStyle={styles.content}
-          />
-          <LaterDatesError query={query} />
-        </>
-      )}
-    </QueryView>
+    <>
+      <FlatList
+        horizontal
+        aria-label="Upcoming sessions"
+        data={sessions}
+        renderItem={({ item }) => renderSession(item)}
+        onEndReached={() => loadLaterSessions(query)}
+        showsHorizontalScrollIndicator={false}
+        style={styles.list}
+        contentContainerStyle={styles.content}
+      />
+      <LaterDatesError query={query} />
+    </>
   );
 }
 

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { Icon } from '../../../components/Icon';
 import { LargeTitle } from '../../../components/LargeTitle';
@@ -10,10 +10,29 @@ import { useGreeting } from '../../../hooks/useGreeting';
 import { createStyles, radii, sizes, spacing } from '../../../theme';
 import { formatTripDates, getPlaceName } from '../../../utils/trips';
 
-export function Greeting() {
-  const greeting = useGreeting();
+const TITLE = 'Let’s go play';
+/** In points at the default text size. Below it, the title would wrap beside the chip. */
+const MIN_SINGLE_ROW_WIDTH = 360;
 
-  return <LargeTitle overline={greeting} title="Let’s go play" actions={<LocationChip />} />;
+export function Greeting() {
+  const styles = useStyles();
+  const greeting = useGreeting();
+  const { width, fontScale } = useWindowDimensions();
+
+  if (width / fontScale >= MIN_SINGLE_ROW_WIDTH) {
+    return <LargeTitle overline={greeting} title={TITLE} actions={<LocationChip />} />;
+  }
+  return (
+    <View>
+      <View style={styles.overline}>
+        <Text variant="label" color="textSecondary" style={styles.greeting}>
+          {greeting}
+        </Text>
+        <LocationChip />
+      </View>
+      <LargeTitle title={TITLE} />
+    </View>
+  );
 }
 
 function LocationChip() {
@@ -51,6 +70,8 @@ function LocationChip() {
 }
 
 const useStyles = createStyles(({ colors }) => ({
+  overline: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  greeting: { flex: 1 },
   chip: {
     minHeight: sizes.chip,
     maxWidth: '42%',

@@ -1,17 +1,47 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 
+import type { UserProfile } from '../../../api';
 import { Chip, ChipRow } from '../../../components/Chip';
+import { useCurrentDate } from '../../../hooks/useCurrentDate';
+import { useCurrentUser } from '../../../hooks/useCurrentUser';
+import { formatList } from '../../../utils/text';
+import type { SearchFilters } from '../../search/filters';
 
-const quickFilters = [
+interface QuickFilter {
+  label: string;
+  filters: SearchFilters;
+}
+
+const MAX_NAME_COUNT = 2;
+
+const commonFilters: QuickFilter[] = [
   { label: 'Today', filters: { when: 'today' } },
   { label: 'This weekend', filters: { when: 'weekend' } },
   { label: 'Rainy day', filters: { setting: 'indoor' } },
   { label: 'Free', filters: { maxPriceCents: 0 } },
-] as const;
+];
+
+function listFamilyFilters({ children, dueDate }: UserProfile, currentDate: string): QuickFilter[] {
+  const familyFilters: QuickFilter[] = [];
+  if (dueDate && dueDate >= currentDate) {
+    familyFilters.push({ label: 'For pregnancy', filters: { participants: ['pregnancy'] } });
+  }
+  if (children.length > 0) {
+    const names = formatList(children.map(({ nickname }) => nickname));
+    familyFilters.push({
+      label: `For ${children.length > MAX_NAME_COUNT ? 'all the kids' : names}`,
+      filters: { childId: children.map(({ id }) => id) },
+    });
+  }
+  return familyFilters;
+}
 
 export function QuickFilters() {
   const navigation = useNavigation();
+  const user = useCurrentUser().data;
+  const currentDate = useCurrentDate();
+  const quickFilters = [...(user ? listFamilyFilters(user, currentDate) : []), ...commonFilters];
 
   return (
     <ChipRow>

@@ -23,7 +23,7 @@ export function CurrentLocationCard() {
     <Card padding={spacing.sm}>
       <View style={styles.mapFrame}>
         <MapView
-          key={`${lat},${lng}`}
+          key={`${lat},${lng},${radiusKm}`}
           accessibilityLabel={`Map of ${label}`}
           interactive={false}
           initialRegion={getRegionForRadius(location, radiusKm * REGION_SCALE)}

@@ -14,7 +14,7 @@ export function InformationGroup() {
         onPress={() => navigation.navigate('Legal', { document: 'terms' })}
       />
       <ListRow
-        icon="shield-account-outline"
+        icon="shield-lock-outline"
         title="Privacy Policy"
         onPress={() => navigation.navigate('Legal', { document: 'privacy' })}
       />

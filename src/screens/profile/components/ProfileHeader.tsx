@@ -35,7 +35,7 @@ export function ProfileHeader({ user: { displayName, avatarUrl } }: ProfileHeade
         <Text
           role="heading"
           variant={displayName.length > MAX_LARGE_NAME_LENGTH ? 'heading' : 'title'}
-          numberOfLines={2}
+          numberOfLines={3}
           maxFontSizeMultiplier={1.5}
         >
           {displayName || 'Your profile'}
@@ -57,6 +57,7 @@ export function ProfileSkeleton() {
         <Skeleton width={AVATAR_SIZE} height={AVATAR_SIZE} radius={radii.pill} />
         <Skeleton width="50%" height={28} />
       </View>
+      <Skeleton height={68} radius={radii.tile} />
       <Skeleton width="30%" height={24} />
       <Skeleton height={124} radius={radii.card} />
     </SkeletonGroup>

@@ -18,11 +18,7 @@ interface ProviderSummaryProps {
 }
 
 export function ProviderSummary({ provider }: ProviderSummaryProps) {
-  const { ownerId, name, verified, description, phone, website } = provider;
-  const openUrl = useOpenUrl();
-  const openConversation = useOpenConversation();
-  const { userId } = useAuth();
-  const canMessage = ownerId !== null && ownerId !== userId;
+  const { name, verified, description } = provider;
 
   return (
     <Card style={styles.card}>
@@ -36,41 +32,45 @@ export function ProviderSummary({ provider }: ProviderSummaryProps) {
         </View>
       </View>
       <ExpandableText text={description} />
-      {canMessage || phone || website ? (
-        <View style={styles.actions}>
-          {canMessage && (
-            <Button
-              compact
-              icon="message-outline"
-              label="Message"
-              onPress={() => openConversation(ownerId)}
-              style={styles.action}
-            />
-          )}
-          {phone ? (
-            <Button
-              compact
-              variant="tinted"
-              icon="phone-outline"
-              label="Call"
-              accessibilityLabel={`Call ${phone}`}
-              onPress={() => openUrl(buildPhoneUrl(phone), `This device can’t call ${phone}.`)}
-              style={styles.action}
-            />
-          ) : null}
-          {website ? (
-            <Button
-              compact
-              variant="tinted"
-              icon="web"
-              label="Website"
-              onPress={() => openUrl(website)}
-              style={styles.action}
-            />
-          ) : null}
-        </View>
-      ) : null}
+      <ContactButtons provider={provider} />
     </Card>
+  );
+}
+
+function ContactButtons({ provider: { ownerId, phone, website } }: ProviderSummaryProps) {
+  const openUrl = useOpenUrl();
+  const openConversation = useOpenConversation();
+  const { userId } = useAuth();
+  const canMessage = ownerId !== null && ownerId !== userId;
+  const secondaryProps = { compact: true, variant: 'tinted', style: styles.action } as const;
+
+  if (!canMessage && !phone && !website) {
+    return null;
+  }
+  return (
+    <View style={styles.actions}>
+      {canMessage && (
+        <Button
+          compact
+          icon="message-outline"
+          label="Message"
+          onPress={() => openConversation(ownerId)}
+          style={styles.mainAction}
+        />
+      )}
+      {phone ? (
+        <Button
+          icon="phone-outline"
+          label="Call"
+          accessibilityLabel={`Call ${phone}`}
+          onPress={() => openUrl(buildPhoneUrl(phone), `This device can’t call ${phone}.`)}
+          {...secondaryProps}
+        />
+      ) : null}
+      {website ? (
+        <Button icon="web" label="Website" onPress={() => openUrl(website)} {...secondaryProps} />
+      ) : null}
+    </View>
   );
 }
 
@@ -79,5 +79,6 @@ const styles = StyleSheet.create({
   identity: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
   titles: { flex: 1, gap: spacing.xs },
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  action: { flexGrow: 1 },
+  mainAction: { width: '100%' },
+  action: { minWidth: '45%', flexGrow: 1 },
 });

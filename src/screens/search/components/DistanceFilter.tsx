@@ -4,22 +4,17 @@ import { StyleSheet } from 'react-native';
 import { sizes, spacing, useTheme } from '../../../theme';
 import { formatDistance, getDistanceUnit } from '../../../utils/distance';
 import { convertToWholeUnits, getMaxRadius } from '../radius';
-import { type FilterFieldProps, FilterGroup } from './FilterGroup';
+import { FilterGroup } from './FilterGroup';
 
-interface DistanceFilterProps extends FilterFieldProps {
-  defaultRadiusKm: number;
+interface DistanceFilterProps {
+  radiusKm: number;
+  onChange: (radiusKm: number) => void;
 }
 
-export function DistanceFilter({ filters, onChange, defaultRadiusKm }: DistanceFilterProps) {
+export function DistanceFilter({ radiusKm, onChange }: DistanceFilterProps) {
   const { colors } = useTheme();
   const unit = getDistanceUnit();
-  const radiusKm = filters.radiusKm ?? defaultRadiusKm;
   const description = `Within ${formatDistance(radiusKm)}`;
-
-  function changeRadius(radius: number) {
-    const isDefault = radius === convertToWholeUnits(defaultRadiusKm, unit);
-    onChange({ radiusKm: isDefault ? undefined : radius * unit.kilometres });
-  }
 
   return (
     <FilterGroup title="Distance" detail={description}>
@@ -31,7 +26,7 @@ export function DistanceFilter({ filters, onChange, defaultRadiusKm }: DistanceF
         step={1}
         tapToSeek
         value={convertToWholeUnits(radiusKm, unit)}
-        onValueChange={changeRadius}
+        onValueChange={(radius) => onChange(radius * unit.kilometres)}
         minimumTrackTintColor={colors.primary}
         maximumTrackTintColor={colors.chipBorder}
         thumbTintColor={colors.primary}

@@ -6,6 +6,7 @@ import { Sheet } from '../../../components/Sheet';
 import { useDebouncedValue } from '../../../hooks/useDebouncedValue';
 import { useResultCount } from '../../../hooks/useSearch';
 import { spacing } from '../../../theme';
+import { formatDistance } from '../../../utils/distance';
 import { formatResultCount } from '../filterLabels';
 import { buildSearchCriteria, type SearchFilters } from '../filters';
 import type { SearchState } from '../useSearchState';
@@ -29,6 +30,11 @@ export function FilterSheet({ search, onClose }: FilterSheetProps) {
     onChange: (changes: SearchFilters) => setDraft((current) => ({ ...current, ...changes })),
   };
 
+  function changeRadius(radiusKm: number) {
+    const isDefault = formatDistance(radiusKm) === formatDistance(search.area.radiusKm);
+    fieldProps.onChange({ radiusKm: isDefault ? undefined : radiusKm });
+  }
+
   function applyDraft() {
     search.setFilters(draft);
     onClose();
@@ -49,7 +55,7 @@ export function FilterSheet({ search, onClose }: FilterSheetProps) {
     <Sheet visible title="Filters" onClose={onClose} footer={footer}>
       <WhenFilter {...fieldProps} />
       <WhoFilter {...fieldProps} />
-      <DistanceFilter {...fieldProps} defaultRadiusKm={search.area.radiusKm} />
+      <DistanceFilter radiusKm={draft.radiusKm ?? search.area.radiusKm} onChange={changeRadius} />
       <CostFilter {...fieldProps} currency={search.currency} />
       <SettingFilter {...fieldProps} />
       <AmenityFilter {...fieldProps} />

@@ -3,9 +3,10 @@ import { StyleSheet, View } from 'react-native';
 import { BackButton } from '../../../components/BackButton';
 import { Chip, ChipRow } from '../../../components/Chip';
 import { Notice } from '../../../components/Notice';
-import { SearchBarFrame } from '../../../components/SearchBar';
+import { SearchBar } from '../../../components/SearchBar';
+import { MAX_SEARCH_TEXT_LENGTH } from '../../../hooks/useSearch';
 import { spacing } from '../../../theme';
-import { isSearchTextTooLong, MAX_SEARCH_TEXT_LENGTH } from '../filters';
+import { isSearchTextTooLong } from '../filters';
 import type { SearchState } from '../useSearchState';
 import { SearchInput } from './SearchInput';
 
@@ -22,13 +23,13 @@ export function SearchHeader({ search, autoFocus, onPressFilters }: SearchHeader
     <View style={styles.header}>
       <View style={styles.row}>
         <BackButton />
-        <SearchBarFrame
+        <SearchBar
           filterCount={activeFilters.length}
           onPressFilters={onPressFilters}
           style={styles.searchBar}
         >
           <SearchInput text={text} caption={summary} autoFocus={autoFocus} onChange={setText} />
-        </SearchBarFrame>
+        </SearchBar>
       </View>
       {activeFilters.length > 0 && (
         <ChipRow>

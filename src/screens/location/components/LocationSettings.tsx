@@ -4,13 +4,14 @@ import { ListGroup } from '../../../components/ListGroup';
 import { ListRow } from '../../../components/ListRow';
 import { type SearchLocation, useSearchLocation } from '../../../contexts/SearchLocationContext';
 import { formatTripDates, getPlaceName } from '../../../utils/trips';
+import { RadiusRow } from './RadiusRow';
 import { TripDatesSheet } from './TripDatesSheet';
 
-interface TripSettingsProps {
+interface LocationSettingsProps {
   onSelect: (location: SearchLocation) => void;
 }
 
-export function TripSettings({ onSelect }: TripSettingsProps) {
+export function LocationSettings({ onSelect }: LocationSettingsProps) {
   const { location, homeLocation, trip, setHomeLocation } = useSearchLocation();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const isElsewhere = homeLocation && homeLocation.label !== location.label;
@@ -18,6 +19,7 @@ export function TripSettings({ onSelect }: TripSettingsProps) {
   return (
     <>
       <ListGroup>
+        <RadiusRow />
         <ListRow
           icon="calendar-blank-outline"
           title="Trip dates"
