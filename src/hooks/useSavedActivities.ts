@@ -26,12 +26,12 @@ interface SavedChange {
 const MUTATION_ID = 'setActivitySaved';
 
 function useSavedActivitiesOptions() {
-  const { location } = useOptionalSearchLocation();
-  const query = { lat: location?.lat, lng: location?.lng };
+  const { location, trip } = useOptionalSearchLocation();
+  const query = { lat: location?.lat, lng: location?.lng, ...trip };
 
   return buildPagedQueryOptions({
     // The key omits the position, so that the offline copy is found after the phone has moved.
-    queryKey: listSavedActivitiesInfiniteQueryKey(),
+    queryKey: listSavedActivitiesInfiniteQueryKey(trip && { query: trip }),
     fetchPage: (cursor, signal) =>
       listSavedActivities({ query: { ...query, cursor }, signal, throwOnError: true }),
   });

@@ -1,4 +1,4 @@
-import { IconButton } from '../../../components/IconButton';
+import { Button } from '../../../components/Button';
 import { useRequireSignIn } from '../../../hooks/useRequireSignIn';
 
 interface SendActivityButtonProps {
@@ -9,9 +9,10 @@ export function SendActivityButton({ activityId }: SendActivityButtonProps) {
   const requireSignIn = useRequireSignIn();
 
   return (
-    <IconButton
+    <Button
       icon="send-outline"
       label="Send to someone"
+      variant="secondary"
       onPress={() => requireSignIn({ name: 'SendActivity', params: { activityId } })}
     />
   );
