@@ -51,7 +51,11 @@ const reportSchema = z
   });
 
 export function getReportTitle({ type }: ReportTarget): string {
-  return `Report this ${type === 'user' ? 'person' : type}`;
+  const nouns: Partial<Record<ReportTargetType, string>> = {
+    user: 'person',
+    planComment: 'comment',
+  };
+  return `Report this ${nouns[type] ?? type}`;
 }
 
 /** Asks for a reason and files the report. Mount it, for a signed-in user, to open it. */

@@ -35,6 +35,7 @@ function buildQueueItem(
       isHidden: false,
       isDeleted: false,
       editedAt: null,
+      earlierVersions: [],
       ...content,
     },
   };
@@ -58,11 +59,18 @@ test.each([
   ['idea', 'Idea about Swim Club, By Chris · Spam'],
   ['activity', 'Swim Club, Activity · Spam'],
   ['message', 'Chat message, By Chris · Spam'],
+  ['planComment', 'Plan comment, By Chris · Spam'],
   ['user', 'Chris, Profile · Spam'],
 ] as const)('a reported %s shows its context', async (targetType, expectedContext) => {
   await renderQueue(targetType);
 
   expect(screen.getByRole('button', { name: `Details of ${expectedContext}` })).toBeOnTheScreen();
+});
+
+test('an edited post also shows the text that was reported', async () => {
+  await renderQueue('review', { earlierVersions: [{ text: 'Rude words', photoUrls: [] }] });
+
+  expect(screen.getByText('When reported: “Rude words”')).toBeOnTheScreen();
 });
 
 test('a hidden post that its author deleted is not offered for restoring', async () => {

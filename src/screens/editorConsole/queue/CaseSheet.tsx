@@ -23,13 +23,16 @@ interface CaseSheetProps {
 /** The whole reported item, each reason, and the actions that do not decide the case. */
 export function CaseSheet({ item, onConfirm, onClose }: CaseSheetProps) {
   const { content, reasons } = item;
+  const photoUrls = new Set(
+    [content, ...content.earlierVersions].flatMap((version) => version.photoUrls),
+  );
 
   return (
     <Sheet visible title={getCaseTitle(item)} onClose={onClose}>
       <View style={styles.content}>
         {content.author && <AuthorRow author={content.author} />}
         <ReportedText content={content} />
-        {content.photoUrls.map((url, photoIndex) => (
+        {[...photoUrls].map((url, photoIndex) => (
           <Image
             key={url}
             source={url}

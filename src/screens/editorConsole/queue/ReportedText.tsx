@@ -10,7 +10,7 @@ interface ReportedTextProps {
 }
 
 export function ReportedText({ content, numberOfLines }: ReportedTextProps) {
-  const { text, rating, editedAt } = content;
+  const { text, rating, editedAt, earlierVersions } = content;
 
   if (!text) {
     return null;
@@ -26,6 +26,16 @@ export function ReportedText({ content, numberOfLines }: ReportedTextProps) {
           Edited {formatElapsedTime(editedAt)}
         </Text>
       ) : null}
+      {earlierVersions.map((version, versionIndex) => (
+        <Text
+          key={versionIndex}
+          variant="label"
+          color="textSecondary"
+          numberOfLines={numberOfLines}
+        >
+          When reported: “{version.text}”
+        </Text>
+      ))}
     </InsetPanel>
   );
 }

@@ -11,6 +11,7 @@ const removalConsequences: Record<Exclude<ReportTargetType, 'user'>, string> = {
   activity:
     'It leaves Puddlehop for good. Its upcoming sessions are canceled, and families who booked them are refunded.',
   message: 'Its text is replaced with a notice for everyone in the chat. This can’t be undone.',
+  planComment: 'It’s deleted for everyone in the plan. This can’t be undone.',
 };
 
 export function getAuthorName({ content }: QueueItem): string {
@@ -25,6 +26,7 @@ export function getCaseTitle(item: QueueItem): string {
     idea: activityTitle ? `Idea about ${activityTitle}` : 'Idea',
     activity: activityTitle || 'Untitled activity',
     message: 'Chat message',
+    planComment: 'Plan comment',
     user: getAuthorName(item),
   };
   return titles[item.targetType];
@@ -70,7 +72,7 @@ export function buildRemovalConfirmation(item: QueueItem): Confirmation {
   return {
     command: 'removeItem',
     targetId: id,
-    title: `Remove this ${targetType}?`,
+    title: `Remove this ${targetType === 'planComment' ? 'comment' : targetType}?`,
     message: removalConsequences[targetType],
     confirmLabel: 'Remove',
     successMessage: 'Removed',

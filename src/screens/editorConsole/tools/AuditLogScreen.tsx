@@ -34,6 +34,7 @@ const targetLabels: Record<AuditTargetType, string> = {
   idea: 'an idea',
   activity: 'an activity',
   message: 'a message',
+  planComment: 'a plan comment',
   user: 'an account',
   provider: 'a provider',
   list: 'a list',
