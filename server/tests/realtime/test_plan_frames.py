@@ -81,13 +81,14 @@ async def test_non_member_cannot_subscribe(open_socket, create_user_client, plan
 async def test_removed_member_cannot_vote(subscribe, family, friend, plan, item):
     socket = await subscribe(friend)
     await family.delete(f"/plans/{plan['id']}/members/{friend.user_id}")
+    await socket.receive_frame()
 
     answer = await cast_vote(socket, item)
 
     assert (answer["code"], answer["planItemId"]) == ("plan_item_not_found", item["id"])
 
 
-async def test_removed_member_receives_nothing_further(
+async def test_removed_member_receives_only_one_last_update(
     open_socket, subscribe, collect_frames, family, friend, plan, item
 ):
     socket = await subscribe(friend)
@@ -97,4 +98,4 @@ async def test_removed_member_receives_nothing_further(
     await cast_vote(await open_socket(family), item)
     await family.delete(f"/plans/{plan['id']}")
 
-    assert await collect_frames(friend, socket) == []
+    assert await collect_frames(friend, socket) == [{"type": "plan.updated", "planId": plan["id"]}]

@@ -92,13 +92,12 @@ class Delivery:
         member_ids = set(
             await self.database.scalars(select(PlanMember.user_id).filter_by(plan_id=event.plan_id))
         )
-        # Only a deleted plan has no member. Its subscribers learn of that through a last frame.
-        is_deleted = not member_ids
         for connection in subscribers:
-            is_member = connection.user_id in member_ids
-            if is_member or is_deleted:
+            if connection.user_id in member_ids:
                 connection.send_frame(frame)
-            if not is_member and event.plan_id in connection.plan_ids:
+            elif event.plan_id in connection.plan_ids:
+                # A last frame without content: its refetch gets a 404, which closes the screen.
+                connection.send_frame(PlanUpdatedFrame(plan_id=event.plan_id))
                 self.registry.unsubscribe(connection, event.plan_id)
 
     async def load_plan_frame(
