@@ -2,16 +2,16 @@ import { useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { ActivityCard } from '../../api';
-import { useOptionalSearchLocation } from '../../contexts/SearchLocationContext';
-import type { SearchCriteria } from '../../hooks/useSearch';
+import type { SearchLocation } from '../../contexts/SearchLocationContext';
 import { spacing } from '../../theme';
 import { SegmentedControl } from '../SegmentedControl';
 import { Sheet } from '../Sheet';
-import { ProviderChoices, RecentChoices, SavedChoices, SearchChoices } from './sources';
+import { NearbyChoices } from './NearbyChoices';
+import { ProviderChoices, RecentChoices, SavedChoices } from './sources';
 
 interface ChooserContentProps {
-  /** Where to search; by default around the user's search location. */
-  searchArea?: Pick<SearchCriteria, 'lat' | 'lng' | 'radiusKm'>;
+  /** Where the search starts; by default the user's search location. */
+  searchLocation?: SearchLocation;
   /** Offers this provider's activities in place of the saved ones. */
   providerId?: string;
   /** Shown as already added, and disabled. */
@@ -56,12 +56,11 @@ export function ActivityChooser({
   );
 }
 
-function ChooserContent({ searchArea, providerId, ...choiceProps }: ChooserContentProps) {
-  const { location, radiusKm } = useOptionalSearchLocation();
-  const area = searchArea ?? (location && { lat: location.lat, lng: location.lng, radiusKm });
+function ChooserContent({ searchLocation, providerId, ...choiceProps }: ChooserContentProps) {
   const firstSource = providerId ? 'provider' : 'saved';
-  const sources: Source[] = area ? [firstSource, 'recent', 'search'] : [firstSource, 'recent'];
+  const sources: Source[] = [firstSource, 'recent', 'search'];
   const [source, setSource] = useState<Source>(firstSource);
+  const openSearch = () => setSource('search');
   // The sheet would otherwise change its height with each source and each keystroke.
   const minHeight = useWindowDimensions().height * MIN_HEIGHT_RATIO;
 
@@ -76,9 +75,9 @@ function ChooserContent({ searchArea, providerId, ...choiceProps }: ChooserConte
       {source === 'provider' && providerId && (
         <ProviderChoices providerId={providerId} {...choiceProps} />
       )}
-      {source === 'saved' && <SavedChoices {...choiceProps} />}
-      {source === 'recent' && <RecentChoices {...choiceProps} />}
-      {source === 'search' && area && <SearchChoices area={area} {...choiceProps} />}
+      {source === 'saved' && <SavedChoices onOpenSearch={openSearch} {...choiceProps} />}
+      {source === 'recent' && <RecentChoices onOpenSearch={openSearch} {...choiceProps} />}
+      {source === 'search' && <NearbyChoices initialLocation={searchLocation} {...choiceProps} />}
     </View>
   );
 }

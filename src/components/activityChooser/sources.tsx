@@ -10,11 +10,22 @@ import {
   useSearchResults,
 } from '../../hooks/useSearch';
 import { stateImages } from '../../theme';
+import { Button } from '../Button';
 import { EmptyState } from '../EmptyState';
 import { TextField } from '../TextField';
 import { ChoiceList, type ChoiceProps, PagedChoiceList } from './ChoiceList';
 
+<<<<<<< Updated upstream
 export function SavedChoices(choiceProps: ChoiceProps) {
+=======
+interface PersonalChoicesProps extends ChoiceProps {
+  onOpenSearch: () => void;
+}
+
+const MAX_SEARCH_LENGTH = 200;
+
+export function SavedChoices({ onOpenSearch, ...choiceProps }: PersonalChoicesProps) {
+>>>>>>> Stashed changes
   return (
     <PagedChoiceList
       query={useSavedActivities()}
@@ -24,14 +35,16 @@ export function SavedChoices(choiceProps: ChoiceProps) {
           image={stateImages.noSaved}
           title="Nothing saved yet"
           message="Tap the heart on an activity to keep it here."
-        />
+        >
+          <Button label="Search activities" variant="tinted" onPress={onOpenSearch} />
+        </EmptyState>
       }
       {...choiceProps}
     />
   );
 }
 
-export function RecentChoices(choiceProps: ChoiceProps) {
+export function RecentChoices({ onOpenSearch, ...choiceProps }: PersonalChoicesProps) {
   return (
     <ChoiceList
       activities={useRecentActivities()}
@@ -41,7 +54,9 @@ export function RecentChoices(choiceProps: ChoiceProps) {
           image={stateImages.noActivities}
           title="Nothing viewed yet"
           message="Activities you open will show up here."
-        />
+        >
+          <Button label="Search activities" variant="tinted" onPress={onOpenSearch} />
+        </EmptyState>
       }
       {...choiceProps}
     />
@@ -96,7 +111,7 @@ export function SearchChoices({ area, ...choiceProps }: ChoiceProps & { area: Se
             compact
             image={stateImages.noResults}
             title="Nothing found nearby"
-            message="Try a different word."
+            message="Try a different word or location."
           />
         }
         {...choiceProps}
