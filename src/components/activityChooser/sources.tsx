@@ -15,17 +15,11 @@ import { EmptyState } from '../EmptyState';
 import { TextField } from '../TextField';
 import { ChoiceList, type ChoiceProps, PagedChoiceList } from './ChoiceList';
 
-<<<<<<< Updated upstream
-export function SavedChoices(choiceProps: ChoiceProps) {
-=======
 interface PersonalChoicesProps extends ChoiceProps {
   onOpenSearch: () => void;
 }
 
-const MAX_SEARCH_LENGTH = 200;
-
 export function SavedChoices({ onOpenSearch, ...choiceProps }: PersonalChoicesProps) {
->>>>>>> Stashed changes
   return (
     <PagedChoiceList
       query={useSavedActivities()}
