@@ -11,6 +11,8 @@ class DevSettings(Settings, MediaSettings):
     """The production settings with defaults for a developer's machine."""
 
     database_url: PostgresDsn = PostgresDsn("postgresql://127.0.0.1/puddlehop_dev")
+    # A breakpoint or a long test holds a transaction open.
+    idle_transaction_timeout_seconds: float = 0
     media_directory: Path = SERVER_DIRECTORY / "var" / "media"
     public_url: HttpUrl = HttpUrl("http://localhost:8000")
     jwt_secret: SecretStr = SecretStr("development-only-secret-that-everyone-knows")

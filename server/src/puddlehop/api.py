@@ -12,10 +12,11 @@ from puddlehop.bookings.router import router as bookings_router
 from puddlehop.curation.router import router as curation_router
 from puddlehop.earnings.router import router as earnings_router
 from puddlehop.editor.router import router as editor_router
-from puddlehop.errors import ErrorResponse, register_error_handlers
+from puddlehop.errors import ERROR_HANDLERS, ErrorResponse
 from puddlehop.geo.router import router as geo_router
 from puddlehop.ideas.router import router as ideas_router
 from puddlehop.links.router import router as links_router
+from puddlehop.logs import RequestLogMiddleware
 from puddlehop.matching.router import router as matching_router
 from puddlehop.media.router import router as media_router
 from puddlehop.messaging.router import router as messaging_router
@@ -72,11 +73,12 @@ def create_api() -> FastAPI:
         title="Puddlehop API",
         version="1.0.0",
         responses={"4XX": {"model": ErrorResponse}},
+        exception_handlers=ERROR_HANDLERS,
         webhooks=frame_documentation,
         generate_unique_id_function=lambda route: to_camel(route.name),
     )
     api.add_middleware(BodyLimitMiddleware)
-    register_error_handlers(api)
+    api.add_middleware(RequestLogMiddleware, router=api.router)
     for router in ROUTERS:
         api.include_router(router)
     return api

@@ -7,11 +7,13 @@ from fastapi import FastAPI
 
 from puddlehop.adapters import Adapters
 from puddlehop.api import create_api
-from puddlehop.database import create_database_engine, create_session_factory
-from puddlehop.jobs.runner import JOB_POOL_SIZE, JobRunner
+from puddlehop.database import create_session_factory
+from puddlehop.jobs.runner import HANDLER_TIMEOUT_SECONDS, JOB_POOL_SIZE, JobRunner
 from puddlehop.notifications.devices import DatabaseDeviceRegistry
 from puddlehop.realtime.hub import Hub
+from puddlehop.serving_database import create_serving_engine
 from puddlehop.settings import Settings
+from puddlehop.workflows.expired_rows import delete_expired_rows_forever
 
 # At Python's default of 700, the collector keeps scanning the objects of requests in progress.
 GC_ALLOCATION_THRESHOLD = 50_000
@@ -24,9 +26,11 @@ async def close_connections(app: FastAPI) -> None:
 
 def create_app(settings: Settings, adapters: Adapters) -> FastAPI:
     """Connect the API to its database and adapters."""
-    engine = create_database_engine(settings.database_url)
+    engine = create_serving_engine(
+        settings, settings.database_pool_size, settings.statement_timeout_seconds
+    )
     session_factory = create_session_factory(engine)
-    job_engine = create_database_engine(settings.database_url, JOB_POOL_SIZE)
+    job_engine = create_serving_engine(settings, JOB_POOL_SIZE, HANDLER_TIMEOUT_SECONDS)
     job_session_factory = create_session_factory(job_engine)
     device_registry = DatabaseDeviceRegistry(job_session_factory, adapters.clock)
     push_sender = adapters.create_push_sender(device_registry)
@@ -41,6 +45,7 @@ def create_app(settings: Settings, adapters: Adapters) -> FastAPI:
         tasks = [
             asyncio.create_task(job_runner.poll_forever()),
             asyncio.create_task(hub.listen_forever()),
+            asyncio.create_task(delete_expired_rows_forever(job_session_factory)),
         ]
         yield
         for task in tasks:

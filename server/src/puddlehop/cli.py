@@ -5,7 +5,6 @@ import json
 from pathlib import Path
 
 import typer
-import uvicorn
 
 from puddlehop.accounts.commands import grant_editor
 from puddlehop.api import create_api
@@ -15,7 +14,7 @@ from puddlehop.geo.commands import import_postal_codes
 from puddlehop.importing.commands import import_activities
 from puddlehop.main import create_production_app
 from puddlehop.migrations import apply_migrations
-from puddlehop.realtime.limits import UVICORN_SOCKET_OPTIONS
+from puddlehop.serving import run_server
 
 cli = typer.Typer(no_args_is_help=True, add_completion=False, pretty_exceptions_enable=False)
 cli.command()(grant_editor)
@@ -31,16 +30,7 @@ def serve(host: str = "127.0.0.1", port: int = 8000, workers: int = 1) -> None:
     # Reports an invalid setting once, instead of in each restart of each worker.
     create_production_app()
     asyncio.run(check_database())
-    uvicorn.run(
-        "puddlehop.main:create_production_app",
-        factory=True,
-        host=host,
-        port=port,
-        workers=workers,
-        # Query strings hold users' coordinates.
-        access_log=False,
-        **UVICORN_SOCKET_OPTIONS,
-    )
+    run_server("puddlehop.main:create_production_app", host, port, workers)
 
 
 async def check_database() -> None:

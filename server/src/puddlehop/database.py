@@ -1,6 +1,6 @@
 """The SQLAlchemy base class, column types and connection set-up."""
 
-from collections.abc import AsyncIterator
+from collections.abc import AsyncIterator, Mapping
 from contextlib import asynccontextmanager
 from datetime import datetime
 from enum import StrEnum
@@ -8,7 +8,7 @@ from typing import Annotated, Any, ClassVar
 from uuid import UUID, uuid4
 
 from pydantic import PostgresDsn
-from sqlalchemy import DateTime, Enum, MetaData, Text, make_url
+from sqlalchemy import URL, DateTime, Enum, MetaData, Text, make_url
 from sqlalchemy.ext.asyncio import (
     AsyncEngine,
     AsyncSession,
@@ -48,15 +48,28 @@ class Base(DeclarativeBase):
     }
 
 
-def create_database_engine(database_url: PostgresDsn, pool_size: int = 10) -> AsyncEngine:
+def build_driver_url(database_url: PostgresDsn) -> URL:
+    url = make_url(str(database_url))
+    # asyncpg's name for libpq's `sslmode` is `ssl`.
+    query = {"ssl" if name == "sslmode" else name: value for name, value in url.query.items()}
+    return url.set(drivername="postgresql+asyncpg", query=query)
+
+
+def create_database_engine(
+    database_url: PostgresDsn,
+    server_settings: Mapping[str, str] = {},
+    driver_options: Mapping[str, float] = {},
+    **pool_options: float,
+) -> AsyncEngine:
+    """Without `server_settings` nothing times out, as migrations and imports need."""
     return create_async_engine(
-        make_url(str(database_url)).set(drivername="postgresql+asyncpg"),
-        pool_size=pool_size,
+        build_driver_url(database_url),
         max_overflow=0,
         # Parameters hold users' text and coordinates, which must stay out of logs.
         hide_parameters=True,
         # JIT compilation takes several times as long as the statements that trigger it here.
-        connect_args={"server_settings": {"jit": "off"}},
+        connect_args={"server_settings": {"jit": "off", **server_settings}, **driver_options},
+        **pool_options,
     )
 
 

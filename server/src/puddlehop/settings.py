@@ -1,21 +1,27 @@
 """Settings, read from environment variables. Each command loads only the class that it needs."""
 
+from ipaddress import ip_network
 from pathlib import Path
 from typing import Annotated, Literal, TypeVar
 
 import jwt
 from pydantic import (
     AfterValidator,
+    BeforeValidator,
     EmailStr,
+    Field,
     FilePath,
     HttpUrl,
+    IPvAnyNetwork,
+    NonNegativeFloat,
+    PositiveFloat,
     PostgresDsn,
     SecretStr,
     ValidationError,
 )
-from pydantic_settings import BaseSettings
+from pydantic_settings import BaseSettings, NoDecode
 
-from puddlehop.links.settings import LinkSettings
+from puddlehop.links.settings import LinkSettings, split_commas
 
 SettingsT = TypeVar("SettingsT", bound=BaseSettings)
 
@@ -47,8 +53,30 @@ def check_es256_key(key: SecretStr) -> SecretStr:
     return key
 
 
+# smtplib encodes credentials as ASCII.
+AsciiSecret = Annotated[SecretStr, AfterValidator(check_ascii)]
+
+
 class DatabaseSettings(BaseSettings):
     database_url: PostgresDsn
+
+
+class PoolSettings(DatabaseSettings):
+    """These apply to the server only, not to migrations, imports and other commands."""
+
+    # The socket's listener keeps one of these connections.
+    database_pool_size: Annotated[int, Field(ge=2)] = 10
+    statement_timeout_seconds: PositiveFloat = 10
+    # Zero disables it.
+    idle_transaction_timeout_seconds: NonNegativeFloat = 30
+
+
+class ProxySettings(BaseSettings):
+    # The proxies whose X-Forwarded-For is believed.
+    forwarded_allow_ips: Annotated[list[IPvAnyNetwork], NoDecode, BeforeValidator(split_commas)] = [
+        ip_network("127.0.0.1"),
+        ip_network("::1"),
+    ]
 
 
 class MediaSettings(BaseSettings):
@@ -59,8 +87,8 @@ class SmtpSettings(BaseSettings):
     smtp_host: str
     smtp_port: int = 587
     smtp_security: Literal["starttls", "tls"] = "starttls"
-    smtp_username: str
-    smtp_password: Annotated[SecretStr, AfterValidator(check_ascii)]
+    smtp_username: AsciiSecret
+    smtp_password: AsciiSecret
     smtp_from: EmailStr
     # Replaces the system's certificate authorities, for a private mail server.
     smtp_ca_file: FilePath | None = None
@@ -72,7 +100,7 @@ class AppleSettings(BaseSettings):
     apple_private_key: Annotated[SecretStr, AfterValidator(check_es256_key)]
 
 
-class Settings(DatabaseSettings, LinkSettings):
+class Settings(PoolSettings, LinkSettings):
     public_url: HttpUrl
     jwt_secret: Annotated[SecretStr, AfterValidator(check_secret_strength)]
 
@@ -81,7 +109,7 @@ class Settings(DatabaseSettings, LinkSettings):
         return str(self.public_url).rstrip("/")
 
 
-class ProductionSettings(Settings, MediaSettings, SmtpSettings):
+class ProductionSettings(Settings, MediaSettings, ProxySettings, SmtpSettings):
     """Everything that `puddlehop serve` needs, so that one error names each invalid variable."""
 
     # Enables Sign in with Apple, and with it the rest of `AppleSettings`.

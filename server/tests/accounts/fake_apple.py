@@ -30,6 +30,8 @@ class FakeApple:
         self.clock = clock
         self.published_key_id = "first"
         self.is_unreachable = False
+        # A path that answers 200 with a page instead of JSON.
+        self.broken_path = None
         self.key_request_count = 0
         self.subjects_by_code = {}
         self.active_refresh_tokens = set()
@@ -57,6 +59,8 @@ class FakeApple:
     def handle_request(self, request):
         if self.is_unreachable:
             raise httpx.ConnectError("is_unreachable is set")
+        if request.url.path == self.broken_path:
+            return httpx.Response(200, html="<h1>Maintenance</h1>")
         if request.url == f"{APPLE_URL}/auth/keys":
             return self.list_keys()
         form = dict(parse_qsl(request.content.decode()))

@@ -176,6 +176,36 @@ async def test_outage_at_apple_is_reported(apple, sign_in_with_apple):
     assert (response.status_code, response.json()["code"]) == (503, "apple_unavailable")
 
 
+async def test_cached_key_outlasts_a_failed_key_request(apple, clock, sign_in_with_apple):
+    await sign_in_with_apple()
+    apple.broken_path = "/auth/keys"
+    clock.advance(timedelta(hours=2))
+
+    response = await sign_in_with_apple()
+
+    assert response.status_code == 200
+
+
+async def test_failed_key_request_is_repeated_once_a_minute(apple, clock, sign_in_with_apple):
+    apple.broken_path = "/auth/keys"
+    await sign_in_with_apple()
+    apple.broken_path = None
+
+    early_response = await sign_in_with_apple()
+    clock.advance(timedelta(minutes=1))
+    later_response = await sign_in_with_apple()
+
+    assert (early_response.status_code, later_response.status_code) == (503, 200)
+
+
+async def test_malformed_token_response_is_reported_as_an_outage(apple, sign_in_with_apple):
+    apple.broken_path = "/auth/token"
+
+    response = await sign_in_with_apple()
+
+    assert (response.status_code, response.json()["code"]) == (503, "apple_unavailable")
+
+
 async def test_deletion_revokes_apples_token(client, apple, sign_in_with_apple):
     sign_in_response = await sign_in_with_apple()
 

@@ -2,19 +2,19 @@
 
 import asyncio
 import ssl
-from datetime import UTC, datetime, timedelta
 from email import message_from_bytes, policy
-from ipaddress import ip_address
 
 import pytest
 from aiosmtpd.smtp import SMTP, AuthResult
-from cryptography import x509
-from cryptography.hazmat.primitives.asymmetric import ec
-from cryptography.hazmat.primitives.hashes import SHA256
-from cryptography.hazmat.primitives.serialization import Encoding, NoEncryption, PrivateFormat
 
+from dev.certificates import write_certificate
 from puddlehop.accounts.email_codes import build_code_email
-from puddlehop.adapters.email import Email, EmailDeliveryError, SmtpEmailSender
+from puddlehop.adapters.email import (
+    MAX_CONNECTION_COUNT,
+    Email,
+    EmailDeliveryError,
+    SmtpEmailSender,
+)
 from puddlehop.settings import SmtpSettings
 
 HOST = "127.0.0.1"
@@ -26,8 +26,18 @@ class Inbox:
     def __init__(self):
         self.recipients = []
         self.messages = []
+        self.quit_reply = "221 Bye"
+        self.arrivals = asyncio.Semaphore(0)
+        # While this is cleared, each delivery hangs.
+        self.is_responsive = asyncio.Event()
+        self.is_responsive.set()
+
+    async def handle_QUIT(self, _server, _session, _envelope):  # noqa: N802
+        return self.quit_reply
 
     async def handle_DATA(self, _server, _session, envelope):  # noqa: N802  (aiosmtpd's hook name)
+        self.arrivals.release()
+        await self.is_responsive.wait()
         self.recipients += envelope.rcpt_tos
         self.messages.append(message_from_bytes(envelope.content, policy=policy.default))
         return "250 OK"
@@ -39,23 +49,7 @@ def check_password(_server, _session, _envelope, _mechanism, credentials):
 
 @pytest.fixture(scope="module")
 def certificate_file(tmp_path_factory):
-    """A PEM file with a certificate for HOST and its key."""
-    key = ec.generate_private_key(ec.SECP256R1())
-    name = x509.Name.from_rfc4514_string("CN=Test mail server")
-    now = datetime.now(UTC)
-    certificate = (
-        x509.CertificateBuilder(
-            name, name, key.public_key(), 1, now - timedelta(days=1), now + timedelta(days=1)
-        )
-        .add_extension(x509.SubjectAlternativeName([x509.IPAddress(ip_address(HOST))]), False)
-        .sign(key, SHA256())
-    )
-    path = tmp_path_factory.mktemp("smtp") / "certificate.pem"
-    path.write_bytes(
-        certificate.public_bytes(Encoding.PEM)
-        + key.private_bytes(Encoding.PEM, PrivateFormat.PKCS8, NoEncryption())
-    )
-    return path
+    return write_certificate(tmp_path_factory.mktemp("smtp"), HOST)
 
 
 @pytest.fixture
@@ -75,6 +69,7 @@ async def create_sender(inbox, certificate_file):
             lambda: SMTP(
                 inbox,
                 hostname="localhost",
+                enable_SMTPUTF8=True,
                 tls_context=tls_context if server_security == "starttls" else None,
                 authenticator=check_password,
                 auth_require_tls=False,
@@ -135,6 +130,47 @@ async def test_international_domain_is_encoded_as_idna_2008(create_sender, inbox
     await sender.send(Email("nora@straße.example.com", "Hello", "Text"))
 
     assert inbox.recipients == ["nora@xn--strae-oqa.example.com"]
+
+
+async def test_international_local_part_is_sent_with_smtputf8(create_sender, inbox):
+    sender = await create_sender()
+
+    await sender.send(Email("nöra@example.com", "Hello", "Text"))
+
+    assert inbox.recipients == ["nöra@example.com"]
+
+
+async def test_accepted_email_counts_as_sent_although_quit_fails(create_sender, inbox):
+    sender = await create_sender()
+    inbox.quit_reply = "421 Shutting down"
+
+    await sender.send(EMAIL)
+
+    assert len(inbox.messages) == 1
+
+
+@pytest.fixture
+async def saturated_sender(create_sender, inbox):
+    """A sender whose connections all wait for the mail server."""
+    sender = await create_sender()
+    inbox.is_responsive.clear()
+    deliveries = asyncio.gather(*(sender.send(EMAIL) for _ in range(MAX_CONNECTION_COUNT)))
+    for _ in range(MAX_CONNECTION_COUNT):
+        await inbox.arrivals.acquire()
+    yield sender
+    inbox.is_responsive.set()
+    await deliveries
+
+
+async def test_hanging_mail_server_leaves_the_default_executor_free(saturated_sender):
+    assert await asyncio.to_thread(lambda: "ran") == "ran"
+
+
+async def test_email_fails_when_no_connection_becomes_free(saturated_sender, monkeypatch):
+    monkeypatch.setattr("puddlehop.adapters.email.QUEUE_TIMEOUT_SECONDS", 0)
+
+    with pytest.raises(EmailDeliveryError):
+        await saturated_sender.send(EMAIL)
 
 
 @pytest.mark.parametrize(

@@ -1,25 +1,18 @@
 import asyncio
-import socket
 from contextlib import AsyncExitStack
 
 import pytest
-import uvicorn
 
-from puddlehop.realtime.limits import UVICORN_SOCKET_OPTIONS
 from tests.realtime.sockets import connect_socket
+from tests.servers import serve_app
 from tests.social import post_message, start_conversation
 
 
 @pytest.fixture(scope="module")
 async def port(app):
     """Serve `app` without its lifespan, so that jobs run only when a test runs them."""
-    config = uvicorn.Config(app, lifespan="off", log_config=None, **UVICORN_SOCKET_OPTIONS)
-    server = uvicorn.Server(config)
-    with socket.create_server(("127.0.0.1", 0)) as listening_socket:
-        server_task = asyncio.create_task(server.serve([listening_socket]))
-        yield listening_socket.getsockname()[1]
-        server.should_exit = True
-        await server_task
+    async with serve_app(app) as (_server, port):
+        yield port
 
 
 @pytest.fixture

@@ -5,6 +5,7 @@ from uuid import uuid4
 import pytest
 from sqlalchemy import text
 
+from puddlehop.errors import DatabaseUnavailableError
 from puddlehop.realtime.frames import PlanUpdatedFrame
 from puddlehop.realtime.limits import FRAME_BURST_COUNT, MAX_FRAME_BYTES, MAX_QUEUED_FRAME_COUNT
 from tests.social import post_message
@@ -132,3 +133,35 @@ async def test_lost_listener_makes_clients_reconnect_and_then_recovers(
     assert (await (await open_socket(family)).send_message(conversation_id))[
         "type"
     ] == "message.new"
+
+
+@pytest.fixture
+def fail_connections(app, monkeypatch):
+    """Make each later checkout from the request pool fail, as while PostgreSQL restarts."""
+
+    def raise_unavailable():
+        raise DatabaseUnavailableError("connections are set to fail")
+
+    return lambda: monkeypatch.setattr(app.state.engine.pool, "connect", raise_unavailable)
+
+
+async def test_frame_during_a_database_outage_makes_the_client_reconnect(
+    open_socket, family, fail_connections
+):
+    socket = await open_socket(family)
+    fail_connections()
+
+    await socket.send_frame("plan.join", planId=str(uuid4()))
+
+    assert await socket.read_until_closed() == ([], 1013)
+
+
+async def test_database_outage_is_not_reported_as_a_refused_token(
+    open_socket, family, fail_connections
+):
+    socket = await open_socket()
+    fail_connections()
+
+    await socket.send_frame("auth", token=family.access_token)
+
+    assert await socket.read_until_closed() == ([], 1013)

@@ -10,7 +10,6 @@ from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from puddlehop.accounts.errors import AppleNotConfiguredError
-from puddlehop.accounts.expiry import schedule_expired_row_deletion
 from puddlehop.accounts.fields import MAX_NAME_LENGTH
 from puddlehop.accounts.models import AppleCredential, AppleNonce, User
 from puddlehop.accounts.schemas import AppleSignInRequest
@@ -40,7 +39,6 @@ async def create_nonce(database: AsyncSession, client_address: str, now: datetim
     await NONCE_LIMIT.consume(database, client_address, now)
     nonce = secrets.token_urlsafe()
     database.add(AppleNonce(nonce=nonce, expires_at=now + NONCE_LIFETIME))
-    schedule_expired_row_deletion(database, now)
     return nonce
 
 
@@ -86,7 +84,7 @@ async def link_apple_identity(
     return user
 
 
-@define_job("revoke_apple_token", RevocationPayload)
+@define_job("revoke_apple_token", RevocationPayload, max_attempts=None)
 async def revoke_token_job(context: JobContext, payload: RevocationPayload) -> None:
     await get_apple_client(context.adapters).revoke_refresh_token(payload.refresh_token)
 

@@ -11,7 +11,6 @@ from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from puddlehop.accounts.errors import ExpiredCodeError, IncorrectCodeError
-from puddlehop.accounts.expiry import schedule_expired_row_deletion
 from puddlehop.accounts.fields import CODE_LENGTH
 from puddlehop.accounts.models import EmailCode
 from puddlehop.adapters.email import Email, EmailSender
@@ -46,7 +45,6 @@ async def send_email_code(
     """Send a new code to `email`, which invalidates the previous one."""
     await CLIENT_LIMIT.consume(database, client_address, now)
     await EMAIL_LIMIT.consume(database, email, now)
-    schedule_expired_row_deletion(database, now)
     await database.commit()
 
     code = f"{secrets.randbelow(10**CODE_LENGTH):0{CODE_LENGTH}}"

@@ -2,13 +2,15 @@
 
 import asyncio
 import logging
+from contextlib import suppress
 from dataclasses import dataclass
 from datetime import UTC, datetime, timedelta
 from http import HTTPStatus
-from typing import Any
+from typing import Any, TypeVar
 
 import httpx
 import jwt
+from pydantic import BaseModel, ValidationError
 
 from puddlehop.adapters.clock import Clock
 from puddlehop.errors import InvalidRequestError, ServiceUnavailableError
@@ -22,6 +24,8 @@ CLIENT_SECRET_LIFETIME = timedelta(minutes=5)
 KEY_CACHE_LIFETIME = timedelta(hours=1)
 # Keeps tokens with invented key ids from causing a request each.
 MIN_KEY_FETCH_INTERVAL = timedelta(minutes=1)
+
+ModelT = TypeVar("ModelT", bound=BaseModel)
 
 logger = logging.getLogger(__name__)
 
@@ -41,6 +45,23 @@ class AppleIdentity:
     verified_email: str | None
 
 
+class KeySet(BaseModel):
+    keys: list[dict[str, Any]]
+
+
+class TokenResponse(BaseModel):
+    id_token: str
+    refresh_token: str
+
+
+def parse_response(response: httpx.Response, model: type[ModelT]) -> ModelT:
+    try:
+        return model.model_validate_json(response.content)
+    except ValidationError:
+        logger.error("Apple's %s answered with an unexpected body", response.url.path)
+        raise AppleUnavailableError(f"Apple's {response.url.path} gave no usable answer") from None
+
+
 class AppleClient:
     def __init__(
         self,
@@ -56,7 +77,8 @@ class AppleClient:
             base_url=APPLE_URL, timeout=REQUEST_TIMEOUT_SECONDS, transport=transport
         )
         self.public_keys: dict[str, jwt.PyJWK] = {}
-        self.keys_fetched_at = datetime.min.replace(tzinfo=UTC)
+        self.keys_requested_at = datetime.min.replace(tzinfo=UTC)
+        self.has_key_fetch_failed = False
         self.key_lock = asyncio.Lock()
 
     async def verify_identity_token(self, identity_token: str) -> AppleIdentity:
@@ -72,15 +94,17 @@ class AppleClient:
     async def exchange_code(self, authorization_code: str, subject: str) -> str:
         """Return Apple's refresh token for `authorization_code`, which must belong to `subject`."""
         form = {"grant_type": "authorization_code", "code": authorization_code}
-        tokens = (await self.post_form("/auth/token", form)).json()
-        claims = await self.decode_token(tokens["id_token"], required_claims=[])
+        tokens = parse_response(await self.post_form("/auth/token", form), TokenResponse)
+        claims = await self.decode_token(tokens.id_token, required_claims=[])
         if claims["sub"] != subject:
             raise InvalidAppleCredentialError("authorizationCode belongs to another Apple user")
-        return str(tokens["refresh_token"])
+        return tokens.refresh_token
 
     async def revoke_refresh_token(self, refresh_token: str) -> None:
         form = {"token": refresh_token, "token_type_hint": "refresh_token"}
-        await self.post_form("/auth/revoke", form)
+        # `invalid_grant` means that the token is no longer valid, which is the goal.
+        with suppress(InvalidAppleCredentialError):
+            await self.post_form("/auth/revoke", form)
 
     async def decode_token(self, token: str, required_claims: list[str]) -> dict[str, Any]:
         try:
@@ -105,14 +129,27 @@ class AppleClient:
 
     async def get_public_key(self, key_id: str) -> jwt.PyJWK:
         async with self.key_lock:
-            max_age = KEY_CACHE_LIFETIME if key_id in self.public_keys else MIN_KEY_FETCH_INTERVAL
-            if self.clock.now() - self.keys_fetched_at >= max_age:
-                key_set = (await self.send_request("GET", "/auth/keys")).json()
-                self.public_keys = {key["kid"]: jwt.PyJWK(key) for key in key_set["keys"]}
-                self.keys_fetched_at = self.clock.now()
-        if key_id not in self.public_keys:
-            raise InvalidAppleCredentialError("identityToken is not signed with a key of Apple's")
-        return self.public_keys[key_id]
+            is_cached = key_id in self.public_keys and not self.has_key_fetch_failed
+            max_age = KEY_CACHE_LIFETIME if is_cached else MIN_KEY_FETCH_INTERVAL
+            if self.clock.now() - self.keys_requested_at >= max_age:
+                await self.refresh_public_keys()
+        if key_id in self.public_keys:
+            return self.public_keys[key_id]
+        if self.has_key_fetch_failed:
+            raise AppleUnavailableError("Apple's public keys could not be fetched")
+        raise InvalidAppleCredentialError("identityToken is not signed with a key of Apple's")
+
+    async def refresh_public_keys(self) -> None:
+        """A failure keeps the previous keys and counts as a request, so sign-ins do not queue."""
+        try:
+            key_set = parse_response(await self.send_request("GET", "/auth/keys"), KeySet)
+        except AppleUnavailableError:
+            self.has_key_fetch_failed = True
+        else:
+            self.has_key_fetch_failed = False
+            rsa_keys = [key for key in key_set.keys if key.get("kty") == "RSA"]
+            self.public_keys = {key["kid"]: jwt.PyJWK(key) for key in rsa_keys}
+        self.keys_requested_at = self.clock.now()
 
     def build_client_secret(self) -> str:
         now = self.clock.now()

@@ -2,6 +2,8 @@ import asyncio
 import logging
 import smtplib
 import ssl
+from concurrent.futures import ThreadPoolExecutor
+from contextlib import closing, suppress
 from dataclasses import dataclass
 from datetime import UTC, datetime
 from email.headerregistry import Address
@@ -15,8 +17,11 @@ from puddlehop.errors import ServiceUnavailableError
 from puddlehop.settings import SmtpSettings
 
 SENDER_NAME = "Puddlehop"
-# For each socket operation. Shorter than the app's request timeout.
+# For each socket operation. With the queue's timeout, shorter than the app's request timeout.
 SMTP_TIMEOUT_SECONDS = 10
+MAX_CONNECTION_COUNT = 16
+# For a free connection. It bounds the wait while a mail server hangs with all of them.
+QUEUE_TIMEOUT_SECONDS = 4
 
 logger = logging.getLogger(__name__)
 
@@ -51,14 +56,27 @@ class SmtpEmailSender:
         self.settings = settings
         self.sender = parse_address(settings.smtp_from, SENDER_NAME)
         self.tls_context = ssl.create_default_context(cafile=settings.smtp_ca_file)
+        # The default executor also hashes codes and stores photos, which a hang would stop.
+        self.executor = ThreadPoolExecutor(MAX_CONNECTION_COUNT, thread_name_prefix="smtp")
+        self.free_connections = asyncio.Semaphore(MAX_CONNECTION_COUNT)
 
     async def send(self, email: Email) -> None:
         try:
-            await asyncio.to_thread(self.deliver_message, self.build_message(email))
+            await self.run_delivery(self.build_message(email))
         except OSError as error:
             # The error's text can hold the recipient's address.
-            logger.error("SMTP delivery failed with %s", type(error).__name__)
+            smtp_code = getattr(error, "smtp_code", None)
+            logger.error("SMTP failed with %s, smtp_code=%s", type(error).__name__, smtp_code)
             raise EmailDeliveryError("the mail server did not accept the email") from None
+
+    async def run_delivery(self, message: EmailMessage) -> None:
+        async with asyncio.timeout(QUEUE_TIMEOUT_SECONDS):
+            await self.free_connections.acquire()
+        try:
+            loop = asyncio.get_running_loop()
+            await loop.run_in_executor(self.executor, self.deliver_message, message)
+        finally:
+            self.free_connections.release()
 
     def build_message(self, email: Email) -> EmailMessage:
         message = EmailMessage()
@@ -74,18 +92,25 @@ class SmtpEmailSender:
         return message
 
     def deliver_message(self, message: EmailMessage) -> None:
-        with self.open_connection() as connection:
+        [recipient] = message["To"].addresses
+        with closing(self.open_connection()) as connection:
             if self.settings.smtp_security == "starttls":
                 connection.starttls(context=self.tls_context)
             connection.login(
-                self.settings.smtp_username, self.settings.smtp_password.get_secret_value()
+                self.settings.smtp_username.get_secret_value(),
+                self.settings.smtp_password.get_secret_value(),
             )
-            connection.send_message(message)
+            connection.send_message(message, to_addrs=[recipient.addr_spec])
+            # The server has accepted the email, so reporting a failure would send it twice.
+            with suppress(OSError):
+                connection.quit()
 
     def open_connection(self) -> smtplib.SMTP:
         host, port = self.settings.smtp_host, self.settings.smtp_port
+        # Without a name for EHLO, smtplib looks this machine's up in DNS, with no timeout.
+        local_name = self.sender.domain
         if self.settings.smtp_security == "tls":
             return smtplib.SMTP_SSL(
-                host, port, timeout=SMTP_TIMEOUT_SECONDS, context=self.tls_context
+                host, port, local_name, timeout=SMTP_TIMEOUT_SECONDS, context=self.tls_context
             )
-        return smtplib.SMTP(host, port, timeout=SMTP_TIMEOUT_SECONDS)
+        return smtplib.SMTP(host, port, local_name, timeout=SMTP_TIMEOUT_SECONDS)

@@ -1,6 +1,7 @@
 from alembic import command
 from alembic.config import Config
 from pydantic import PostgresDsn
+from sqlalchemy import func, select
 from sqlalchemy.orm import Session
 
 from puddlehop.database import open_database
@@ -13,6 +14,8 @@ def build_alembic_config(database: Session) -> Config:
 
 
 def apply_migrations(database: Session) -> None:
+    # Machines that deploy together take turns, and the later ones find nothing to do.
+    database.execute(select(func.pg_advisory_xact_lock(func.hashtext("migrations"))))
     command.upgrade(build_alembic_config(database), "head")
 
 

@@ -17,8 +17,8 @@ from puddlehop.realtime.parsing import build_error_frame
 
 class CloseCode(IntEnum):
     TOO_MANY_FRAMES = 1008
-    # The socket may have missed an event, so the client must reconnect and catch up.
-    EVENTS_MISSED = 1013
+    # The socket may have missed an event or a frame, so the client must reconnect and catch up.
+    TRY_AGAIN_LATER = 1013
     UNAUTHORIZED = 4401
 
 
@@ -40,7 +40,7 @@ class Connection:
     def send_frame(self, frame: AnyServerFrame) -> None:
         """Queue `frame` without waiting. A client that falls too far behind is disconnected."""
         if self.outgoing.qsize() >= MAX_QUEUED_FRAME_COUNT:
-            self.close(CloseCode.EVENTS_MISSED)
+            self.close(CloseCode.TRY_AGAIN_LATER)
         if not self.is_closed:
             self.outgoing.put_nowait(serialize_frame(frame))
 

@@ -12,7 +12,7 @@ from starlette.types import Message as AsgiMessage
 from puddlehop.accounts.auth_sessions import authenticate_access_token
 from puddlehop.accounts.tokens import TokenSigner
 from puddlehop.database import SessionFactory
-from puddlehop.errors import ApiError, UnauthorizedError
+from puddlehop.errors import ApiError, UnauthorizedError, translate_transient_error
 from puddlehop.rate_limits.service import RateLimitError
 from puddlehop.realtime import limits
 from puddlehop.realtime.authorization import SignInEndedError
@@ -68,11 +68,16 @@ async def answer_frame(
     except RateLimitError as error:
         connection.send_frame(build_error_frame(error, received))
         connection.close(CloseCode.TOO_MANY_FRAMES)
-    except ApiError as error:
-        connection.send_frame(build_error_frame(error, received))
-    except Exception:
-        logger.exception("Could not handle a frame of user_id=%s", connection.user_id)
-        connection.send_frame(build_error_frame(ApiError("unexpected server error"), received))
+    except Exception as error:
+        if transient_error := translate_transient_error(error):
+            # An error frame would end the client's attempts. After reconnecting, it sends again.
+            logger.warning("%s", transient_error)
+            connection.close(CloseCode.TRY_AGAIN_LATER)
+        elif isinstance(error, ApiError):
+            connection.send_frame(build_error_frame(error, received))
+        else:
+            logger.exception("Could not handle a frame of user_id=%s", connection.user_id)
+            connection.send_frame(build_error_frame(ApiError("unexpected server error"), received))
 
 
 async def serve_connection(
@@ -92,7 +97,7 @@ async def serve_connection(
         if hub.is_listening.is_set():
             connection.send_frame(AuthAcceptedFrame())
         else:
-            connection.close(CloseCode.EVENTS_MISSED)
+            connection.close(CloseCode.TRY_AGAIN_LATER)
         while True:
             received = await receive_frame(websocket)
             if not connection.is_closed:
@@ -103,14 +108,23 @@ async def serve_connection(
         writer.cancel()
 
 
+async def refuse_socket(websocket: WebSocket, error: Exception) -> None:
+    if translate_transient_error(error):
+        await websocket.close(CloseCode.TRY_AGAIN_LATER)
+    elif isinstance(error, ApiError):
+        await websocket.send_text(serialize_frame(build_error_frame(error)))
+        await websocket.close(CloseCode.UNAUTHORIZED)
+    else:
+        raise error
+
+
 async def serve_socket(websocket: WebSocket, signer: TokenSigner, public_url: str) -> None:
     hub: Hub = websocket.app.state.hub
     await websocket.accept()
     with suppress(WebSocketDisconnect):
         try:
             connection = await authenticate_socket(websocket, hub, signer, public_url)
-        except ApiError as error:
-            await websocket.send_text(serialize_frame(build_error_frame(error)))
-            await websocket.close(CloseCode.UNAUTHORIZED)
-            return
-        await serve_connection(websocket, connection, hub, websocket.app.state.session_factory)
+        except Exception as error:
+            await refuse_socket(websocket, error)
+        else:
+            await serve_connection(websocket, connection, hub, websocket.app.state.session_factory)

@@ -75,7 +75,7 @@ class Hub:
         finally:
             # PostgreSQL keeps no event for an absent listener, so every client must catch up.
             self.is_listening.clear()
-            self.registry.close_all(CloseCode.EVENTS_MISSED)
+            self.registry.close_all(CloseCode.TRY_AGAIN_LATER)
             await database.invalidate()
 
     async def deliver_batch(self, database: AsyncSession, payloads: Sequence[str]) -> None:
