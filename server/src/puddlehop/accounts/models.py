@@ -2,7 +2,7 @@ from datetime import date, datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import BigInteger, ForeignKey, Identity
+from sqlalchemy import BigInteger, ForeignKey, Identity, Index, text
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from puddlehop.database import Base, PrimaryKey
@@ -20,6 +20,9 @@ class User(Base):
     """An account. Deletion removes the row, so a reference to it needs CASCADE or SET NULL."""
 
     __tablename__ = "users"
+    __table_args__ = (
+        Index(None, "suspended_at", "id", postgresql_where=text("suspended_at IS NOT NULL")),
+    )
 
     id: Mapped[PrimaryKey]
     # In lower case. Null when Apple shares no verified address.

@@ -69,6 +69,7 @@ class Booking(Base):
     __tablename__ = "bookings"
     __table_args__ = (
         UniqueConstraint("user_id", "client_request_id"),
+        Index(None, "confirmed_at", postgresql_where=text("confirmed_at IS NOT NULL")),
         CheckConstraint(f"qty BETWEEN 1 AND {MAX_QTY}", name="qty_within_limit"),
         CheckConstraint("total_cents >= 0", name="total_is_not_negative"),
     )

@@ -1,7 +1,7 @@
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, ForeignKey, false
+from sqlalchemy import CheckConstraint, ForeignKey, Index, false, text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from puddlehop.database import Base, PrimaryKey
@@ -11,6 +11,10 @@ class Provider(Base):
     __tablename__ = "providers"
     __table_args__ = (
         CheckConstraint("owner_id IS NULL OR NOT is_operator", name="operator_has_no_owner"),
+        Index(None, "name", postgresql_where=text("is_operator")),
+        Index(
+            None, "created_at", "id", postgresql_where=text("NOT verified AND owner_id IS NOT NULL")
+        ),
     )
 
     id: Mapped[PrimaryKey]

@@ -28,6 +28,8 @@ class Review(Post):
             postgresql_where=text("kind = 'review'"),
         ),
         UniqueConstraint("user_id", "client_request_id"),
+        # Without it, a generic plan finds an author's posts by reading all of the activity's.
+        Index(None, "user_id", "activity_id", "kind"),
         Index(None, "activity_id", "created_at", "id"),
         Index(None, "activity_id", "kind", "created_at", "id"),
         CheckConstraint("(kind = 'review') = (rating IS NOT NULL)", name="only_reviews_are_rated"),
