@@ -44,20 +44,23 @@ def select_trending(since: datetime) -> Select[UUID, int, int]:
         ),
         select(SavedActivity.activity_id, literal(False)).where(SavedActivity.created_at > since),
     ).subquery()
+    booking_count = func.count().filter(events.c.is_booking)
+    save_count = func.count().filter(~events.c.is_booking)
+    score = (booking_count * SAVES_PER_BOOKING + save_count).label("score")
+    # Sorted before the join, so that it reads activities only until the page is full.
     counts = (
         select(
-            events.c.activity_id,
-            func.count().filter(events.c.is_booking).label("bookings"),
-            func.count().filter(~events.c.is_booking).label("saves"),
+            events.c.activity_id, booking_count.label("bookings"), save_count.label("saves"), score
         )
         .group_by(events.c.activity_id)
+        .order_by(score.desc(), events.c.activity_id)
         .subquery()
     )
     return (
         select(Activity.id, counts.c.bookings, counts.c.saves)
         .join(counts, counts.c.activity_id == Activity.id)
         .where(Activity.status == ActivityStatus.PUBLISHED)
-        .order_by((counts.c.bookings * SAVES_PER_BOOKING + counts.c.saves).desc(), Activity.id)
+        .order_by(counts.c.score.desc(), counts.c.activity_id)
         .limit(PAGE_SIZE)
     )
 

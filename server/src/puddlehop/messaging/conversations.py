@@ -39,7 +39,7 @@ async def create_missing_conversations(
     return len(created_ids.all())
 
 
-async def check_is_customer(database: AsyncSession, owner_id: UUID, user_id: UUID) -> bool:
+async def is_customer(database: AsyncSession, owner_id: UUID, user_id: UUID) -> bool:
     """Return whether `user_id` has ever had a confirmed booking with `owner_id`'s provider."""
     booking_ids = (
         select(Booking.id)
@@ -61,7 +61,7 @@ async def start_conversation(
     ):
         raise RecipientUnavailableError
     is_new = await create_missing_conversations(database, user_id, [other_user_id])
-    if is_new and not await check_is_customer(database, user_id, other_user_id):
+    if is_new and not await is_customer(database, user_id, other_user_id):
         await NEW_CONVERSATION_LIMIT.consume(database, user_id, now)
     conversation_ids = await database.scalars(
         select(Conversation.id).filter_by(**build_pair_columns(user_id, other_user_id))

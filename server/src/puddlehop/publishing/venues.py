@@ -1,6 +1,7 @@
 """Applying a request's position and time zone."""
 
-from sqlalchemy import column, exists, select, table
+from sqlalchemy import func, select
+from sqlalchemy.exc import DataError
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from puddlehop.activities.models import Activity
@@ -9,7 +10,6 @@ from puddlehop.geo.coordinates import Coordinates, compute_distance_km
 from puddlehop.geo.nearest import get_time_zone
 from puddlehop.publishing.activity_schemas import ActivityChanges
 
-DATABASE_TIME_ZONES = table("pg_timezone_names", column("name"))
 # A shorter move refines the pin within one venue.
 MIN_MOVE_KM = 0.2
 
@@ -29,8 +29,12 @@ def has_pin_moved(activity: Activity, previous_position: Coordinates | None) -> 
 
 async def check_database_time_zone(database: AsyncSession, name: str) -> None:
     # Python knows aliases that PostgreSQL may lack, and one such row would fail every search.
-    if not await database.scalar(select(exists().where(DATABASE_TIME_ZONES.c.name == name))):
-        raise InvalidFieldError("timeZone", f"must be a canonical IANA time zone, got {name}")
+    try:
+        await database.execute(select(func.timezone(name, func.now())))
+    except DataError as error:
+        raise InvalidFieldError(
+            "timeZone", f"must be a canonical IANA time zone, got {name}"
+        ) from error
 
 
 async def choose_time_zone(
