@@ -17,6 +17,8 @@ from puddlehop.workflows.expired_rows import delete_expired_rows_forever
 
 # At Python's default of 700, the collector keeps scanning the objects of requests in progress.
 GC_ALLOCATION_THRESHOLD = 50_000
+# Outlasts a call to PayPal or the mail server. A job that is cancelled runs again after its lease.
+JOB_DRAIN_TIMEOUT_SECONDS = 12
 
 
 async def close_connections(app: FastAPI) -> None:
@@ -42,12 +44,15 @@ def create_app(settings: Settings, adapters: Adapters) -> FastAPI:
         # Keeps start-up's objects out of full collections, which otherwise pause requests 100 ms.
         gc.freeze()
         gc.set_threshold(GC_ALLOCATION_THRESHOLD)
+        job_task = asyncio.create_task(job_runner.poll_until_stopped())
         tasks = [
-            asyncio.create_task(job_runner.poll_forever()),
+            job_task,
             asyncio.create_task(hub.listen_forever()),
             asyncio.create_task(delete_expired_rows_forever(job_session_factory)),
         ]
         yield
+        job_runner.is_stopping = True
+        await asyncio.wait([job_task], timeout=JOB_DRAIN_TIMEOUT_SECONDS)
         for task in tasks:
             task.cancel()
         await asyncio.wait(tasks)

@@ -61,10 +61,12 @@ class JobRunner:
     public_url: str
     is_run_requested: bool = field(default=False, init=False)
     is_serving_requests: bool = field(default=False, init=False)
+    is_stopping: bool = field(default=False, init=False)
 
-    async def poll_forever(self) -> None:
+    async def poll_until_stopped(self) -> None:
+        """Return once `is_stopping` is set and the jobs that are running have finished."""
         async with asyncio.TaskGroup() as tasks:
-            while True:
+            while not self.is_stopping:
                 # Not awaited, so that a job that hangs does not delay those that fall due later.
                 tasks.create_task(self.run_due_jobs())
                 await asyncio.sleep(POLL_INTERVAL_SECONDS)
@@ -85,7 +87,7 @@ class JobRunner:
     async def run_due_jobs(self) -> None:
         """Run jobs until none is due. After a database failure the next poll takes over."""
         try:
-            while jobs := await self.claim_due_jobs():
+            while not self.is_stopping and (jobs := await self.claim_due_jobs()):
                 await self.run_batch(jobs)
         except Exception:
             logger.exception("Could not process the job table")
