@@ -33,7 +33,7 @@ async function scaleText(page: Page, fontScale: number) {
 
     function updateRules() {
       styleElement.textContent = '';
-      const elements = document.querySelectorAll<HTMLElement>('[dir], input, textarea');
+      const elements = document.querySelectorAll<HTMLElement>('[dir], [dir] span, input, textarea');
       const rules = [...elements].map((element, elementIndex) => {
         element.dataset.textIndex = String(elementIndex);
         const maxScale = Number(readProp(element, 'maxFontSizeMultiplier') ?? scale);
