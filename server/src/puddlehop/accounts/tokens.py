@@ -4,6 +4,7 @@ import hashlib
 import hmac
 from dataclasses import dataclass
 from datetime import datetime, timedelta
+from functools import cached_property
 from uuid import UUID
 
 import jwt
@@ -24,7 +25,7 @@ def hash_refresh_token(refresh_token: str) -> str:
 class TokenSigner:
     secret: SecretStr
 
-    @property
+    @cached_property
     def jwt_key(self) -> jwt.Key:
         return jwt.Key.load(self.secret.get_secret_value(), JWT_ALGORITHM)
 
