@@ -3,7 +3,7 @@
 from dataclasses import dataclass, field
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, bindparam, delete, select
+from sqlalchemy import ARRAY, ColumnElement, Uuid, any_, bindparam, delete, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -18,8 +18,10 @@ from puddlehop.plans.models import PlanBookingShare, PlanItem
 SHARING_PLAN_IDS = (
     select(PlanBookingShare.plan_id)
     .join(PlanItem, PlanItem.id == PlanBookingShare.item_id)
-    .where(PlanBookingShare.user_id == bindparam("user_id"))
-    .where(PlanItem.activity_id == bindparam("activity_id"))
+    .join(Booking, Booking.user_id == PlanBookingShare.user_id)
+    .where(Booking.activity_id == PlanItem.activity_id)
+    .where(Booking.id == any_(bindparam("booking_ids", type_=ARRAY(Uuid))))
+    .distinct()
 )
 
 
@@ -72,9 +74,9 @@ async def load_booking_states(
     return states
 
 
-async def announce_booking_change(database: AsyncSession, booking: Booking) -> None:
-    """Update the plans in which the booking's user shares a proposal of its activity."""
-    parameters = {"user_id": booking.user_id, "activity_id": booking.activity_id}
+async def announce_booking_change(database: AsyncSession, *bookings: Booking) -> None:
+    """Update the plans in which a booking's user shares a proposal of its activity."""
+    parameters = {"booking_ids": [booking.id for booking in bookings]}
     for plan_id in await database.scalars(SHARING_PLAN_IDS, parameters):
         await publish_event(database, PlanChanged(plan_id=plan_id))
 
