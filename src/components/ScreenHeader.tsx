@@ -1,6 +1,7 @@
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useIsNarrowForText } from '../hooks/useIsNarrowForText';
 import { sizes, spacing } from '../theme';
 import { BackButton, type BackButtonProps } from './BackButton';
 import { Text } from './Text';
@@ -16,6 +17,7 @@ export interface ScreenHeaderProps {
 /** A round back or close button, a centred title and optional actions. */
 export function ScreenHeader({ title, subtitle, actions, backButton, onBack }: ScreenHeaderProps) {
   const [actionsWidth, setActionsWidth] = useState(0);
+  const isNarrow = useIsNarrowForText();
 
   return (
     <View style={styles.header}>
@@ -27,7 +29,7 @@ export function ScreenHeader({ title, subtitle, actions, backButton, onBack }: S
           role="heading"
           variant="subheading"
           align="center"
-          numberOfLines={1}
+          numberOfLines={isNarrow ? 2 : 1}
           maxFontSizeMultiplier={1.5}
         >
           {title}

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useIsNarrowForText } from '../../hooks/useIsNarrowForText';
 import { radii, spacing } from '../../theme';
 import { Icon } from '../Icon';
 import { Photo } from '../Photo';
@@ -35,22 +36,28 @@ export function ActivityRow({
   large,
   onPress,
 }: ActivityRowProps) {
+  // Large text gets the whole width: no photo, and no limit on the title's lines.
+  const isNarrow = useIsNarrowForText();
   const content = (
     <>
-      <View>
-        <Photo url={photoUrl} style={large ? styles.largePhoto : styles.photo} />
-        {photoUrl === null && (
-          <View style={[StyleSheet.absoluteFill, styles.placeholder]}>
-            <Icon name="image-outline" color="textMuted" />
-          </View>
-        )}
-      </View>
+      {' '}
+      {!isNarrow && (
+        <View>
+          {' '}
+          <Photo url={photoUrl} style={large ? styles.largePhoto : styles.photo} />
+          {photoUrl === null && (
+            <View style={[StyleSheet.absoluteFill, styles.placeholder]}>
+              <Icon name="image-outline" color="textMuted" />
+            </View>
+          )}
+        </View>
+      )}{' '}
       <View style={styles.texts}>
         {badge}
         <Text
           variant={large ? 'subheading' : 'body'}
           weight={large ? undefined : 'semibold'}
-          numberOfLines={2}
+          numberOfLines={isNarrow ? undefined : 2}
         >
           {title}
         </Text>
