@@ -9,7 +9,7 @@ from collections.abc import Awaitable, Callable
 from dataclasses import dataclass
 from datetime import datetime
 
-from sqlalchemy import delete, select
+from sqlalchemy import delete, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from puddlehop.accounts.apple_sign_in import schedule_token_revocation
@@ -18,6 +18,7 @@ from puddlehop.bookings.deletion import close_user_bookings
 from puddlehop.media.cleanup import expire_user_photos
 from puddlehop.messaging.deletion import delete_sent_messages
 from puddlehop.plans.service import withdraw_from_all_plans
+from puddlehop.providers.models import Provider
 from puddlehop.publishing.closure import close_provider
 from puddlehop.reviews.anonymisation import release_user_reviews
 
@@ -47,6 +48,14 @@ async def close_own_provider(deletion: AccountDeletion) -> None:
     await close_provider(deletion.database, deletion.user.id, deletion.now)
 
 
+async def withhold_suspended_payouts(deletion: AccountDeletion) -> None:
+    """The suspension ends with the user's row, and the payout export must still leave it out."""
+    if deletion.user.suspended_at is not None:
+        await deletion.database.execute(
+            update(Provider).filter_by(owner_id=deletion.user.id).values(verified=False)
+        )
+
+
 async def leave_plans(deletion: AccountDeletion) -> None:
     await withdraw_from_all_plans(deletion.database, deletion.user.id)
 
@@ -70,6 +79,7 @@ DELETION_STEPS: list[Callable[[AccountDeletion], Awaitable[None]]] = [
     # Before the bookings, because an activity must be locked before its sessions.
     release_reviews,
     close_bookings,
+    withhold_suspended_payouts,
     close_own_provider,
     leave_plans,
     delete_messages,
