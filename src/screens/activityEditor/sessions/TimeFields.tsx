@@ -12,7 +12,6 @@ interface TimeFieldsProps {
 export function TimeFields({ times, onChange }: TimeFieldsProps) {
   return (
     <>
-      {' '}
       <Field error={getEndTimeError(times) ?? undefined}>
         <FieldRow>
           <DateField
