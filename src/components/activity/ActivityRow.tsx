@@ -40,10 +40,8 @@ export function ActivityRow({
   const isNarrow = useIsNarrowForText();
   const content = (
     <>
-      {' '}
       {!isNarrow && (
         <View>
-          {' '}
           <Photo url={photoUrl} style={large ? styles.largePhoto : styles.photo} />
           {photoUrl === null && (
             <View style={[StyleSheet.absoluteFill, styles.placeholder]}>
@@ -51,7 +49,7 @@ export function ActivityRow({
             </View>
           )}
         </View>
-      )}{' '}
+      )}
       <View style={styles.texts}>
         {badge}
         <Text
