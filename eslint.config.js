@@ -23,6 +23,15 @@ module.exports = defineConfig([
       'import/no-cycle': ['error', { ignoreExternal: true }],
       // The type checker reports the same errors without parsing every dependency again.
       'import/namespace': 'off',
+      'no-restricted-syntax': [
+        'error',
+        {
+          // Prettier writes {' '} for a space between tags, and the preview renders it without error.
+          selector:
+            ":matches(JSXFragment, JSXElement[openingElement.name.name!='Text']) > JSXExpressionContainer > Literal[value=' ']",
+          message: 'React Native rejects a string outside a Text component.',
+        },
+      ],
     },
   },
   {
