@@ -49,7 +49,9 @@ async def test_expired_amenity_tallies_are_deleted_and_the_rating_stays(
 ):
     path = f"/activities/{(await factory.create_activity()).id}/reviews"
     answers = [{"amenity": "babyChange", "isFound": True}]
-    await post_json(family, path, rating=5, text="A lovely morning for us all", amenityAnswers=answers)
+    await post_json(
+        family, path, rating=5, text="A lovely morning for us all", amenityAnswers=answers
+    )
 
     assert await count_rows_after(ANSWER_LIFETIME + timedelta(days=1), ReviewTally) == 1
 
