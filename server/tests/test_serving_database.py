@@ -1,13 +1,17 @@
+import asyncio
 from contextlib import AsyncExitStack
 
 import pytest
 from httpx import ASGITransport, AsyncClient
 from pydantic import PostgresDsn
 from sqlalchemy import func, select, text
+from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 
 from puddlehop.app import close_connections, create_app
 from puddlehop.database import open_database
 from puddlehop.dependencies import Database
+from puddlehop.errors import DatabaseUnavailableError
+from puddlehop.serving_database import create_serving_engine
 from tests.social import get_error
 
 UNAVAILABLE = (503, "database_unavailable")
@@ -82,3 +86,46 @@ async def test_database_url_can_have_an_sslmode(settings):
 
     async with open_database(database_url) as database:
         assert await database.scalar(select(1)) == 1
+
+
+@pytest.fixture
+async def single_connection_engine(settings):
+    engine = create_serving_engine(settings, pool_size=1, statement_timeout_seconds=60)
+    yield engine
+    await engine.dispose()
+
+
+async def test_waiting_caller_is_served_before_a_later_one(single_connection_engine):
+    served_names = []
+
+    async def use_connection(name):
+        async with single_connection_engine.connect():
+            served_names.append(name)
+
+    connection = await single_connection_engine.connect()
+    waiting_task = asyncio.create_task(use_connection("waiting"))
+    await asyncio.sleep(0)
+    await connection.close()
+    await use_connection("later")
+    await waiting_task
+
+    assert served_names == ["waiting", "later"]
+
+
+async def test_wait_for_a_connection_times_out(settings, monkeypatch):
+    monkeypatch.setattr("puddlehop.serving_database.POOL_TIMEOUT_SECONDS", 0.01)
+    engine = create_serving_engine(settings, pool_size=1, statement_timeout_seconds=60)
+
+    async with engine.connect():
+        with pytest.raises(PoolTimeoutError):
+            await engine.connect()
+    await engine.dispose()
+
+
+async def test_failed_connection_does_not_shrink_the_pool(settings, unused_tcp_port):
+    overrides = {"database_url": f"postgresql://127.0.0.1:{unused_tcp_port}/x"}
+    engine = create_serving_engine(settings.model_copy(update=overrides), 1, 60)
+
+    for _ in range(2):
+        with pytest.raises(DatabaseUnavailableError):
+            await engine.connect()

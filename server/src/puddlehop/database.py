@@ -59,7 +59,7 @@ def create_database_engine(
     database_url: PostgresDsn,
     server_settings: Mapping[str, str] = {},
     driver_options: Mapping[str, float] = {},
-    **pool_options: float,
+    **pool_options: object,
 ) -> AsyncEngine:
     """Without `server_settings` nothing times out, as migrations and imports need."""
     return create_async_engine(

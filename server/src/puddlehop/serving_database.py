@@ -1,11 +1,15 @@
 """The server's connection pools, which time out and replace the connections that have closed."""
 
+import asyncio
+from functools import cached_property
 from typing import Any
 
 from sqlalchemy import Dialect, event
 from sqlalchemy.exc import DisconnectionError
+from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from sqlalchemy.ext.asyncio import AsyncEngine
-from sqlalchemy.pool import ConnectionPoolEntry
+from sqlalchemy.pool import AsyncAdaptedQueuePool, ConnectionPoolEntry
+from sqlalchemy.util import await_
 
 from puddlehop.database import create_database_engine
 from puddlehop.errors import DatabaseUnavailableError
@@ -16,6 +20,37 @@ CONNECT_TIMEOUT_SECONDS = 5
 POOL_TIMEOUT_SECONDS = 10
 # How long after `statement_timeout` the client gives up on a server that has not answered at all.
 RESPONSE_MARGIN_SECONDS = 5
+
+
+class FairPool(AsyncAdaptedQueuePool):
+    """Serves its callers in order.
+
+    In SQLAlchemy's pool a new caller can take the connection that a waiting one was woken for,
+    which sends that one to the back. Under load, a few then time out while the rest are fast.
+    """
+
+    @cached_property
+    def free_connections(self) -> asyncio.Semaphore:
+        return asyncio.Semaphore(self.size())
+
+    async def reserve_connection(self) -> None:
+        try:
+            async with asyncio.timeout(self.timeout()):
+                await self.free_connections.acquire()
+        except TimeoutError:
+            raise PoolTimeoutError(f"no connection was free in {self.timeout()} s") from None
+
+    def _do_get(self) -> ConnectionPoolEntry:
+        await_(self.reserve_connection())
+        try:
+            return super()._do_get()
+        except BaseException:
+            self.free_connections.release()
+            raise
+
+    def _do_return_conn(self, record: ConnectionPoolEntry) -> None:
+        super()._do_return_conn(record)
+        self.free_connections.release()
 
 
 def open_connection(
@@ -49,6 +84,7 @@ def create_serving_engine(
             "timeout": CONNECT_TIMEOUT_SECONDS,
             "command_timeout": statement_timeout_seconds + RESPONSE_MARGIN_SECONDS,
         },
+        poolclass=FairPool,
         pool_size=pool_size,
         pool_timeout=POOL_TIMEOUT_SECONDS,
     )
