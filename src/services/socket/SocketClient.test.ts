@@ -92,3 +92,35 @@ test('stopping during a token refresh prevents the next attempt', async () => {
   expect(server.connectionCount).toBe(1);
   expect(client.getStatus()).toBe('closed');
 });
+
+test('a connection that does not answer a ping is replaced', async () => {
+  const { server } = startClient();
+  server.acceptConnection();
+
+  await jest.advanceTimersByTimeAsync(30_500);
+
+  expect(server.getFrames('ping')).toHaveLength(1);
+  expect(server.connectionCount).toBe(2);
+});
+
+test('a connection that answers a ping is kept', async () => {
+  const { server, client } = startClient();
+  server.acceptConnection();
+  await jest.advanceTimersByTimeAsync(20_000);
+
+  server.sendFrame({ type: 'pong' });
+  await jest.advanceTimersByTimeAsync(19_000);
+
+  expect(client.getStatus()).toBe('connected');
+});
+
+test('any frame postpones the next ping', async () => {
+  const { server } = startClient();
+  server.acceptConnection();
+  await jest.advanceTimersByTimeAsync(19_000);
+
+  server.sendFrame({ type: 'plan.updated', planId: 'plan-1' });
+  await jest.advanceTimersByTimeAsync(19_000);
+
+  expect(server.getFrames('ping')).toEqual([]);
+});

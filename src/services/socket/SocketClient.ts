@@ -7,6 +7,8 @@ export type SocketStatus = 'closed' | 'connecting' | 'connected';
 
 const UNAUTHORIZED_CLOSE_CODE = 4401;
 const CONNECT_TIMEOUT_MS = 10_000;
+const PING_INTERVAL_MS = 20_000;
+const PONG_TIMEOUT_MS = 10_000;
 const INITIAL_RETRY_DELAY_MS = 500;
 const MAX_RETRY_DELAY_MS = 30_000;
 
@@ -21,7 +23,7 @@ export class SocketClient {
   private status: SocketStatus = 'closed';
   private tokenSource: AccessTokenSource | null = null;
   private connection: SocketConnection | null = null;
-  /** The connect timeout while there is a connection, and the retry delay while there is none. */
+  /** The one pending timer: the connect timeout, the heartbeat or the retry delay. */
   private timeoutId?: ReturnType<typeof setTimeout>;
   private failureCount = 0;
   private readonly frameListeners = new Set<(frame: ServerFrame) => void>();
@@ -79,7 +81,7 @@ export class SocketClient {
     this.timeoutId = setTimeout(() => this.scheduleRetry(tokenSource), CONNECT_TIMEOUT_MS);
     this.connection = this.openSocket(this.url, {
       onOpen: () => this.connection?.send(JSON.stringify(authFrame)),
-      onMessage: (data) => this.handleFrame(JSON.parse(data)),
+      onMessage: (data) => this.handleFrame(JSON.parse(data), tokenSource),
       onClose: (code) =>
         this.scheduleRetry(tokenSource, code === UNAUTHORIZED_CLOSE_CODE ? token : undefined),
     });
@@ -102,11 +104,22 @@ export class SocketClient {
     this.failureCount += 1;
   }
 
-  private handleFrame(frame: ServerFrame): void {
+  /** A connection can die without a close event, as when a phone changes networks. */
+  private restartHeartbeat(tokenSource: AccessTokenSource): void {
+    clearTimeout(this.timeoutId);
+    this.timeoutId = setTimeout(() => {
+      this.timeoutId = setTimeout(() => this.scheduleRetry(tokenSource), PONG_TIMEOUT_MS);
+      this.send({ type: 'ping' });
+    }, PING_INTERVAL_MS);
+  }
+
+  private handleFrame(frame: ServerFrame, tokenSource: AccessTokenSource): void {
     if (frame.type === 'auth.accepted') {
-      clearTimeout(this.timeoutId);
       this.failureCount = 0;
       this.setStatus('connected');
+    }
+    if (this.status === 'connected') {
+      this.restartHeartbeat(tokenSource);
     }
     this.frameListeners.forEach((listener) => listener(frame));
   }
