@@ -1,4 +1,4 @@
-import { Dimensions, Linking } from 'react-native';
+import { Appearance, Dimensions, Linking } from 'react-native';
 
 /** Fills the gaps between a browser and a phone that the app's source must not know about. */
 export function adaptBrowser(): void {
@@ -18,6 +18,9 @@ export function adaptBrowser(): void {
     dimensions.window.fontScale = window.puddlehopFontScale ?? 1;
   });
 
-  // react-native-web has no openSettings.
+  // react-native-web has neither of these.
+  Appearance.setColorScheme = (scheme) => {
+    document.documentElement.style.colorScheme = scheme === 'unspecified' ? '' : scheme;
+  };
   Linking.openSettings = async () => window.alert('On a phone, this opens the app’s settings.');
 }

@@ -1,5 +1,5 @@
-import { createContext, type PropsWithChildren, useContext, useMemo } from 'react';
-import { useColorScheme } from 'react-native';
+import { createContext, type PropsWithChildren, useContext, useEffect, useMemo } from 'react';
+import { Appearance, useColorScheme } from 'react-native';
 import { z } from 'zod';
 
 import { usePersistedState } from '../hooks/usePersistedState';
@@ -29,6 +29,11 @@ export function ThemeProvider({ children }: PropsWithChildren) {
     () => ({ ...themes[scheme], preference, setPreference, isPreferenceLoaded }),
     [scheme, preference, setPreference, isPreferenceLoaded],
   );
+
+  // The system's pickers, share sheet and navigation bar follow this, and not the app's colours.
+  useEffect(() => {
+    Appearance.setColorScheme(preference === 'system' ? 'unspecified' : preference);
+  }, [preference]);
 
   return <ThemeContext value={value}>{children}</ThemeContext>;
 }
