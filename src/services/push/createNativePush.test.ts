@@ -5,9 +5,12 @@ import { Platform } from 'react-native';
 import { createNativePush } from './createNativePush';
 
 jest.mock('expo-notifications', () => ({
-  AndroidImportance: { HIGH: 6 },
+  AndroidImportance: { NONE: 2, HIGH: 6 },
   setNotificationHandler: jest.fn(),
   setNotificationChannelAsync: jest.fn(),
+  deleteNotificationChannelAsync: jest.fn(),
+  dismissAllNotificationsAsync: jest.fn(),
+  unregisterForNotificationsAsync: jest.fn(),
   getPermissionsAsync: jest.fn(),
   requestPermissionsAsync: jest.fn(async () => ({ granted: true })),
   getDevicePushTokenAsync: jest.fn(async () => ({ data: 'first' })),
@@ -30,13 +33,53 @@ function emitResponse(response: Notifications.NotificationResponse) {
   library.addNotificationResponseReceivedListener.mock.lastCall?.[0](response);
 }
 
-test('a notification is shown in the foreground', async () => {
-  createNativePush();
-
+function getForegroundBehavior() {
   const handler = library.setNotificationHandler.mock.lastCall?.[0];
-  const behavior = await handler?.handleNotification(buildResponse('a').notification);
+  return handler?.handleNotification(buildResponse('a').notification);
+}
+
+async function createRegisteredPush() {
+  const push = createNativePush();
+  await new Promise((resolve) => push.subscribeToToken(resolve));
+  return push;
+}
+
+test('a notification is shown in the foreground', async () => {
+  await createRegisteredPush();
+
+  const behavior = await getForegroundBehavior();
 
   expect(behavior).toMatchObject({ shouldShowBanner: true, shouldShowList: true });
+});
+
+test('after a sign-out, a notification is not shown in the foreground', async () => {
+  const push = await createRegisteredPush();
+
+  await push.unregister();
+
+  const behavior = await getForegroundBehavior();
+  expect(behavior).toMatchObject({ shouldShowBanner: false, shouldShowList: false });
+});
+
+test('an offline sign-out leaves Android only a blocked channel', async () => {
+  library.unregisterForNotificationsAsync.mockRejectedValueOnce(new Error('SERVICE_NOT_AVAILABLE'));
+
+  await expect(createNativePush().unregister()).rejects.toThrow('SERVICE_NOT_AVAILABLE');
+
+  const isAndroid = Platform.OS === 'android';
+  const blockedChannel = expect.objectContaining({ importance: library.AndroidImportance.NONE });
+  expect(library.setNotificationChannelAsync.mock.calls).toEqual(
+    isAndroid ? [['signed-out', blockedChannel]] : [],
+  );
+  expect(library.deleteNotificationChannelAsync.mock.calls).toEqual(isAndroid ? [['default']] : []);
+});
+
+test('registering again removes the blocked channel', async () => {
+  await createRegisteredPush();
+
+  expect(library.deleteNotificationChannelAsync.mock.calls).toEqual(
+    Platform.OS === 'android' ? [['signed-out']] : [],
+  );
 });
 
 test.each([
@@ -56,7 +99,9 @@ test('only Android creates the channel before the prompt', async () => {
 
   const [promptOrder = 0] = library.requestPermissionsAsync.mock.invocationCallOrder;
   const channelOrders = library.setNotificationChannelAsync.mock.invocationCallOrder;
-  expect(channelOrders).toEqual(Platform.OS === 'android' ? [promptOrder - 1] : []);
+  expect(channelOrders.map((order) => order < promptOrder)).toEqual(
+    Platform.OS === 'android' ? [true] : [],
+  );
 });
 
 test('each distinct token is reported once', async () => {

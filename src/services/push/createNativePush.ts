@@ -1,20 +1,8 @@
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 
+import { blockChannel, enableChannel } from './androidChannels';
 import type { PushPermission, PushService } from './types';
-
-// The `channel_id` of the FCM payload, and `defaultChannel` in app.config.ts.
-const CHANNEL_ID = 'default';
-
-/** Android 13 shows no permission prompt until a channel exists. */
-async function createChannel(): Promise<void> {
-  if (Platform.OS === 'android') {
-    await Notifications.setNotificationChannelAsync(CHANNEL_ID, {
-      name: 'Bookings, plans and messages',
-      importance: Notifications.AndroidImportance.HIGH,
-    });
-  }
-}
 
 // Android reports the status `denied` before the first prompt, so `canAskAgain` decides.
 function convertPermission(response: Notifications.NotificationPermissionsStatus): PushPermission {
@@ -37,7 +25,7 @@ const subscribeToToken: PushService['subscribeToToken'] = (listener) => {
   }
 
   const subscription = Notifications.addPushTokenListener(reportToken);
-  createChannel()
+  enableChannel()
     .then(Notifications.getDevicePushTokenAsync)
     .then(reportToken)
     .catch((error: unknown) => console.warn('Cannot get the device push token', error));
@@ -70,13 +58,16 @@ const subscribeToTaps: PushService['subscribeToTaps'] = (listener) => {
 };
 
 export function createNativePush(): PushService {
+  // False while a push can only be for an account that has signed out.
+  let isRegistered = false;
+
   // Without a handler, a notification that arrives in the foreground is not shown.
   Notifications.setNotificationHandler({
     handleNotification: async () => ({
-      shouldShowBanner: true,
-      shouldShowList: true,
+      shouldShowBanner: isRegistered,
+      shouldShowList: isRegistered,
       // Android shows no banner for a silent notification.
-      shouldPlaySound: true,
+      shouldPlaySound: isRegistered,
       shouldSetBadge: false,
     }),
   });
@@ -84,12 +75,17 @@ export function createNativePush(): PushService {
   return {
     getPermission: async () => convertPermission(await Notifications.getPermissionsAsync()),
     async requestPermission() {
-      await createChannel();
+      await enableChannel();
       return convertPermission(await Notifications.requestPermissionsAsync());
     },
-    subscribeToToken,
+    subscribeToToken(listener) {
+      isRegistered = true;
+      return subscribeToToken(listener);
+    },
     subscribeToTaps,
     async unregister() {
+      isRegistered = false;
+      await blockChannel();
       await Notifications.dismissAllNotificationsAsync();
       await Notifications.unregisterForNotificationsAsync();
     },
