@@ -3,6 +3,7 @@ import type { ExpoConfig } from 'expo/config';
 type Plugins = NonNullable<ExpoConfig['plugins']>;
 
 const APPLICATION_ID = 'com.puddlehop.app';
+const CALENDAR_PURPOSE = 'Puddlehop adds a booking to your calendar when you ask it to.';
 const RELEASE_VARIABLE_NAMES = [
   'EXPO_PUBLIC_API_URL',
   'GOOGLE_MAPS_ANDROID_API_KEY',
@@ -42,6 +43,54 @@ const privacyReasons = {
   UserDefaults: ['1C8F.1', 'CA92.1'],
 };
 
+// What the server stores with an account. A due date is SensitiveInfo, and a push token a DeviceID.
+const collectedDataTypes = [
+  'DeviceID',
+  'EmailAddress',
+  'EmailsOrTextMessages',
+  'Name',
+  'OtherUserContent',
+  'PhoneNumber',
+  'PhotosorVideos',
+  'PreciseLocation',
+  'PurchaseHistory',
+  'SensitiveInfo',
+  'UserID',
+];
+
+// Libraries declare these for features that the app does not use.
+const blockedPermissions = [
+  'android.permission.ACCESS_WIFI_STATE',
+  'android.permission.READ_CALENDAR',
+  'android.permission.READ_EXTERNAL_STORAGE',
+  'android.permission.RECEIVE_BOOT_COMPLETED',
+  'android.permission.SYSTEM_ALERT_WINDOW',
+  'android.permission.WRITE_CALENDAR',
+  'android.permission.WRITE_CONTACTS',
+  // androidx.biometric, a dependency of expo-secure-store.
+  'android.permission.USE_BIOMETRIC',
+  'android.permission.USE_FINGERPRINT',
+  // The install referrer library, a dependency of expo-application.
+  'com.google.android.finsky.permission.BIND_GET_INSTALL_REFERRER_SERVICE',
+  // ShortcutBadger, a dependency of expo-notifications.
+  'android.permission.READ_APP_BADGE',
+  'com.anddoes.launcher.permission.UPDATE_COUNT',
+  'com.htc.launcher.permission.READ_SETTINGS',
+  'com.htc.launcher.permission.UPDATE_SHORTCUT',
+  'com.huawei.android.launcher.permission.CHANGE_BADGE',
+  'com.huawei.android.launcher.permission.READ_SETTINGS',
+  'com.huawei.android.launcher.permission.WRITE_SETTINGS',
+  'com.majeur.launcher.permission.UPDATE_BADGE',
+  'com.oppo.launcher.permission.READ_SETTINGS',
+  'com.oppo.launcher.permission.WRITE_SETTINGS',
+  'com.sec.android.provider.badge.permission.READ',
+  'com.sec.android.provider.badge.permission.WRITE',
+  'com.sonyericsson.home.permission.BROADCAST_BADGE',
+  'com.sonymobile.home.permission.PROVIDER_INSERT_BADGE',
+  'me.everything.badger.permission.BADGE_COUNT_READ',
+  'me.everything.badger.permission.BADGE_COUNT_WRITE',
+];
+
 const config: ExpoConfig = {
   name: 'Puddlehop',
   slug: 'puddlehop',
@@ -58,6 +107,13 @@ const config: ExpoConfig = {
     associatedDomains: linkHosts.map((host) => `applinks:${host}`),
     googleServicesFile: process.env.GOOGLE_SERVICE_INFO_PLIST,
     privacyManifests: {
+      NSPrivacyTracking: false,
+      NSPrivacyCollectedDataTypes: collectedDataTypes.map((dataType) => ({
+        NSPrivacyCollectedDataType: `NSPrivacyCollectedDataType${dataType}`,
+        NSPrivacyCollectedDataTypeLinked: true,
+        NSPrivacyCollectedDataTypeTracking: false,
+        NSPrivacyCollectedDataTypePurposes: ['NSPrivacyCollectedDataTypePurposeAppFunctionality'],
+      })),
       NSPrivacyAccessedAPITypes: Object.entries(privacyReasons).map(([category, reasons]) => ({
         NSPrivacyAccessedAPIType: `NSPrivacyAccessedAPICategory${category}`,
         NSPrivacyAccessedAPITypeReasons: reasons,
@@ -80,14 +136,7 @@ const config: ExpoConfig = {
       monochromeImage: './assets/brand/monochrome-icon.png',
       backgroundColor: '#4F46E5',
     },
-    // WRITE_EXTERNAL_STORAGE stays: the camera requires it on Android 9 and earlier.
-    blockedPermissions: [
-      'android.permission.READ_EXTERNAL_STORAGE',
-      'android.permission.SYSTEM_ALERT_WINDOW',
-      'android.permission.READ_CALENDAR',
-      'android.permission.WRITE_CALENDAR',
-      'android.permission.WRITE_CONTACTS',
-    ],
+    blockedPermissions,
   },
   // Expo applies the permission plugins of installed modules with broad defaults unless listed here.
   plugins: [
@@ -96,7 +145,9 @@ const config: ExpoConfig = {
     [
       'expo-calendar',
       {
-        calendarPermission: 'Puddlehop adds a booking to your calendar when you ask it to.',
+        calendarPermission: CALENDAR_PURPOSE,
+        writeOnlyAccess: true,
+        writeOnlyCalendarPermission: CALENDAR_PURPOSE,
         remindersPermission: false,
       },
     ],
@@ -115,7 +166,8 @@ const config: ExpoConfig = {
         microphonePermission: false,
       },
     ],
-    'expo-localization',
+    // The app's text is English, so its layout must not be mirrored on a right-to-left phone.
+    ['expo-localization', { supportsRTL: false }],
     [
       'expo-location',
       {
@@ -123,12 +175,19 @@ const config: ExpoConfig = {
           'Puddlehop uses your location to show family activities near you and how far away they are.',
         locationAlwaysAndWhenInUsePermission: false,
         locationAlwaysPermission: false,
-        motionUsagePermission: false,
+        // App Store Connect rejects a build without it, because expo-location links CoreMotion.
+        motionUsagePermission:
+          'Puddlehop does not read your motion or fitness activity, and works without it.',
       },
     ],
     [
       'expo-notifications',
-      { icon: './assets/brand/monochrome-icon.png', color: '#4F46E5', defaultChannel: 'default' },
+      {
+        icon: './assets/brand/monochrome-icon.png',
+        color: '#4F46E5',
+        // See src/services/push/androidChannels.ts.
+        defaultChannel: 'signed-out',
+      },
     ],
     ['expo-secure-store', { faceIDPermission: false }],
     [
