@@ -1,25 +1,17 @@
 // Exports the production iOS and Android bundles and fails if they contain development code.
-import { execFileSync } from 'node:child_process';
-import { readdirSync, readFileSync } from 'node:fs';
-import path from 'node:path';
+import { readFileSync } from 'node:fs';
 
-const OUTPUT_DIRECTORY = 'dist';
-const PLATFORMS = ['ios', 'android'];
+import { exportBundles, listBundleFiles, PLATFORMS } from './exportBundles';
+
 const DEVELOPMENT_SOURCE_PATTERN = /^\/?(dev|e2e|src\/testing)\//;
 
 function readBundleSources(platform: string): string[] {
-  const bundleDirectory = path.join(OUTPUT_DIRECTORY, '_expo/static/js', platform);
-  return readdirSync(bundleDirectory)
-    .filter((fileName) => fileName.endsWith('.map'))
-    .map((fileName) => readFileSync(path.join(bundleDirectory, fileName), 'utf8'))
+  return listBundleFiles(platform, '.map')
+    .map((filePath) => readFileSync(filePath, 'utf8'))
     .flatMap((sourceMap) => (JSON.parse(sourceMap) as { sources: string[] }).sources);
 }
 
-execFileSync(
-  'expo',
-  ['export', '--source-maps', '--no-bytecode', '--output-dir', OUTPUT_DIRECTORY],
-  { stdio: ['ignore', 'ignore', 'inherit'] },
-);
+exportBundles(['--source-maps', '--no-bytecode']);
 
 for (const platform of PLATFORMS) {
   const sources = readBundleSources(platform);
