@@ -3,7 +3,7 @@
 from dataclasses import dataclass, field
 from uuid import UUID
 
-from sqlalchemy import ARRAY, ColumnElement, Uuid, any_, bindparam, delete, select
+from sqlalchemy import ColumnElement, bindparam, delete, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
@@ -20,7 +20,7 @@ SHARING_PLAN_IDS = (
     .join(PlanItem, PlanItem.id == PlanBookingShare.item_id)
     .join(Booking, Booking.user_id == PlanBookingShare.user_id)
     .where(Booking.activity_id == PlanItem.activity_id)
-    .where(Booking.id == any_(bindparam("booking_ids", type_=ARRAY(Uuid))))
+    .where(Booking.id.in_(bindparam("booking_ids")))
     .distinct()
 )
 
