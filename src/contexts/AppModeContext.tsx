@@ -4,7 +4,7 @@ import { z } from 'zod';
 import { usePersistedState } from '../hooks/usePersistedState';
 import { useAuth } from './AuthContext';
 
-export const APP_MODE_STORAGE_KEY = 'appMode';
+const APP_MODE_STORAGE_KEY = 'appMode';
 
 const appModeSchema = z.enum(['family', 'provider']);
 

@@ -29,7 +29,7 @@ export async function renderScreen(
         onNavigate(target?.name ?? type, target?.params);
       }}
     >
-      <TestStack.Navigator screenOptions={{ headerShown: false }}>
+      <TestStack.Navigator screenOptions={{ headerShown: false, animation: 'none' }}>
         <TestStack.Screen
           name="Subject"
           component={ScreenComponent as ComponentType}

@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { configure } from '@testing-library/react-native';
+import { cleanupAsync, configure } from '@testing-library/react-native/pure';
 
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
 jest.mock('react-native-reanimated', () => ({
@@ -22,6 +22,8 @@ jest.mock(
 );
 
 beforeEach(() => AsyncStorage.clear());
+// The library's own hook, which runs later, first lets pending timers update the tree outside `act`.
+afterEach(() => cleanupAsync());
 
 // The default of one second expires while Babel transforms a lazy import on a cold cache.
 configure({ asyncUtilTimeout: 20_000 });
