@@ -60,6 +60,16 @@ async def test_unmigrated_database_names_the_command_to_run(
     assert "run `puddlehop migrate`" in result.output
 
 
+async def test_serve_refuses_a_media_directory_that_it_cannot_write_to(run_command, tmp_path):
+    tmp_path.rmdir()
+    tmp_path.write_text("a file")
+
+    result = await run_command("serve")
+
+    assert result.exit_code == 1
+    assert "Cannot write to MEDIA_DIRECTORY" in result.output
+
+
 async def test_import_without_a_database_exits_as_nothing_imported(run_command, tmp_path):
     file = tmp_path / "activities.csv"
     file.write_text("title,category,ageMin,ageMax,lat,lng\nStory Time,stories,0,3,41.9,-87.6\n")

@@ -8,10 +8,10 @@ from sqlalchemy import func, select, text
 from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 
 from puddlehop.app import close_connections, create_app
-from puddlehop.database import open_database
+from puddlehop.database import create_database_engine, open_database
 from puddlehop.dependencies import Database
 from puddlehop.errors import DatabaseUnavailableError
-from puddlehop.serving_database import create_serving_engine
+from puddlehop.serving_database import FairPool, create_serving_engine
 from tests.social import get_error
 
 UNAVAILABLE = (503, "database_unavailable")
@@ -45,7 +45,7 @@ async def test_unreachable_database_is_503(create_runner, unused_tcp_port):
 
 
 async def test_statement_past_its_timeout_is_503(create_runner):
-    request_statement = create_runner(statement_timeout_seconds=0.2)
+    request_statement = create_runner(database_timeout_seconds=0.2)
 
     assert get_error(await request_statement("SELECT pg_sleep(60)")) == UNAVAILABLE
 
@@ -90,7 +90,7 @@ async def test_database_url_can_have_an_sslmode(settings):
 
 @pytest.fixture
 async def single_connection_engine(settings):
-    engine = create_serving_engine(settings, pool_size=1, statement_timeout_seconds=60)
+    engine = create_serving_engine(settings, pool_size=1, timeout_seconds=60)
     yield engine
     await engine.dispose()
 
@@ -112,9 +112,10 @@ async def test_waiting_caller_is_served_before_a_later_one(single_connection_eng
     assert served_names == ["waiting", "later"]
 
 
-async def test_wait_for_a_connection_times_out(settings, monkeypatch):
-    monkeypatch.setattr("puddlehop.serving_database.POOL_TIMEOUT_SECONDS", 0.01)
-    engine = create_serving_engine(settings, pool_size=1, statement_timeout_seconds=60)
+async def test_wait_for_a_connection_times_out(settings):
+    engine = create_database_engine(
+        settings.database_url, poolclass=FairPool, pool_size=1, pool_timeout=0.01
+    )
 
     async with engine.connect():
         with pytest.raises(PoolTimeoutError):

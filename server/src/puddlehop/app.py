@@ -29,7 +29,7 @@ async def close_connections(app: FastAPI) -> None:
 def create_app(settings: Settings, adapters: Adapters) -> FastAPI:
     """Connect the API to its database and adapters."""
     engine = create_serving_engine(
-        settings, settings.database_pool_size, settings.statement_timeout_seconds
+        settings, settings.database_pool_size, settings.database_timeout_seconds
     )
     session_factory = create_session_factory(engine)
     job_engine = create_serving_engine(settings, JOB_POOL_SIZE, HANDLER_TIMEOUT_SECONDS)

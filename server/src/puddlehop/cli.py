@@ -3,6 +3,7 @@
 import asyncio
 import json
 from pathlib import Path
+from tempfile import TemporaryFile
 
 import typer
 
@@ -12,9 +13,10 @@ from puddlehop.command_database import open_command_database
 from puddlehop.earnings.commands import export_payouts, record_payout
 from puddlehop.geo.commands import import_postal_codes
 from puddlehop.importing.commands import import_activities
-from puddlehop.main import create_production_app
+from puddlehop.main import create_production_adapters
 from puddlehop.migrations import apply_migrations
 from puddlehop.serving import run_server
+from puddlehop.settings import ProductionSettings, load_settings
 
 cli = typer.Typer(no_args_is_help=True, add_completion=False, pretty_exceptions_enable=False)
 cli.command()(grant_editor)
@@ -28,9 +30,20 @@ cli.command()(record_payout)
 def serve(host: str = "127.0.0.1", port: int = 8000, workers: int = 1) -> None:
     """Serve the API."""
     # Reports an invalid setting once, instead of in each restart of each worker.
-    create_production_app()
+    settings = load_settings(ProductionSettings)
+    create_production_adapters(settings)
+    check_media_directory(settings.media_directory)
     asyncio.run(check_database())
     run_server("puddlehop.main:create_production_app", host, port, workers)
+
+
+def check_media_directory(directory: Path) -> None:
+    """Create `directory` if it is missing, and exit unless it is writable."""
+    try:
+        directory.mkdir(parents=True, exist_ok=True)
+        TemporaryFile(dir=directory).close()
+    except OSError as error:
+        raise SystemExit(f"Cannot write to MEDIA_DIRECTORY={directory}: {error.strerror}") from None
 
 
 async def check_database() -> None:

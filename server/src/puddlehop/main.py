@@ -20,10 +20,9 @@ def create_apple_client(settings: ProductionSettings, clock: Clock) -> AppleClie
     return AppleClient(load_settings(AppleSettings), settings.application_id, clock)
 
 
-def create_production_app() -> FastAPI:
-    settings = load_settings(ProductionSettings)
+def create_production_adapters(settings: ProductionSettings) -> Adapters:
     clock = SystemClock()
-    adapters = Adapters(
+    return Adapters(
         clock=clock,
         storage=FileStorage(settings.media_directory),
         create_push_sender=load_settings(PushSettings).push_sender,
@@ -31,4 +30,8 @@ def create_production_app() -> FastAPI:
         paypal_client=PayPalClient(load_settings(PayPalSettings), clock),
         apple_client=create_apple_client(settings, clock),
     )
-    return create_app(settings, adapters)
+
+
+def create_production_app() -> FastAPI:
+    settings = load_settings(ProductionSettings)
+    return create_app(settings, create_production_adapters(settings))

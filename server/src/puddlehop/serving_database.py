@@ -16,8 +16,6 @@ from puddlehop.errors import DatabaseUnavailableError
 from puddlehop.settings import PoolSettings
 
 CONNECT_TIMEOUT_SECONDS = 5
-# Shorter than the app's request timeout.
-POOL_TIMEOUT_SECONDS = 10
 # How long after `statement_timeout` the client gives up on a server that has not answered at all.
 RESPONSE_MARGIN_SECONDS = 5
 
@@ -72,21 +70,22 @@ def discard_closed_connection(
 
 
 def create_serving_engine(
-    settings: PoolSettings, pool_size: int, statement_timeout_seconds: float
+    settings: PoolSettings, pool_size: int, timeout_seconds: float
 ) -> AsyncEngine:
+    """`timeout_seconds` limits each statement, and each wait for a connection."""
     engine = create_database_engine(
         settings.database_url,
         server_settings={
-            "statement_timeout": f"{statement_timeout_seconds}s",
+            "statement_timeout": f"{timeout_seconds}s",
             "idle_in_transaction_session_timeout": f"{settings.idle_transaction_timeout_seconds}s",
         },
         driver_options={
             "timeout": CONNECT_TIMEOUT_SECONDS,
-            "command_timeout": statement_timeout_seconds + RESPONSE_MARGIN_SECONDS,
+            "command_timeout": timeout_seconds + RESPONSE_MARGIN_SECONDS,
         },
         poolclass=FairPool,
         pool_size=pool_size,
-        pool_timeout=POOL_TIMEOUT_SECONDS,
+        pool_timeout=timeout_seconds,
     )
     event.listen(engine.sync_engine, "do_connect", open_connection)
     event.listen(engine.sync_engine, "checkout", discard_closed_connection)

@@ -66,7 +66,8 @@ class PoolSettings(DatabaseSettings):
 
     # The socket's listener keeps one of these connections.
     database_pool_size: Annotated[int, Field(ge=2)] = 10
-    statement_timeout_seconds: PositiveFloat = 10
+    # For each statement of a request, and for its wait for a connection. The app waits 15.
+    database_timeout_seconds: PositiveFloat = 10
     # Zero disables it.
     idle_transaction_timeout_seconds: NonNegativeFloat = 30
 
