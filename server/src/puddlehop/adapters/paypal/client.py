@@ -10,11 +10,12 @@ from http import HTTPStatus
 from typing import TypeVar
 from uuid import UUID
 
+import aiohttp
 import httpx
+from httpx_aiohttp import HttpxAiohttpClient
 from pydantic import BaseModel, ValidationError
 
 from puddlehop.adapters.clock import Clock
-from puddlehop.adapters.paypal.connections import ConnectionPool
 from puddlehop.adapters.paypal.resources import (
     AccessToken,
     ErrorBody,
@@ -28,6 +29,8 @@ from puddlehop.errors import ServiceUnavailableError
 # For a whole operation, including its token request. Shorter than the app's request timeout.
 OPERATION_TIMEOUT_SECONDS = 10
 TOKEN_EXPIRY_MARGIN = timedelta(minutes=1)
+# Bounds the pause that a 429's Retry-After can impose.
+MAX_RETRY_AFTER_SECONDS = 300
 MAX_DESCRIPTION_LENGTH = 127
 SIGNATURE_HEADERS = {
     "auth_algo": "paypal-auth-algo",
@@ -115,12 +118,15 @@ class PayPalClient:
     ) -> None:
         self.settings = settings
         self.clock = clock
-        self.http_client = httpx.AsyncClient(
-            base_url=settings.paypal_api_url, timeout=None, transport=transport or ConnectionPool()
+        # httpx's own transport takes three times the CPU, and more as its connections multiply.
+        self.http_client = HttpxAiohttpClient(
+            base_url=settings.paypal_api_url, timeout=None, transport=transport
         )
         self.access_token = ""
         self.token_expires_at = datetime.min.replace(tzinfo=UTC)
         self.token_lock = asyncio.Lock()
+        # By API, such as "checkout", so that a flood of webhooks cannot pause payments.
+        self.resume_times: dict[str, datetime] = {}
 
     async def create_order(self, order: NewOrder, request_id: UUID) -> Order:
         body = json.dumps(build_order_body(order)).encode()
@@ -167,14 +173,26 @@ class PayPalClient:
         request = self.http_client.build_request(method, path, content=body, headers=headers)
         try:
             async with asyncio.timeout(OPERATION_TIMEOUT_SECONDS):
-                response = await self.send_with_token(request)
+                response = await self.send_unless_rate_limited(request)
             return parse_response(response, resource_class)
-        except (httpx.HTTPError, TimeoutError, ValidationError) as error:
+        except (httpx.HTTPError, aiohttp.ClientError, TimeoutError, ValidationError) as error:
             logger.warning("PayPal %s %s failed with %s", method, path, type(error).__name__)
             raise PayPalError(f"PayPal gave no usable response to {method} {path}") from None
         except PayPalError as error:
             logger.warning("%s %s: %s", method, path, error)
             raise
+
+    async def send_unless_rate_limited(self, request: httpx.Request) -> httpx.Response:
+        api_name = request.url.path.split("/")[2]
+        resume_time = self.resume_times.get(api_name)
+        if resume_time and self.clock.now() < resume_time:
+            raise PayPalError(f"PayPal's rate limit lasts until {resume_time}")
+        response = await self.send_with_token(request)
+        retry_after = response.headers.get("Retry-After", "")
+        if response.status_code == HTTPStatus.TOO_MANY_REQUESTS and retry_after.isdecimal():
+            seconds = min(int(retry_after), MAX_RETRY_AFTER_SECONDS)
+            self.resume_times[api_name] = self.clock.now() + timedelta(seconds=seconds)
+        return response
 
     async def send_with_token(self, request: httpx.Request) -> httpx.Response:
         token = await self.get_access_token()
