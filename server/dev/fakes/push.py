@@ -22,6 +22,8 @@ class FakePushService:
         self.sent_pushes: list[SentPush] = []
         self.invalid_tokens: set[str] = set()
         self.is_failing = False
+        # Each is raised by one send.
+        self.next_errors: list[Exception] = []
         # While this is cleared, each send hangs.
         self.is_responsive = asyncio.Event()
         self.is_responsive.set()
@@ -32,6 +34,7 @@ class FakePushService:
     def reset(self) -> None:
         self.sent_pushes.clear()
         self.invalid_tokens.clear()
+        self.next_errors.clear()
         self.is_failing = False
         self.is_responsive.set()
 
@@ -47,6 +50,8 @@ class FakePushSender:
         await self.service.is_responsive.wait()
         if self.service.is_failing:
             raise ConnectionError("FakePushService.is_failing is set")
+        if self.service.next_errors:
+            raise self.service.next_errors.pop(0)
         for device in await self.devices.list_devices(user_id):
             if device.token in self.service.invalid_tokens:
                 await self.devices.remove_token(device.token)

@@ -6,7 +6,7 @@ import pytest
 from pydantic import BaseModel
 
 from puddlehop.jobs.definitions import JOB_DEFINITIONS, define_job
-from puddlehop.jobs.runner import LEASE_DURATION
+from puddlehop.jobs.queue import LEASE_DURATION
 
 
 class NumberPayload(BaseModel):

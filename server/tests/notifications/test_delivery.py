@@ -5,8 +5,9 @@ from datetime import timedelta
 
 import pytest
 
-from puddlehop.adapters.push import DisabledPushSender, PushSettings
+from puddlehop.adapters.push import DisabledPushSender, PushDeferredError, PushSettings
 from puddlehop.app import create_app
+from puddlehop.notifications.devices import DatabaseDeviceRegistry
 from puddlehop.notifications.models import NotificationKind
 from puddlehop.notifications.service import notify_user
 from puddlehop.settings import load_settings
@@ -109,6 +110,28 @@ async def test_long_message_fits_the_payload_limit(recipient, send_notification,
 
     [push] = push_service.sent_pushes
     assert len(json.dumps(push.body)) < 4096
+
+
+async def test_deferred_push_waits_as_long_as_its_service_asks(
+    recipient, send_notification, push_service, advance_time
+):
+    push_service.next_errors.append(PushDeferredError(timedelta(minutes=15)))
+    await send_notification(recipient.id)
+
+    push_counts = []
+    for minutes in [14, 1]:
+        await advance_time(timedelta(minutes=minutes))
+        push_counts.append(len(push_service.sent_pushes))
+
+    assert push_counts == [0, 1]
+
+
+async def test_token_that_was_registered_after_its_invalidation_is_kept(app, recipient, clock):
+    devices = DatabaseDeviceRegistry(app.state.session_factory, clock)
+
+    await devices.remove_token("T", invalid_since=clock.now() - timedelta(seconds=1))
+
+    assert len(await devices.list_devices(recipient.id)) == 1
 
 
 def test_setting_names_the_sender_factory(monkeypatch):

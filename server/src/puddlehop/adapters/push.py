@@ -3,6 +3,7 @@
 import logging
 from collections.abc import Callable, Mapping, Sequence
 from dataclasses import dataclass
+from datetime import datetime, timedelta
 from enum import StrEnum
 from typing import Protocol
 from uuid import UUID
@@ -29,7 +30,16 @@ class DeviceRegistry(Protocol):
 
     async def list_devices(self, user_id: UUID) -> Sequence[PushDevice]: ...
 
-    async def remove_token(self, token: str) -> None: ...
+    async def remove_token(self, token: str, invalid_since: datetime | None = None) -> None:
+        """Keep a token that was registered again after `invalid_since`, which APNs reports."""
+
+
+class PushDeferredError(Exception):
+    """Raised by a sender whose service asks for no retry sooner than `retry_after`."""
+
+    def __init__(self, retry_after: timedelta) -> None:
+        super().__init__(f"the push service asks to wait for retry_after={retry_after}")
+        self.retry_after = retry_after
 
 
 class PushSender(Protocol):

@@ -10,7 +10,7 @@ A job can run more than once, so its handler must be idempotent.
 
 from collections.abc import Awaitable, Callable
 from dataclasses import dataclass
-from datetime import UTC, datetime
+from datetime import UTC, datetime, timedelta
 from typing import Any, Generic, TypeVar
 
 from pydantic import BaseModel
@@ -31,6 +31,10 @@ HAS_DUE_JOB = "has_due_job"
 
 class RetryLaterError(Exception):
     """Raised by a handler that waits for something; it is retried like a failure, without a log."""
+
+    def __init__(self, message: str, min_delay: timedelta = timedelta()) -> None:
+        super().__init__(message)
+        self.min_delay = min_delay
 
 
 @dataclass(frozen=True)

@@ -2,55 +2,37 @@
 
 import asyncio
 import logging
-from collections.abc import Sequence
+from collections import Counter
+from collections.abc import Mapping, Sequence
 from dataclasses import dataclass, field
 from datetime import timedelta
-
-from sqlalchemy import ARRAY, Text, any_, bindparam, delete, select, update
 
 from puddlehop.adapters import Adapters
 from puddlehop.adapters.push import PushSender
 from puddlehop.database import SessionFactory
 from puddlehop.jobs.definitions import JOB_DEFINITIONS, JobContext, RetryLaterError
-from puddlehop.jobs.models import Job
+from puddlehop.jobs.queue import DELETE_JOBS, LEASE_DURATION, ClaimedJob, JobQueue
 
-BATCH_SIZE = 20
 # Jobs have a connection pool of their own, so that a backlog cannot starve requests.
 JOB_POOL_SIZE = 4
 POLL_INTERVAL_SECONDS = 1
 HANDLER_TIMEOUT_SECONDS = 60
-# A claim postpones the job by this long, so that another process retries it if this one dies.
-LEASE_DURATION = timedelta(seconds=2 * HANDLER_TIMEOUT_SECONDS)
+# No job is claimed while this many of its name run, so a service that hangs delays only its own.
+MAX_RUNNING_COUNT_PER_NAME = 20
 FIRST_RETRY_DELAY_SECONDS = 10
 MAX_RETRY_DELAY_SECONDS = 3600
-
-DUE_JOBS = (
-    select(Job.id)
-    # During a deployment, a newer process may enqueue a job that this one does not know.
-    .where(Job.run_at <= bindparam("now"), Job.name == any_(bindparam("names", type_=ARRAY(Text))))
-    .order_by(Job.run_at, Job.id)
-    .limit(BATCH_SIZE)
-    .with_for_update(skip_locked=True)
-    .cte()
-)
-# Built once: constructing these statements costs about as much as running them.
-CLAIM_DUE_JOBS = (
-    update(Job)
-    .where(Job.id == DUE_JOBS.c.id)
-    .values(run_at=bindparam("lease_end"), attempt_count=Job.attempt_count + 1)
-    .returning(Job)
-    .execution_options(synchronize_session=False)
-)
-DELETE_JOBS = (
-    delete(Job).where(Job.id.in_(bindparam("ids"))).execution_options(dml_strategy="core_only")
-)
 
 logger = logging.getLogger(__name__)
 
 
-def compute_retry_delay(attempt_count: int) -> timedelta:
-    seconds = FIRST_RETRY_DELAY_SECONDS << (attempt_count - 1)
-    return timedelta(seconds=min(seconds, MAX_RETRY_DELAY_SECONDS))
+def choose_retry_delay(job: ClaimedJob, min_delay: timedelta) -> timedelta | None:
+    """Return None after the job's last attempt."""
+    max_attempts = JOB_DEFINITIONS[job.name].max_attempts
+    if max_attempts is not None and job.attempt_count >= max_attempts:
+        logger.error("Job %s id=%d reached max_attempts=%d", job.name, job.id, max_attempts)
+        return None
+    seconds = FIRST_RETRY_DELAY_SECONDS << (job.attempt_count - 1)
+    return max(min_delay, timedelta(seconds=min(seconds, MAX_RETRY_DELAY_SECONDS)))
 
 
 @dataclass
@@ -62,6 +44,11 @@ class JobRunner:
     is_run_requested: bool = field(default=False, init=False)
     is_serving_requests: bool = field(default=False, init=False)
     is_stopping: bool = field(default=False, init=False)
+    running_counts: Counter[str] = field(default_factory=Counter, init=False)
+
+    @property
+    def queue(self) -> JobQueue:
+        return JobQueue(self.session_factory)
 
     async def poll_until_stopped(self) -> None:
         """Return once `is_stopping` is set and the jobs that are running have finished."""
@@ -92,43 +79,65 @@ class JobRunner:
         except Exception:
             logger.exception("Could not process the job table")
 
-    async def claim_due_jobs(self) -> Sequence[Job]:
+    async def claim_due_jobs(self) -> list[ClaimedJob]:
+        # During a deployment, a newer process may enqueue a job that this one does not know.
+        names = [
+            name
+            for name in JOB_DEFINITIONS
+            if self.running_counts[name] < MAX_RUNNING_COUNT_PER_NAME
+        ]
+        return await self.queue.claim_jobs(names, self.adapters.clock.now())
+
+    async def run_batch(self, jobs: Sequence[ClaimedJob]) -> None:
+        """Record the results at each interval, so that a job that hangs holds back no other."""
+        async with asyncio.TaskGroup() as tasks:
+            job_ids = {tasks.create_task(self.run_job(job)): job.id for job in jobs}
+            running = set(job_ids)
+            while running:
+                done, running = await asyncio.wait(running, timeout=POLL_INTERVAL_SECONDS)
+                await self.record_progress(
+                    {job_ids[task]: task.result() for task in done},
+                    running_ids=[job_ids[task] for task in running],
+                )
+
+    async def record_progress(
+        self, retry_delays: Mapping[int, timedelta | None], running_ids: Sequence[int]
+    ) -> None:
+        """Delete or postpone each job that has returned, and renew the leases of the others."""
         now = self.adapters.clock.now()
-        parameters = {"now": now, "names": list(JOB_DEFINITIONS), "lease_end": now + LEASE_DURATION}
-        async with self.session_factory.begin() as database:
-            return (await database.scalars(CLAIM_DUE_JOBS, parameters)).all()
-
-    async def run_batch(self, jobs: Sequence[Job]) -> None:
-        results = await asyncio.gather(*map(self.run_job, jobs))
-        if finished_ids := [job_id for job_id in results if job_id is not None]:
-            async with self.session_factory.begin() as database:
-                await database.execute(DELETE_JOBS, {"ids": finished_ids})
-
-    async def run_job(self, job: Job) -> int | None:
-        """Delete the job in its handler's last transaction, or return its id if none is open."""
-        definition = JOB_DEFINITIONS[job.name]
         try:
-            async with self.session_factory() as database:
-                context = JobContext(database, self.adapters, self.push_sender, self.public_url)
-                payload = definition.payload_class.model_validate(job.payload)
-                async with asyncio.timeout(HANDLER_TIMEOUT_SECONDS):
-                    await definition.handler(context, payload)
-                if not database.in_transaction():
-                    return job.id
-                await database.execute(DELETE_JOBS, {"ids": [job.id]})
-                await database.commit()
-        except RetryLaterError:
-            await self.record_failure(job, definition.max_attempts)
+            await self.queue.delete_jobs(
+                [job_id for job_id, delay in retry_delays.items() if delay is None]
+            )
+            for job_id, delay in retry_delays.items():
+                if delay is not None:
+                    await self.queue.postpone_jobs([job_id], now + delay)
+            await self.queue.postpone_jobs(running_ids, now + LEASE_DURATION)
+        except Exception:
+            logger.exception("Could not update the claimed jobs, which run again after their lease")
+
+    async def run_job(self, job: ClaimedJob) -> timedelta | None:
+        """Return the delay until the next attempt, or None if there is none."""
+        self.running_counts[job.name] += 1
+        try:
+            await self.run_handler(job)
+        except RetryLaterError as error:
+            return choose_retry_delay(job, error.min_delay)
         except Exception:
             logger.exception("Job %s id=%d failed attempt %d", job.name, job.id, job.attempt_count)
-            await self.record_failure(job, definition.max_attempts)
+            return choose_retry_delay(job, min_delay=timedelta())
+        finally:
+            self.running_counts[job.name] -= 1
         return None
 
-    async def record_failure(self, job: Job, max_attempts: int | None) -> None:
-        async with self.session_factory.begin() as database:
-            if max_attempts is not None and job.attempt_count >= max_attempts:
-                logger.error("Job %s id=%d reached max_attempts=%d", job.name, job.id, max_attempts)
+    async def run_handler(self, job: ClaimedJob) -> None:
+        definition = JOB_DEFINITIONS[job.name]
+        async with self.session_factory() as database:
+            context = JobContext(database, self.adapters, self.push_sender, self.public_url)
+            payload = definition.payload_class.model_validate(job.payload)
+            async with asyncio.timeout(HANDLER_TIMEOUT_SECONDS):
+                await definition.handler(context, payload)
+            # Deleted together with the handler's changes, so that these are not made twice.
+            if database.in_transaction():
                 await database.execute(DELETE_JOBS, {"ids": [job.id]})
-            else:
-                run_at = self.adapters.clock.now() + compute_retry_delay(job.attempt_count)
-                await database.execute(update(Job).where(Job.id == job.id).values(run_at=run_at))
+                await database.commit()

@@ -9,6 +9,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from puddlehop.accounts.models import AuthSession
 from puddlehop.adapters.clock import Clock
 from puddlehop.adapters.push import PushDevice
+from puddlehop.autocommit import execute_autocommit
 from puddlehop.database import SessionFactory
 from puddlehop.notifications.models import DeviceToken
 
@@ -52,12 +53,13 @@ class DatabaseDeviceRegistry:
     clock: Clock
 
     async def list_devices(self, user_id: UUID) -> list[PushDevice]:
-        async with self.session_factory() as database:
-            rows = await database.execute(
-                CURRENT_DEVICES, {"user_id": user_id, "now": self.clock.now()}
-            )
-            return [PushDevice(token, platform) for token, platform in rows]
+        parameters = {"user_id": user_id, "now": self.clock.now()}
+        rows = await execute_autocommit(self.session_factory(), CURRENT_DEVICES, parameters)
+        return [PushDevice(token, platform) for token, platform in rows]
 
-    async def remove_token(self, token: str) -> None:
+    async def remove_token(self, token: str, invalid_since: datetime | None = None) -> None:
+        statement = delete(DeviceToken).where(DeviceToken.token == token)
+        if invalid_since is not None:
+            statement = statement.where(DeviceToken.registered_at <= invalid_since)
         async with self.session_factory.begin() as database:
-            await database.execute(delete(DeviceToken).where(DeviceToken.token == token))
+            await database.execute(statement)

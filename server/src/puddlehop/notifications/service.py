@@ -8,7 +8,9 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from puddlehop.accounts.models import User
 from puddlehop.adapters.email import Email
-from puddlehop.jobs.definitions import JobContext, define_job
+from puddlehop.adapters.push import PushDeferredError
+from puddlehop.autocommit import execute_autocommit
+from puddlehop.jobs.definitions import JobContext, RetryLaterError, define_job
 from puddlehop.notifications.models import NotificationKind, NotificationOptOut
 
 # Together well below the 4096 bytes that APNs and FCM accept, in any script.
@@ -58,23 +60,25 @@ def truncate_text(text: str, max_length: int) -> str:
 
 @define_job("send_push", Notification)
 async def push_job(context: JobContext, notification: Notification) -> None:
-    recipient_id = await context.database.scalar(
-        PUSH_RECIPIENT_ID, {"user_id": notification.user_id, "kind": notification.kind}
-    )
-    await context.database.commit()
-    if recipient_id is not None:
+    parameters = {"user_id": notification.user_id, "kind": notification.kind}
+    recipients = await execute_autocommit(context.database, PUSH_RECIPIENT_ID, parameters)
+    if recipients.first() is None:
+        return
+    try:
         await context.push_sender.send(
-            recipient_id,
+            notification.user_id,
             truncate_text(notification.title, MAX_PUSH_TITLE_LENGTH),
             truncate_text(notification.body, MAX_PUSH_BODY_LENGTH),
             {"path": notification.path},
         )
+    except PushDeferredError as error:
+        raise RetryLaterError(str(error), min_delay=error.retry_after) from error
 
 
 @define_job("send_notification_email", Notification)
 async def email_job(context: JobContext, notification: Notification) -> None:
-    address = await context.database.scalar(EMAIL_ADDRESS, {"user_id": notification.user_id})
-    await context.database.commit()
+    parameters = {"user_id": notification.user_id}
+    address = (await execute_autocommit(context.database, EMAIL_ADDRESS, parameters)).scalar()
     if address is not None:
         link = f"{context.public_url}{notification.path}"
         body = f"{notification.body}\n\nOpen in Puddlehop: {link}\n"
