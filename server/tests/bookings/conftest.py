@@ -55,6 +55,16 @@ def send_webhook(client):
 
 
 @pytest.fixture
+def refund_on_website(paypal, send_webhook):
+    async def refund_on_website(booking, value):
+        order = paypal.orders[booking["paymentOrderId"]]
+        order.partial_refund_values.append(value)
+        await send_webhook("PAYMENT.CAPTURE.REFUNDED", order.build_capture_json(order.capture))
+
+    return refund_on_website
+
+
+@pytest.fixture
 def run_during(paypal):
     """Run `action` once, between the next `operation` at PayPal and its response."""
 

@@ -77,3 +77,15 @@ async def test_reminder_follows_a_moved_session(
         reminder_counts.append(len(list_reminders(sent_pushes)))
 
     assert (reminder_counts.index(1) + 1, reminder_counts[-1]) == (expected_day_count, 1)
+
+
+async def test_refund_notices_leave_out_a_partial_refund(
+    family, session, refund_on_website, sent_emails
+):
+    booking = await create_paid_booking(family, session, qty=2)
+    await refund_on_website(booking, "5.00")
+    sent_emails.clear()
+
+    await cancel_booking(family, booking)
+
+    assert ["$19.00" in email.body for email in sent_emails] == [True, True]

@@ -2,10 +2,10 @@ from datetime import timedelta
 
 import pytest
 
-from tests.bookings.conftest import create_session, paypal, send_webhook, session
+from tests.bookings.conftest import create_session, paypal, refund_on_website, send_webhook, session
 from tests.bookings.steps import create_paid_booking
 
-__all__ = ["create_session", "paypal", "send_webhook", "session"]
+__all__ = ["create_session", "paypal", "refund_on_website", "send_webhook", "session"]
 
 
 @pytest.fixture

@@ -135,16 +135,6 @@ async def test_editor_sees_an_unverified_providers_balance(
     assert [balance["owedCents"] for balance in item["balances"]] == [1200]
 
 
-@pytest.fixture
-def refund_on_website(paypal, send_webhook):
-    async def refund_on_website(booking, value):
-        order = paypal.orders[booking["paymentOrderId"]]
-        order.partial_refund_values.append(value)
-        await send_webhook("PAYMENT.CAPTURE.REFUNDED", order.build_capture_json(order.capture))
-
-    return refund_on_website
-
-
 async def test_partial_refunds_reduce_the_balance(provider, sell_tickets, refund_on_website, clock):
     booking = await sell_tickets(qty=2)
 

@@ -12,6 +12,7 @@ from puddlehop.cli import cli
 from puddlehop.earnings.models import Payout
 from puddlehop.earnings.payouts import PayoutError, store_payout
 from puddlehop.providers.models import Provider
+from puddlehop.workflows.account_deletion import AccountDeletion, delete_account
 
 
 @pytest.fixture(autouse=True)
@@ -92,6 +93,27 @@ async def test_unverified_provider_is_exported_only_on_request(export_rows, upda
 
     assert await export_rows() == []
     assert [row["amount"] for row in await export_rows("--unverified")] == ["24.00"]
+
+
+@pytest.fixture
+async def suspended_owner(database, provider, clock):
+    provider.user.suspended_at = clock.now()
+    await database.commit()
+    return provider.user
+
+
+async def test_suspended_provider_is_exported_only_on_request(export_rows, suspended_owner):
+    assert await export_rows() == []
+    assert [row["amount"] for row in await export_rows("--suspended")] == ["24.00"]
+
+
+async def test_deleting_a_suspended_account_does_not_release_its_payout(
+    export_rows, suspended_owner, database, clock
+):
+    await delete_account(AccountDeletion(database, suspended_owner, clock.now(), False))
+    await database.commit()
+
+    assert await export_rows() == []
 
 
 async def test_deleted_provider_keeps_its_balance(export_rows, provider):

@@ -3,7 +3,9 @@ from tests.bookings.conftest import (
     free_session,
     get_booked_count,
     paypal,
+    refund_on_website,
     run_during,
+    send_webhook,
     sent_pushes,
     session,
 )
@@ -13,7 +15,9 @@ __all__ = [
     "free_session",
     "get_booked_count",
     "paypal",
+    "refund_on_website",
     "run_during",
+    "send_webhook",
     "sent_pushes",
     "session",
 ]

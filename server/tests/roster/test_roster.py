@@ -167,3 +167,11 @@ async def test_dashboard_counts_confirmed_bookings(provider, family, create_sess
     dashboard = (await provider.get("/me/provider/dashboard")).json()
 
     assert dashboard["bookingCount"] == 1
+
+
+async def test_paid_total_leaves_out_a_partial_refund(provider, family, session, refund_on_website):
+    await refund_on_website(await create_paid_booking(family, session, qty=2), "5.00")
+
+    roster = (await provider.get(f"/sessions/{session.id}/roster")).json()
+
+    assert roster["paidTotals"] == [{"currency": "USD", "cents": 1900}]

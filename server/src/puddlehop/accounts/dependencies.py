@@ -1,5 +1,6 @@
 """Who is calling. Each of these costs one query, and marks its route as taking a bearer token."""
 
+from functools import cache
 from typing import Annotated
 
 from fastapi import Depends
@@ -9,12 +10,15 @@ from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 from puddlehop.accounts.auth_sessions import authenticate_access_token
 from puddlehop.accounts.models import AuthSession, Role, User
 from puddlehop.accounts.tokens import TokenSigner
-from puddlehop.dependencies import CurrentTime, Database
+from puddlehop.dependencies import Database, get_current_time
 from puddlehop.errors import ForbiddenError, UnauthorizedError
+
+# A signer keeps the key that it has parsed.
+create_token_signer = cache(TokenSigner)
 
 
 async def get_token_signer(connection: HTTPConnection) -> TokenSigner:
-    return TokenSigner(connection.app.state.settings.jwt_secret)
+    return create_token_signer(connection.app.state.settings.jwt_secret)
 
 
 AppTokenSigner = Annotated[TokenSigner, Depends(get_token_signer)]
@@ -24,10 +28,12 @@ BearerCredentials = Annotated[
 
 
 async def get_optional_auth_session(
-    bearer: BearerCredentials, database: Database, signer: AppTokenSigner, now: CurrentTime
+    connection: HTTPConnection, bearer: BearerCredentials, database: Database
 ) -> AuthSession | None:
     if bearer is None:
         return None
+    # Called directly, because FastAPI resolves a nested dependency again for each of its users.
+    signer, now = await get_token_signer(connection), await get_current_time(connection)
     return await authenticate_access_token(database, signer, bearer.credentials, now)
 
 
@@ -48,8 +54,8 @@ async def get_optional_user(auth_session: OptionalAuthSession) -> User | None:
     return auth_session.user if auth_session else None
 
 
-async def get_current_user(auth_session: CurrentAuthSession) -> User:
-    return auth_session.user
+async def get_current_user(auth_session: OptionalAuthSession) -> User:
+    return (await get_current_auth_session(auth_session)).user
 
 
 OptionalUser = Annotated[User | None, Depends(get_optional_user)]

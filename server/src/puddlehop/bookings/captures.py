@@ -24,6 +24,7 @@ from puddlehop.bookings.loading import lock_booking
 from puddlehop.bookings.models import Booking, Payment
 from puddlehop.bookings.refunds import start_refund
 from puddlehop.bookings.transitions import confirm_booking, expire_hold_if_due, fail_booking
+from puddlehop.bookings.updates import update_payment
 
 
 def can_send_capture(payment: Payment, now: datetime) -> bool:
@@ -48,7 +49,7 @@ async def advance_payment(database: AsyncSession, adapters: Adapters, booking: B
 
     outcome: CaptureOutcome | None
     if booking.has_valid_hold(now) and can_send_capture(payment, now):
-        mark_capturing(payment, now)
+        await mark_capturing(database, payment, now)
         await database.commit()
         outcome = await request_capture(client, payment.order_id, payment.capture_request_id)
     elif booking.has_unresolved_capture and payment.capture_sent_at:
@@ -62,13 +63,17 @@ async def advance_payment(database: AsyncSession, adapters: Adapters, booking: B
     return await record_outcome(database, booking, payment, outcome, adapters.clock.now())
 
 
-def mark_capturing(payment: Payment, now: datetime) -> None:
+async def mark_capturing(database: AsyncSession, payment: Payment, now: datetime) -> None:
     # After a definite refusal, PayPal might replay it for the same request id.
-    if payment.status not in UNRESOLVED_STATUSES:
-        payment.capture_request_id = uuid4()
-    payment.status = PaymentStatus.CAPTURING
-    payment.capture_attempt_count += 1
-    payment.capture_sent_at = now
+    is_repeat = payment.status in UNRESOLVED_STATUSES
+    await update_payment(
+        database,
+        payment,
+        status=PaymentStatus.CAPTURING,
+        capture_request_id=payment.capture_request_id if is_repeat else uuid4(),
+        capture_attempt_count=payment.capture_attempt_count + 1,
+        capture_sent_at=now,
+    )
 
 
 async def record_outcome(
@@ -84,20 +89,26 @@ async def record_outcome(
     is_current = state_before == (payment.status, payment.capture_attempt_count)
     # A capture is a fact whenever it is seen; its absence may be out of date.
     if outcome and payment.status is not PaymentStatus.CAPTURED and (outcome.capture or is_current):
-        payment.status = outcome.status
-        payment.approval_url = outcome.approval_url or payment.approval_url
+        approval_url = outcome.approval_url or payment.approval_url
+        columns = {"status": outcome.status, "approval_url": approval_url}
+        if outcome.capture and outcome.status is PaymentStatus.CAPTURED:
+            capture_columns = build_capture_columns(outcome.capture, now)
+            await update_payment(database, payment, **columns, **capture_columns)
+            await confirm_or_refund(database, booking, outcome.capture, now)
+        else:
+            await update_payment(database, payment, **columns)
         if outcome.status is PaymentStatus.REFUSED:
             await fail_booking(database, booking, FailureReason.PAYMENT_REFUSED, now)
-        elif outcome.capture and outcome.status is PaymentStatus.CAPTURED:
-            store_capture(payment, outcome.capture, now)
-            await confirm_or_refund(database, booking, outcome.capture, now)
     await expire_hold_if_due(database, booking, now)
 
 
-def store_capture(payment: Payment, capture: Capture, now: datetime) -> None:
-    payment.capture_id, payment.captured_at = capture.id, now
-    payment.captured_value = capture.amount.value
-    payment.captured_currency = capture.amount.currency_code
+def build_capture_columns(capture: Capture, now: datetime) -> dict[str, object]:
+    return {
+        "capture_id": capture.id,
+        "captured_at": now,
+        "captured_value": capture.amount.value,
+        "captured_currency": capture.amount.currency_code,
+    }
 
 
 def is_matching_capture(booking: Booking, capture: Capture) -> bool:

@@ -11,7 +11,7 @@ from puddlehop.bookings.enums import ACTIVE_STATUSES, BookingStatus, Cancellatio
 from puddlehop.bookings.follow_ups import ERASED_DETAILS
 from puddlehop.bookings.loading import lock_bookings
 from puddlehop.bookings.models import Booking
-from puddlehop.bookings.transitions import cancel_booking
+from puddlehop.bookings.transitions import cancel_locked_bookings
 from puddlehop.providers.models import Provider
 
 
@@ -54,5 +54,5 @@ async def close_user_bookings(database: AsyncSession, user_id: UUID, now: dateti
     for booking in await lock_bookings(database, Booking.id.in_(unused_ids)):
         is_own = booking.user_id == user_id
         reason = CancellationReason.ACCOUNT_DELETION if is_own else CancellationReason.PROVIDER
-        await cancel_booking(database, booking, reason, now)
+        await cancel_locked_bookings(database, [booking], reason, now)
     await database.execute(update(Booking).where(Booking.user_id == user_id).values(ERASED_DETAILS))

@@ -14,7 +14,7 @@ from sqlalchemy.orm import contains_eager, joinedload
 from puddlehop.accounts.models import User
 from puddlehop.activities.models import Activity, ActivitySession
 from puddlehop.bookings.errors import BookingNotFoundError
-from puddlehop.bookings.models import Booking
+from puddlehop.bookings.models import BOOKING_TABLE, Booking
 from puddlehop.errors import UnauthorizedError
 
 BOOKINGS = (
@@ -31,7 +31,11 @@ BOOKINGS = (
 # A statement of its own: one that waits for a lock returns its joined rows as they were before.
 LOCKED_IDS = select(Booking.id).with_for_update(key_share=True, of=Booking)
 BOOKING_BY_ID = BOOKINGS.where(Booking.id == bindparam("id"))
-LOCKED_ID_BY_ID = LOCKED_IDS.where(Booking.id == bindparam("id"))
+LOCKED_ID_BY_ID = (
+    select(BOOKING_TABLE.c.id)
+    .where(BOOKING_TABLE.c.id == bindparam("id"))
+    .with_for_update(key_share=True)
+)
 LOCKED_USER_ID = (
     select(User.id).where(User.id == bindparam("user_id")).with_for_update(key_share=True)
 )

@@ -26,6 +26,13 @@ class Payment(Base):
     """The PayPal order of a paid booking. Change it only while its booking is locked."""
 
     __tablename__ = "payments"
+    __table_args__ = (
+        Index(
+            "ix_payments_partially_refunded",
+            "booking_id",
+            postgresql_where=text("partial_refund_cents > 0"),
+        ),
+    )
 
     booking_id: Mapped[UUID] = mapped_column(ForeignKey("bookings.id"), primary_key=True)
     status: Mapped[PaymentStatus] = mapped_column(default=PaymentStatus.AWAITING_APPROVAL)
@@ -69,6 +76,14 @@ class Booking(Base):
     __tablename__ = "bookings"
     __table_args__ = (
         UniqueConstraint("user_id", "client_request_id"),
+        # Earnings are summed from this index and the one on partial refunds alone.
+        Index(
+            "ix_bookings_paid",
+            "session_id",
+            "currency",
+            postgresql_include=["id", "status", "total_cents"],
+            postgresql_where=text("confirmed_at IS NOT NULL AND total_cents > 0"),
+        ),
         Index(None, "confirmed_at", postgresql_where=text("confirmed_at IS NOT NULL")),
         CheckConstraint(f"qty BETWEEN 1 AND {MAX_QTY}", name="qty_within_limit"),
         CheckConstraint("total_cents >= 0", name="total_is_not_negative"),
@@ -116,6 +131,11 @@ class Booking(Base):
         return self.payment is not None and self.payment.status is PaymentStatus.CAPTURED
 
     @property
+    def kept_cents(self) -> int:
+        """The total less partial refunds: what cancelling a confirmed booking returns."""
+        return self.total_cents - (self.payment.partial_refund_cents if self.payment else 0)
+
+    @property
     def is_open_offer(self) -> bool:
         """Accepting an offer confirms it if it is free, and otherwise creates its order."""
         has_order = self.payment is not None and self.payment.order_id is not None
@@ -131,3 +151,8 @@ class Booking(Base):
 
     def is_movable(self, now: datetime) -> bool:
         return self.status is BookingStatus.CONFIRMED and now < self.session.starts_at
+
+
+# For the statements of a checkout: on a table, they skip the ORM's work for each execution.
+BOOKING_TABLE = Base.metadata.tables[Booking.__tablename__]
+PAYMENT_TABLE = Base.metadata.tables[Payment.__tablename__]

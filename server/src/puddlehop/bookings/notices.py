@@ -35,17 +35,27 @@ def describe_visit(booking: Booking) -> str:
     return ", ".join(filter(None, [describe_tickets(booking), booking.activity.address])) + "."
 
 
+def format_cents(cents: int, currency: str) -> str:
+    return format_currency(convert_to_major_units(cents, currency), currency, locale=LOCALE)
+
+
 def format_charge(booking: Booking) -> str:
     payment = booking.payment
     if payment and payment.captured_value and payment.captured_currency:
         return format_currency(payment.captured_value, payment.captured_currency, locale=LOCALE)
-    total = convert_to_major_units(booking.total_cents, booking.currency)
-    return format_currency(total, booking.currency, locale=LOCALE)
+    return format_cents(booking.total_cents, booking.currency)
+
+
+def format_refund(booking: Booking) -> str:
+    """Leave out what PayPal's website has refunded already."""
+    if booking.payment is None or not booking.payment.partial_refund_cents:
+        return format_charge(booking)
+    return format_cents(booking.kept_cents, booking.currency)
 
 
 def describe_money_back(booking: Booking) -> str:
     if booking.is_charged:
-        return f"We’re refunding {format_charge(booking)} to your PayPal account."
+        return f"We’re refunding {format_refund(booking)} to your PayPal account."
     if booking.has_unresolved_capture:
         return "If your payment goes through, we’ll refund it in full."
     return "You haven’t been charged." if booking.payment else ""
@@ -117,7 +127,7 @@ def notify_cancellation(
 
 
 def notify_refund(database: AsyncSession, booking: Booking) -> None:
-    summary = f"We refunded {format_charge(booking)} for {format_start(booking)}."
+    summary = f"We refunded {format_refund(booking)} for {format_start(booking)}."
     notify_family(database, booking, "Refund sent", summary, "It can take a few days to show.")
 
 

@@ -10,6 +10,7 @@ from puddlehop.adapters.paypal.client import NewOrder, PayPalClient, PayPalError
 from puddlehop.bookings.models import Booking
 from puddlehop.bookings.notices import describe_tickets
 from puddlehop.bookings.return_page import PaymentResult
+from puddlehop.bookings.updates import commit_payment_update
 
 
 def build_return_url(page_url: str, booking: Booking, result: PaymentResult) -> str:
@@ -40,4 +41,6 @@ async def create_order_if_missing(
     if order.approval_url is None:
         raise PayPalError(f"order_id={order.id} has no approval link")
     # This needs no lock: concurrent requests share `order_request_id`, and so get the same order.
-    payment.order_id, payment.approval_url = order.id, order.approval_url
+    await commit_payment_update(
+        database, payment, order_id=order.id, approval_url=order.approval_url
+    )

@@ -41,7 +41,7 @@ async def complete_refund(database: AsyncSession, booking: Booking, now: datetim
     refund = booking.refund
     if refund and refund.status is not RefundStatus.COMPLETED:
         refund.status, refund.completed_at = RefundStatus.COMPLETED, now
-        await change_status(database, booking, BookingStatus.REFUNDED)
+        await change_status(database, [booking], BookingStatus.REFUNDED)
         notify_refund(database, booking)
 
 

@@ -1,5 +1,7 @@
 """Confirming, failing and cancelling a locked booking. Repeating a call changes nothing."""
 
+from collections import Counter
+from collections.abc import Sequence
 from datetime import datetime
 from uuid import UUID
 
@@ -26,36 +28,44 @@ from puddlehop.plans.booking_shares import announce_booking_change
 
 
 async def confirm_booking(database: AsyncSession, booking: Booking, now: datetime) -> None:
-    if await change_status(database, booking, BookingStatus.CONFIRMED, confirmed_at=now):
+    if await change_status(database, [booking], BookingStatus.CONFIRMED, confirmed_at=now):
         notices.notify_confirmation(database, booking)
         schedule_follow_ups(database, booking, now)
         await announce_booking_change(database, booking)
 
 
-async def end_booking(
+async def end_bookings(
     database: AsyncSession,
-    booking: Booking,
+    bookings: Sequence[Booking],
     status: BookingStatus,
     now: datetime,
     **columns: object,
-) -> bool:
-    """Erase the details, release the seats and refund. Return False if it had already ended."""
-    if not await change_status(database, booking, status, ended_at=now, **ERASED_DETAILS | columns):
-        return False
-    start_refund(database, booking, now)
-    if booking.confirmed_at:
-        await announce_booking_change(database, booking)
-    await release_seats(database, booking.session_id, booking.qty)
-    return True
+) -> list[Booking]:
+    """Erase the details, release the seats and refund. Return those that had not ended before.
+
+    `bookings` must be in the order in which sessions are locked.
+    """
+    ended = await change_status(
+        database, bookings, status, ended_at=now, **ERASED_DETAILS | columns
+    )
+    seat_counts: Counter[UUID] = Counter()
+    for booking in ended:
+        start_refund(database, booking, now)
+        seat_counts[booking.session_id] += booking.qty
+    if were_confirmed := [booking for booking in ended if booking.confirmed_at]:
+        await announce_booking_change(database, *were_confirmed)
+    for session_id, seat_count in seat_counts.items():
+        await release_seats(database, session_id, seat_count)
+    return ended
 
 
 async def fail_booking(
     database: AsyncSession, booking: Booking, reason: FailureReason, now: datetime
 ) -> None:
-    is_ended = await end_booking(
-        database, booking, BookingStatus.FAILED, now, failure_reason=reason
+    ended = await end_bookings(
+        database, [booking], BookingStatus.FAILED, now, failure_reason=reason
     )
-    if is_ended and reason not in (FailureReason.HOLD_EXPIRED, FailureReason.REPLACED):
+    if ended and reason not in (FailureReason.HOLD_EXPIRED, FailureReason.REPLACED):
         notices.notify_failure(database, booking)
 
 
@@ -66,28 +76,21 @@ async def expire_hold_if_due(database: AsyncSession, booking: Booking, now: date
         await fail_booking(database, booking, FailureReason.HOLD_EXPIRED, now)
 
 
-async def cancel_booking(
+async def cancel_locked_bookings(
     database: AsyncSession,
-    booking: Booking,
+    bookings: Sequence[Booking],
     reason: CancellationReason,
     now: datetime,
     message: str = "",
 ) -> None:
     """Cancel, refund and notify. A capture that is still unresolved is refunded if it succeeds."""
-    is_unpaid = booking.status is BookingStatus.PENDING and not booking.has_unresolved_capture
-    is_abandoned_hold = is_unpaid and reason is CancellationReason.FAMILY
-    is_ended = await end_booking(
-        database,
-        booking,
-        BookingStatus.CANCELLED,
-        now,
-        cancellation_reason=reason,
-        cancellation_message=message,
-    )
-    if is_ended and reason is CancellationReason.PROVIDER:
-        provider_cancellation_job.enqueue(database, BookingPayload(booking_id=booking.id))
-    elif is_ended and not is_abandoned_hold:
-        notices.notify_cancellation(database, booking)
+    columns = {"cancellation_reason": reason, "cancellation_message": message}
+    for booking in await end_bookings(database, bookings, BookingStatus.CANCELLED, now, **columns):
+        is_unpaid_hold = booking.confirmed_at is None and not booking.has_unresolved_capture
+        if reason is CancellationReason.PROVIDER:
+            provider_cancellation_job.enqueue(database, BookingPayload(booking_id=booking.id))
+        elif not (is_unpaid_hold and reason is CancellationReason.FAMILY):
+            notices.notify_cancellation(database, booking)
 
 
 async def cancel_bookings(
@@ -98,8 +101,8 @@ async def cancel_bookings(
     message: str = "",
 ) -> None:
     """Lock and cancel the active bookings that match. The caller must not have locked a session."""
-    for booking in await lock_bookings(database, condition, Booking.status.in_(ACTIVE_STATUSES)):
-        await cancel_booking(database, booking, reason, now, message)
+    bookings = await lock_bookings(database, condition, Booking.status.in_(ACTIVE_STATUSES))
+    await cancel_locked_bookings(database, bookings, reason, now, message)
 
 
 async def cancel_own_booking(
@@ -110,5 +113,5 @@ async def cancel_own_booking(
         raise CancellationClosedError(
             f"session_id={booking.session_id} started at {booking.session.starts_at}"
         )
-    await cancel_booking(database, booking, CancellationReason.FAMILY, now)
+    await cancel_locked_bookings(database, [booking], CancellationReason.FAMILY, now)
     return booking

@@ -16,7 +16,7 @@ from puddlehop.bookings.models import Payment
 from puddlehop.bookings.payloads import BookingPayload
 from puddlehop.bookings.reconciliation import capture_payment, reconciliation_job
 from puddlehop.bookings.refunds import complete_refund
-from puddlehop.bookings.transitions import cancel_booking
+from puddlehop.bookings.transitions import cancel_locked_bookings
 from puddlehop.dependencies import AppAdapters, Database
 from puddlehop.errors import ForbiddenError, InvalidFieldError
 from puddlehop.jobs.definitions import JobContext, define_job
@@ -65,7 +65,7 @@ async def order_update_job(context: JobContext, payload: BookingPayload) -> None
     if booking.has_unresolved_capture:
         reconciliation_job.enqueue(database, payload)
     elif outcome and outcome.capture and outcome.capture.status == "REFUNDED":
-        await cancel_booking(database, booking, CancellationReason.PAYMENT_REVERSED, now)
+        await cancel_locked_bookings(database, [booking], CancellationReason.PAYMENT_REVERSED, now)
         await complete_refund(database, booking, now)
     elif booking.status is BookingStatus.CONFIRMED:
         refunded_cents = order.sum_refunds().scaleb(MINOR_UNIT_DIGITS[booking.currency])

@@ -5,7 +5,7 @@ from collections.abc import Collection
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import func, literal, select, union_all
+from sqlalchemy import Integer, case, func, literal, literal_column, select, true, union_all
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from puddlehop.activities.models import Activity, ActivitySession
@@ -14,18 +14,34 @@ from puddlehop.bookings.models import Booking, Payment
 from puddlehop.earnings.models import Payout
 from puddlehop.earnings.schemas import Balance
 
-WAS_PAID = Booking.confirmed_at.is_not(None) & (Booking.total_cents > 0)
-# A cancelled booking stops counting at once, whether or not its refund has completed.
-IS_EARNED = Booking.status == BookingStatus.CONFIRMED
-PAID_BOOKINGS = (
-    select(Booking)
-    .join(Booking.session)
-    .join(Booking.activity)
-    .outerjoin(Booking.payment)
-    .where(WAS_PAID)
+# Not a parameter, so that a prepared statement can use the partial indexes.
+ZERO = literal_column("0", Integer)
+WAS_PAID = Booking.confirmed_at.is_not(None) & (Booking.total_cents > ZERO)
+# Partial refunds are rare, so hashing their ids once is cheaper than a lookup for each booking.
+IS_PARTLY_REFUNDED = Booking.id.in_(
+    select(Payment.booking_id).where(Payment.partial_refund_cents > ZERO)
 )
-KEPT_CENTS = Booking.total_cents - func.coalesce(Payment.partial_refund_cents, 0)
-NET_CENTS = func.coalesce(func.sum(KEPT_CENTS).filter(IS_EARNED), 0)
+PARTIAL_REFUND_CENTS = (
+    select(Payment.partial_refund_cents).where(Payment.booking_id == Booking.id).scalar_subquery()
+)
+KEPT_CENTS = Booking.total_cents - case((IS_PARTLY_REFUNDED, PARTIAL_REFUND_CENTS), else_=ZERO)
+# A cancelled booking stops counting at once, whether or not its refund has completed.
+NET_CENTS = func.coalesce(func.sum(KEPT_CENTS).filter(Booking.status == BookingStatus.CONFIRMED), 0)
+# Summed for each session on its own, so that no plan joins a provider's bookings one by one.
+AMOUNTS = (
+    select(
+        Booking.currency,
+        NET_CENTS.label("net_cents"),
+        (func.sum(Booking.total_cents) - NET_CENTS).label("refunded_cents"),
+    )
+    .where(Booking.session_id == ActivitySession.id, WAS_PAID)
+    .group_by(Booking.currency)
+    .correlate(ActivitySession)
+    .lateral()
+)
+SESSIONS_WITH_AMOUNTS = (
+    select(AMOUNTS).select_from(ActivitySession).join(Activity).join(AMOUNTS, true())
+)
 
 
 async def load_balances(
@@ -35,15 +51,15 @@ async def load_balances(
     is_finished = ActivitySession.ends_at <= now
     # One statement, so that earnings and payouts come from the same snapshot.
     entries = union_all(
-        PAID_BOOKINGS.where(Activity.provider_id.in_(provider_ids))
+        SESSIONS_WITH_AMOUNTS.where(Activity.provider_id.in_(provider_ids))
         .with_only_columns(
             Activity.provider_id,
-            Booking.currency,
-            func.sum(KEPT_CENTS).filter(IS_EARNED, is_finished).label("owed"),
-            func.sum(KEPT_CENTS).filter(IS_EARNED, ~is_finished).label("upcoming"),
+            AMOUNTS.c.currency,
+            func.sum(AMOUNTS.c.net_cents).filter(is_finished).label("owed"),
+            func.sum(AMOUNTS.c.net_cents).filter(~is_finished).label("upcoming"),
             literal(0).label("paid_out"),
         )
-        .group_by(Activity.provider_id, Booking.currency),
+        .group_by(Activity.provider_id, AMOUNTS.c.currency),
         select(
             Payout.provider_id,
             Payout.currency,

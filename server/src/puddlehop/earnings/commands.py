@@ -12,7 +12,13 @@ from puddlehop.activities.prices import MINOR_UNIT_DIGITS, normalize_currency
 from puddlehop.adapters.clock import SystemClock
 from puddlehop.command_database import open_command_database
 from puddlehop.earnings.models import Payout
-from puddlehop.earnings.payouts import DuePayout, PayoutError, list_due_payouts, store_payout
+from puddlehop.earnings.payouts import (
+    DuePayout,
+    PayoutError,
+    PayoutGroup,
+    list_due_payouts,
+    store_payout,
+)
 
 CSV_HEADER = ["provider_id", "provider_name", "email", "currency", "amount"]
 # Where a spreadsheet may start a cell, whatever its list separator, followed by a formula's sign.
@@ -34,6 +40,14 @@ def format_csv(payouts: list[DuePayout]) -> str:
     return output.getvalue()
 
 
+def choose_payout_group(is_unverified: bool, is_suspended: bool) -> PayoutGroup:
+    if is_unverified and is_suspended:
+        raise typer.BadParameter("--unverified and --suspended exclude each other")
+    if is_unverified:
+        return PayoutGroup.UNVERIFIED
+    return PayoutGroup.SUSPENDED if is_suspended else PayoutGroup.PAYABLE
+
+
 def export_payouts(
     output_file: Annotated[
         typer.FileBinaryWrite | None, typer.Option("--output", help="Instead of standard output")
@@ -41,12 +55,16 @@ def export_payouts(
     unverified: Annotated[
         bool, typer.Option("--unverified", help="List unverified providers instead")
     ] = False,
+    suspended: Annotated[
+        bool, typer.Option("--suspended", help="List suspended providers instead")
+    ] = False,
 ) -> None:
-    """Write what verified providers are owed for finished sessions, as CSV."""
+    """Write what verified, active providers are owed for finished sessions, as CSV."""
+    group = choose_payout_group(unverified, suspended)
 
     async def load_payouts() -> list[DuePayout]:
         async with open_command_database() as database:
-            return await list_due_payouts(database, not unverified, SystemClock().now())
+            return await list_due_payouts(database, group, SystemClock().now())
 
     content = format_csv(asyncio.run(load_payouts()))
     if output_file:

@@ -8,8 +8,7 @@ from sqlalchemy import Date, cast, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from puddlehop.activities.models import Activity, ActivitySession
-from puddlehop.bookings.models import Booking
-from puddlehop.earnings.balances import NET_CENTS, PAID_BOOKINGS, load_balances
+from puddlehop.earnings.balances import AMOUNTS, SESSIONS_WITH_AMOUNTS, load_balances
 from puddlehop.earnings.schemas import Balance, CurrencyEarnings, DailyEarnings, Earnings
 from puddlehop.providers.models import Provider
 
@@ -50,12 +49,18 @@ async def load_earnings(
 ) -> Earnings:
     today = await get_provider_date(database, provider.id, now)
     dates = [today - timedelta(days=offset) for offset in reversed(range(2 * day_count))]
-    rows = await database.execute(
-        PAID_BOOKINGS.with_only_columns(Booking.currency, SESSION_DATE, NET_CENTS)
-        .where(Activity.provider_id == provider.id, SESSION_DATE.between(dates[0], today))
-        .group_by(Booking.currency, SESSION_DATE)
+    # A venue's date is within two days of the provider's. Unlike it, the start time has an index.
+    is_near_period = ActivitySession.starts_at.between(
+        now - timedelta(days=len(dates) + 2), now + timedelta(days=3)
     )
-    net_cents_by_day = {(currency, day): net_cents for currency, day, net_cents in rows}
+    rows = await database.execute(
+        SESSIONS_WITH_AMOUNTS.with_only_columns(
+            AMOUNTS.c.currency, SESSION_DATE, func.sum(AMOUNTS.c.net_cents)
+        )
+        .where(Activity.provider_id == provider.id, is_near_period)
+        .group_by(AMOUNTS.c.currency, SESSION_DATE)
+    )
+    net_cents_by_day = {(currency, day): int(net_cents) for currency, day, net_cents in rows}
     balances = (await load_balances(database, [provider.id], now))[provider.id]
     return Earnings(
         is_verified=provider.verified,

@@ -3,6 +3,7 @@
 from dataclasses import dataclass
 from datetime import datetime
 from decimal import Decimal
+from enum import Enum, auto
 
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
@@ -10,7 +11,8 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from puddlehop.accounts.models import User
 from puddlehop.activities.models import Activity
 from puddlehop.activities.prices import convert_to_major_units
-from puddlehop.earnings.balances import PAID_BOOKINGS, load_balances
+from puddlehop.bookings.models import Booking
+from puddlehop.earnings.balances import WAS_PAID, load_balances
 from puddlehop.earnings.models import Payout
 from puddlehop.providers.models import Provider
 
@@ -20,6 +22,24 @@ PROVIDER_BATCH_SIZE = 5000
 
 class PayoutError(Exception):
     pass
+
+
+class PayoutGroup(Enum):
+    """Each provider is in exactly one."""
+
+    PAYABLE = auto()
+    UNVERIFIED = auto()
+    SUSPENDED = auto()
+
+
+GROUP_CONDITIONS = {
+    PayoutGroup.PAYABLE: User.suspended_at.is_(None) & Provider.verified,
+    PayoutGroup.UNVERIFIED: User.suspended_at.is_(None) & ~Provider.verified,
+    PayoutGroup.SUSPENDED: User.suspended_at.is_not(None),
+}
+PAID_PROVIDER_IDS = (
+    select(Activity.provider_id).join(Booking, Booking.activity_id == Activity.id).where(WAS_PAID)
+)
 
 
 @dataclass(frozen=True)
@@ -32,13 +52,12 @@ class DuePayout:
 
 
 async def list_due_payouts(
-    database: AsyncSession, is_verified: bool, now: datetime
+    database: AsyncSession, group: PayoutGroup, now: datetime
 ) -> list[DuePayout]:
     result = await database.execute(
         select(Provider, User.email)
         .outerjoin(User, User.id == Provider.owner_id)
-        .where(Provider.verified == is_verified)
-        .where(Provider.id.in_(PAID_BOOKINGS.with_only_columns(Activity.provider_id)))
+        .where(GROUP_CONDITIONS[group], Provider.id.in_(PAID_PROVIDER_IDS))
         .order_by(Provider.name, Provider.id)
     )
     payouts = []

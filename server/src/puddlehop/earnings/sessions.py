@@ -3,11 +3,11 @@
 from collections import defaultdict
 from uuid import UUID
 
-from sqlalchemy import exists, func, select
+from sqlalchemy import exists, select
 
 from puddlehop.activities.models import Activity, ActivitySession
 from puddlehop.bookings.models import Booking
-from puddlehop.earnings.balances import NET_CENTS, PAID_BOOKINGS, WAS_PAID
+from puddlehop.earnings.balances import AMOUNTS, SESSIONS_WITH_AMOUNTS, WAS_PAID
 from puddlehop.earnings.schemas import SessionAmount, SessionEarnings
 from puddlehop.pagination import Page
 from puddlehop.publishing.context import ViewContext
@@ -27,15 +27,9 @@ async def list_session_earnings(
     )
     rows, next_cursor = await fetch_session_page(context, query, period, cursor)
     amount_rows = await context.database.execute(
-        PAID_BOOKINGS.with_only_columns(
-            Booking.session_id,
-            Booking.currency,
-            NET_CENTS.label("net_cents"),
-            (func.sum(Booking.total_cents) - NET_CENTS).label("refunded_cents"),
-        )
-        .where(Booking.session_id.in_([session.id for session, _activity in rows]))
-        .group_by(Booking.session_id, Booking.currency)
-        .order_by(Booking.currency)
+        SESSIONS_WITH_AMOUNTS.add_columns(ActivitySession.id.label("session_id"))
+        .where(ActivitySession.id.in_([session.id for session, _activity in rows]))
+        .order_by(AMOUNTS.c.currency)
     )
     amounts: defaultdict[UUID, list[SessionAmount]] = defaultdict(list)
     for row in amount_rows:

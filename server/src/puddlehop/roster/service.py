@@ -7,6 +7,7 @@ from uuid import UUID
 
 from sqlalchemy import func, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import joinedload
 
 from puddlehop.accounts.models import Child, User
 from puddlehop.accounts.users import build_public_user
@@ -45,7 +46,7 @@ def sum_totals(bookings: Iterable[Booking]) -> list[Money]:
     """Sum by currency, since an activity's currency can change between two bookings."""
     totals: Counter[str] = Counter()
     for booking in bookings:
-        totals[booking.currency] += booking.total_cents
+        totals[booking.currency] += booking.kept_cents
     return [Money(currency=code, cents=cents) for code, cents in sorted(totals.items()) if cents]
 
 
@@ -53,6 +54,7 @@ async def load_roster(context: ViewContext, session: ActivitySession, activity: 
     result = await context.database.execute(
         select(Booking, User)
         .outerjoin(User, User.id == Booking.user_id)
+        .options(joinedload(Booking.payment))
         .where(Booking.session_id == session.id, Booking.status.in_(ACTIVE_STATUSES))
         .order_by(Booking.created_at, Booking.id)
     )
