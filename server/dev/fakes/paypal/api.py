@@ -68,6 +68,8 @@ class FakePayPal(httpx.AsyncBaseTransport):
         self.faults: defaultdict[Operation, list[Fault]] = defaultdict(list)
         self.access_token = secrets.token_hex()
         self.request_count = 0
+        # For benchmarks, which have no payer.
+        self.approves_new_orders = False
         # Awaited after an operation has taken effect, while its response is still under way.
         self.before_response: Callable[[Operation], Awaitable[object]] | None = None
 
@@ -143,7 +145,10 @@ class FakePayPal(httpx.AsyncBaseTransport):
         if fault is Fault.AMOUNT_MISMATCH:
             change_amount(order)
         self.orders[order.id] = self.orders_by_request_id[request_id] = order
-        return httpx.Response(200, json=order.build_json())
+        response = httpx.Response(200, json=order.build_json())
+        if self.approves_new_orders:
+            order.approve()
+        return response
 
     def get_order(
         self, _request: httpx.Request, order_id: str, _fault: Fault | None
