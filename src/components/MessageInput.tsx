@@ -20,6 +20,7 @@ interface MessageInputProps {
 
 const COUNTER_THRESHOLD_RATIO = 0.9;
 const MAX_INPUT_HEIGHT = 136;
+const INPUT_PADDING = (sizes.touchTarget - typography.body.lineHeight) / 2;
 const SEND_BUTTON_SIZE = 40;
 
 /** A growing text field with a send button, for a screen's `footer`. */
@@ -92,9 +93,9 @@ const useStyles = createStyles(({ colors }) => ({
     minWidth: 0,
     maxHeight: MAX_INPUT_HEIGHT,
     // The margin keeps scrolled text off the border.
-    marginVertical: spacing.sm - 1,
-    paddingTop: spacing.sm,
-    paddingBottom: spacing.sm,
+    marginVertical: (sizes.control - sizes.touchTarget) / 2 - 1,
+    paddingTop: INPUT_PADDING,
+    paddingBottom: INPUT_PADDING,
     paddingHorizontal: 0,
     color: colors.text,
   },

@@ -1,5 +1,6 @@
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
+import { useIsNarrowForText } from '../hooks/useIsNarrowForText';
 import { radii, sizes, spacing, type Tone, toneColors, useTheme } from '../theme';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
@@ -13,6 +14,7 @@ interface StatusPillProps {
 
 export function StatusPill({ label, tone = 'neutral', icon, style }: StatusPillProps) {
   const { colors } = useTheme();
+  const isNarrow = useIsNarrowForText();
   const { foreground, background } = toneColors[tone];
 
   // The outer row keeps the pill at its content's width in a column, and centred in a row.
@@ -24,7 +26,7 @@ export function StatusPill({ label, tone = 'neutral', icon, style }: StatusPillP
           variant="caption"
           weight="semibold"
           color={foreground}
-          numberOfLines={1}
+          numberOfLines={isNarrow ? 2 : 1}
           style={styles.label}
         >
           {label}
