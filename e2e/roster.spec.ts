@@ -95,3 +95,15 @@ test('a provider reports a family from the roster', async ({ api, page }) => {
 
   await expect(page.getByText('Our editors will take a look')).toBeVisible();
 });
+
+test('a new booking shows when the provider returns to the Dashboard', async ({ api, page }) => {
+  const { email, sessionId } = await createProviderSession(api);
+  await openDashboard(api, page, email);
+  await page.getByText('0 of 10').waitFor();
+  await openTab(page, 'Activities');
+  await addPayingFamily(api, sessionId, 'Grace Okafor');
+
+  await openTab(page, 'Dashboard');
+
+  await expect(page.getByText('2 of 10')).toBeVisible();
+});

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 
 import { listSessionEarnings, type SessionPeriod } from '../api';
@@ -9,8 +10,13 @@ import { usePagedQuery } from './usePagedQuery';
 
 export const DEFAULT_DAY_COUNT = 7;
 
+/** Refetches whenever its screen is shown, like `useProviderDashboard`. */
 export function useEarnings(dayCount = DEFAULT_DAY_COUNT) {
-  return useQuery(getEarningsOptions({ query: { dayCount } }));
+  return useQuery({
+    ...getEarningsOptions({ query: { dayCount } }),
+    subscribed: useIsFocused(),
+    staleTime: 0,
+  });
 }
 
 export function useSessionEarnings(period: SessionPeriod) {

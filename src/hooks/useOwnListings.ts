@@ -1,6 +1,4 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
-import { randomUUID } from 'expo-crypto';
-import { useState } from 'react';
 
 import {
   type ActivityStatus,
@@ -22,6 +20,7 @@ import {
 } from '../api/@tanstack/react-query.gen';
 import { useInvalidateListings } from './useActivityEditing';
 import { usePagedQuery } from './usePagedQuery';
+import { useRequestId } from './useRequestId';
 
 const commandRequests = {
   publish: publishActivity,
@@ -67,13 +66,17 @@ export function useOwnSessions(period: SessionPeriod, activityId?: string) {
 
 /** Retries within one mount share a `clientRequestId`, so they create at most one duplicate. */
 export function useActivityCommand(activityId: string, command: ActivityCommand) {
-  const [clientRequestId] = useState(() => randomUUID());
+  const getRequestId = useRequestId();
   const path = { activity_id: activityId };
 
   return useMutation({
     mutationFn: async () => {
       await (command === 'duplicate'
-        ? duplicateActivity({ path, body: { clientRequestId }, throwOnError: true })
+        ? duplicateActivity({
+            path,
+            body: { clientRequestId: getRequestId(path) },
+            throwOnError: true,
+          })
         : commandRequests[command]({ path, throwOnError: true }));
     },
     // A refusal can mean that the cached status is out of date.

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { queryOptions, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 
 import {
@@ -38,8 +39,9 @@ export function useOwnProvider({ enabled = true } = {}) {
   return useQuery({ ...ownProviderOptions, enabled });
 }
 
+/** Families book at any time, so it refetches whenever its screen is shown. */
 export function useProviderDashboard() {
-  return useQuery(getProviderDashboardOptions());
+  return useQuery({ ...getProviderDashboardOptions(), subscribed: useIsFocused(), staleTime: 0 });
 }
 
 function useProviderMutation<Body>(send: (body: Body) => Promise<{ data: ProviderProfile }>) {

@@ -1,10 +1,9 @@
 import { useMutation, useMutationState, useQuery, useQueryClient } from '@tanstack/react-query';
-import { randomUUID } from 'expo-crypto';
+import { useState } from 'react';
 
 import {
   cancelSession,
   checkInBooking,
-  type NewMessage,
   type Roster,
   sendSessionMessage,
   undoCheckIn,
@@ -13,6 +12,7 @@ import { getRosterOptions } from '../api/@tanstack/react-query.gen';
 import { useShowToast } from '../components/Toast';
 import { getErrorMessage, isNotFoundError } from '../utils/errorMessages';
 import { useInvalidateListings } from './useActivityEditing';
+import { useRequestId } from './useRequestId';
 
 export interface CheckInChange {
   bookingId: string;
@@ -80,14 +80,17 @@ export function useCancelSession(sessionId: string) {
 
 /** Returns a function that messages each family on the roster. */
 export function useSendSessionMessage(sessionId: string) {
-  const { mutateAsync, isError, variables } = useMutation({
-    mutationFn: (body: NewMessage) =>
-      sendSessionMessage({ path: { session_id: sessionId }, body, throwOnError: true }),
-  });
+  const getRequestId = useRequestId();
+  const [sentCount, setSentCount] = useState(0);
 
-  return (text: string) => {
-    // A retry keeps its id, so that a message whose response was lost arrives once.
-    const isRetry = isError && variables.text === text;
-    return mutateAsync(isRetry ? variables : { text, clientMessageId: randomUUID() });
-  };
+  return useMutation({
+    mutationFn: (text: string) =>
+      sendSessionMessage({
+        path: { session_id: sessionId },
+        // With `sentCount`, the same text sent again after a success is a new message.
+        body: { text, clientMessageId: getRequestId({ text, sentCount }) },
+        throwOnError: true,
+      }),
+    onSuccess: () => setSentCount((count) => count + 1),
+  }).mutateAsync;
 }

@@ -2,12 +2,12 @@ import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { QueryFallback } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
-import { Skeleton, SkeletonGroup } from '../../components/Skeleton';
 import { useAuth } from '../../contexts/AuthContext';
 import { useEditableActivity } from '../../hooks/useActivityEditing';
 import type { RootScreenProps } from '../../navigation/types';
-import { radii, sizes, stateImages } from '../../theme';
+import { stateImages } from '../../theme';
 import { isNotFoundError } from '../../utils/errorMessages';
+import { FormSkeleton } from '../business/FormSkeleton';
 import { EditorSteps } from './components/EditorSteps';
 import { buildDraftKey } from './draftStorage';
 import { useLoadedDraft } from './useStoredDraft';
@@ -40,20 +40,8 @@ export function ActivityEditorScreen({ route, navigation }: RootScreenProps<'Act
           <Button label="Go back" onPress={() => navigation.goBack()} />
         </EmptyState>
       ) : (
-        <QueryFallback query={activityQuery} skeleton={<EditorSkeleton />} />
+        <QueryFallback query={activityQuery} skeleton={<FormSkeleton />} />
       )}
     </Screen>
-  );
-}
-
-function EditorSkeleton() {
-  return (
-    <SkeletonGroup>
-      <Skeleton height={24} />
-      <Skeleton width="60%" height={36} />
-      <Skeleton height={sizes.control} radius={radii.input} />
-      <Skeleton height={sizes.control} radius={radii.input} />
-      <Skeleton height={160} radius={radii.card} />
-    </SkeletonGroup>
   );
 }

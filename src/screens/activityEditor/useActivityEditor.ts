@@ -1,7 +1,7 @@
-import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 
 import { useShowToast } from '../../components/Toast';
+import { useCloseScreen } from '../../hooks/useCloseScreen';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import type { PhotoUploadStatus } from '../../hooks/usePhotoUploads';
 import { describeFieldErrors } from './form/serverErrors';
@@ -26,7 +26,7 @@ export interface EditorProps {
 
 /** Moves between the steps and decides what each move saves. */
 export function useActivityEditor(source: EditorSource, initialStep: EditorStep) {
-  const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const showToast = useShowToast();
   const isOnline = useIsOnline();
   const [view, setView] = useState<EditorView>({ step: initialStep, key: 0 });
@@ -65,7 +65,7 @@ export function useActivityEditor(source: EditorSource, initialStep: EditorStep)
   }
 
   /** Leads to the first wrong value, if there is one. */
-  async function checkValues(): Promise<boolean> {
+  async function validateValues(): Promise<boolean> {
     const locations = locateErrors(await form.validateForm());
     showErrors(locations);
     return locations.length === 0;
@@ -89,8 +89,8 @@ export function useActivityEditor(source: EditorSource, initialStep: EditorStep)
     }
   }
 
-  async function saveAndStay(successMessage: string) {
-    if (!(await checkValues())) {
+  async function saveDraft(successMessage: string) {
+    if (!(await validateValues())) {
       return;
     }
     if (!isOnline) {
@@ -100,22 +100,15 @@ export function useActivityEditor(source: EditorSource, initialStep: EditorStep)
     }
   }
 
-  /** The user may have left while a save was in flight. */
-  function leaveScreen() {
-    if (navigation.isFocused()) {
-      navigation.goBack();
-    }
-  }
-
   async function finishEditing() {
     if ((await saveValues(isDraft ? 'publication' : 'sessions')) === 'saved') {
       showToast(isDraft ? 'Published. Families can find it now.' : 'Changes saved');
-      leaveScreen();
+      closeScreen();
     }
   }
 
   async function submitActivity() {
-    if (await checkValues()) {
+    if (await validateValues()) {
       await form.submitForm();
     }
   }
@@ -125,7 +118,7 @@ export function useActivityEditor(source: EditorSource, initialStep: EditorStep)
       const isSaved = isOnline && form.isValid && (await saveValues('fields')) === 'saved';
       showToast(isSaved ? 'Draft saved' : 'Your changes are kept on this phone');
     }
-    leaveScreen();
+    closeScreen();
   }
 
   return {
@@ -138,7 +131,7 @@ export function useActivityEditor(source: EditorSource, initialStep: EditorStep)
     setUploadStatus,
     showField,
     goToStep,
-    saveAndStay,
+    saveDraft,
     submitActivity,
     closeEditor,
   };

@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import type { RosterEntry } from '../../api';
 import { Avatar } from '../../components/Avatar';
@@ -7,6 +7,7 @@ import { Icon } from '../../components/Icon';
 import { Notice } from '../../components/Notice';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
+import { useIsNarrowForText } from '../../hooks/useIsNarrowForText';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import type { CheckInChange } from '../../hooks/useRoster';
 import { createStyles, radii, sizes, spacing } from '../../theme';
@@ -24,8 +25,14 @@ interface RosterRowProps extends CheckInButtonProps {
   onPress: () => void;
 }
 
+/** In points at the default text size. Below it, most names would wrap beside an avatar. */
+const MIN_WIDTH_FOR_AVATAR = 340;
+
 export function RosterRow({ entry, isFirst, isLast, onPress, onCheckInChange }: RosterRowProps) {
   const styles = useStyles();
+  const isStacked = useIsNarrowForText();
+  const { width, fontScale } = useWindowDimensions();
+  const showsAvatar = width / fontScale >= MIN_WIDTH_FOR_AVATAR;
   const name = getFamilyName(entry);
   const party = describeParty(entry);
 
@@ -33,13 +40,11 @@ export function RosterRow({ entry, isFirst, isLast, onPress, onCheckInChange }: 
     <View style={[styles.segment, isFirst && styles.firstSegment, isLast && styles.lastSegment]}>
       {!isFirst && <Divider />}
       <View style={styles.content}>
-        <View style={styles.row}>
+        <View style={isStacked ? styles.column : styles.row}>
           <Touchable aria-label={`${name}, ${party}`} onPress={onPress} style={styles.family}>
-            <Avatar name={name} photoUrl={entry.family?.avatarUrl} size={40} />
+            {showsAvatar && <Avatar name={name} photoUrl={entry.family?.avatarUrl} size={40} />}
             <View style={styles.titles}>
-              <Text weight="medium" numberOfLines={2}>
-                {name}
-              </Text>
+              <Text weight="medium">{name}</Text>
               <Text variant="caption" color="textMuted">
                 {party}
               </Text>
@@ -56,10 +61,10 @@ export function RosterRow({ entry, isFirst, isLast, onPress, onCheckInChange }: 
 function CheckInButton({ entry, onCheckInChange }: CheckInButtonProps) {
   const styles = useStyles();
   const isOnline = useIsOnline();
-  const isHere = entry.checkedInAt !== null;
+  const isCheckedIn = entry.checkedInAt !== null;
 
   function toggleCheckIn() {
-    const checkedInAt = isHere ? null : new Date().toISOString();
+    const checkedInAt = isCheckedIn ? null : new Date().toISOString();
     onCheckInChange({ bookingId: entry.bookingId, checkedInAt });
   }
 
@@ -67,20 +72,20 @@ function CheckInButton({ entry, onCheckInChange }: CheckInButtonProps) {
     <Touchable
       role="checkbox"
       aria-label={`Check in ${getFamilyName(entry)}`}
-      aria-checked={isHere}
+      aria-checked={isCheckedIn}
       disabled={!isOnline}
       onPress={toggleCheckIn}
       style={styles.touchArea}
     >
-      <View style={[styles.pill, isHere && styles.checkedPill]}>
-        {isHere && <Icon name="check" size={16} color="success" />}
+      <View style={[styles.pill, isCheckedIn && styles.checkedPill]}>
+        {isCheckedIn && <Icon name="check" size={16} color="success" />}
         <Text
           variant="label"
           weight="semibold"
-          color={isHere ? 'success' : 'primary'}
+          color={isCheckedIn ? 'success' : 'primary'}
           maxFontSizeMultiplier={1.4}
         >
-          {isHere ? 'Here' : 'Check in'}
+          {isCheckedIn ? 'Here' : 'Check in'}
         </Text>
       </View>
     </Touchable>
@@ -107,8 +112,10 @@ const useStyles = createStyles(({ colors }) => ({
   },
   content: { gap: spacing.sm, paddingVertical: spacing.md },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  column: { gap: spacing.sm },
   family: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
     minHeight: sizes.touchTarget,
     flexDirection: 'row',
     alignItems: 'center',

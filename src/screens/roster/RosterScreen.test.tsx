@@ -10,6 +10,8 @@ import { renderScreen } from '../../testing/renderScreen';
 import { buildRoster, buildRosterEntry } from '../../testing/rosterBuilders';
 import { RosterScreen } from './RosterScreen';
 
+jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }));
+
 const CHECK_IN_PATH = '/sessions/session-1/check-ins/booking-1';
 const MESSAGES_PATH = '/sessions/session-1/messages';
 const CANCEL_PATH = '/sessions/session-1/cancel';
@@ -129,6 +131,20 @@ describe('a message', () => {
 
     const [firstBody, secondBody] = getBodies(MESSAGES_PATH);
     expect(secondBody).toEqual(firstBody);
+  });
+
+  test('gets a new id when its text is sent a second time', async () => {
+    mockApi.onPost(matchPath(MESSAGES_PATH)).reply(200, {});
+    await writeToAllFamilies();
+    await pressButton('Send');
+    await screen.findByText('Message sent');
+
+    await pressButton('Message all families');
+    await typeText('Your message', 'Bring boots');
+    await pressButton('Send');
+
+    const [firstBody, secondBody] = getBodies(MESSAGES_PATH);
+    expect(secondBody.clientMessageId).not.toBe(firstBody.clientMessageId);
   });
 
   test('keeps its draft when the sheet closes', async () => {

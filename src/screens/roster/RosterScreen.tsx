@@ -5,7 +5,7 @@ import { EmptyState } from '../../components/EmptyState';
 import { IconButton } from '../../components/IconButton';
 import { QueryView, StaleDataNotice } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
-import { ListSkeleton, Skeleton } from '../../components/Skeleton';
+import { ListSkeleton, Skeleton, SkeletonGroup } from '../../components/Skeleton';
 import { useRoster } from '../../hooks/useRoster';
 import type { RootScreenProps } from '../../navigation/types';
 import { radii, stateImages } from '../../theme';
@@ -93,7 +93,10 @@ export function RosterScreen({ navigation, route }: RootScreenProps<'Roster'>) {
 function RosterSkeleton() {
   return (
     <>
-      <Skeleton height={140} radius={radii.card} />
+      <SkeletonGroup>
+        <Skeleton height={140} radius={radii.card} />
+        <Skeleton width="35%" height={24} />
+      </SkeletonGroup>
       <ListSkeleton />
     </>
   );

@@ -4,6 +4,7 @@ import type { Roster, RosterEntry } from '../../api';
 import { Card } from '../../components/Card';
 import { Photo } from '../../components/Photo';
 import { Text } from '../../components/Text';
+import { useIsNarrowForText } from '../../hooks/useIsNarrowForText';
 import { radii, spacing } from '../../theme';
 import { formatCount, joinDetails } from '../../utils/text';
 import { formatVenueDay, formatVenueTimeRange } from '../../utils/venueTime';
@@ -18,13 +19,14 @@ function countSeats(entries: RosterEntry[]): number {
 }
 
 export function SessionCard({ roster: { session, entries, heldSeatCount } }: SessionCardProps) {
+  const isNarrow = useIsNarrowForText();
   const bookedCount = countSeats(entries);
   const checkedInCount = countSeats(entries.filter((entry) => entry.checkedInAt));
 
   return (
     <Card style={styles.card}>
       <View style={styles.summary}>
-        <Photo url={session.photoUrl} style={styles.photo} />
+        {!isNarrow && <Photo url={session.photoUrl} style={styles.photo} />}
         <View style={styles.titles}>
           <Text role="heading" variant="subheading">
             {session.activityTitle}
@@ -37,14 +39,16 @@ export function SessionCard({ roster: { session, entries, heldSeatCount } }: Ses
           </Text>
         </View>
       </View>
-      <ProgressBar thick value={checkedInCount} max={bookedCount} />
+      {bookedCount > 0 && <ProgressBar thick value={checkedInCount} max={bookedCount} />}
       <View style={styles.figures}>
-        <Text variant="label" aria-live="polite">
-          <Text variant="label" weight="semibold">
-            {checkedInCount} of {bookedCount}
-          </Text>{' '}
-          checked in
-        </Text>
+        {bookedCount > 0 && (
+          <Text variant="label" aria-live="polite">
+            <Text variant="label" weight="semibold">
+              {checkedInCount} of {bookedCount}
+            </Text>{' '}
+            checked in
+          </Text>
+        )}
         <Text variant="label" color="textMuted">
           {joinDetails(
             heldSeatCount > 0 && `${heldSeatCount} on hold`,

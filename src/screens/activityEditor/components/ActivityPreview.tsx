@@ -27,7 +27,7 @@ export function ActivityPreview({ card, values, sessionsQuery }: ActivityPreview
   return (
     <>
       <Caption text="In search results" />
-      <View accessible role="img" aria-label={describeActivity(card).accessibilityLabel}>
+      <View accessible role="summary" aria-label={describeActivity(card).accessibilityLabel}>
         <View aria-hidden style={styles.inertCard}>
           <ActivityCard activity={card} />
         </View>

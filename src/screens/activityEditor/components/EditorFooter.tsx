@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { FormError } from '../../../components/form/FormError';
 import { SubmitButton } from '../../../components/form/SubmitButton';
-import { spacing } from '../../../theme';
+import { sizes, spacing } from '../../../theme';
 import { describeFieldErrors } from '../form/serverErrors';
 import { EDITOR_STEPS, locateErrors } from '../form/steps';
 import type { EditorProps } from '../useActivityEditor';
@@ -67,6 +67,6 @@ function DraftButtons({ editor }: EditorProps) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.md },
-  backButton: { marginBottom: 6 },
+  backButton: { minHeight: sizes.control },
   primaryButton: { minWidth: 148, flexShrink: 1, marginLeft: 'auto' },
 });

@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Button } from '../../../components/Button';
 import { LargeTitle } from '../../../components/LargeTitle';
 import { Notice } from '../../../components/Notice';
 import { OfflineNotice } from '../../../components/OfflineNotice';
@@ -10,6 +9,7 @@ import { ScreenHeader } from '../../../components/ScreenHeader';
 import { useDiscardGuard } from '../../../hooks/useDiscardGuard';
 import { spacing } from '../../../theme';
 import { joinDetails } from '../../../utils/text';
+import { HeaderAction } from '../../business/HeaderAction';
 import { EDITOR_STEPS, type EditorStep, getStepDetails } from '../form/steps';
 import { BasicsStep } from '../steps/BasicsStep';
 import { PhotosStep } from '../steps/PhotosStep';
@@ -41,6 +41,8 @@ export function EditorSteps({ source, initialStep }: EditorStepsProps) {
   const discardDialog = useDiscardGuard(hasUnsavedEdits || uploadStatus !== 'idle');
   const StepContent = stepComponents[view.step];
   const progress = `Step ${EDITOR_STEPS.indexOf(view.step) + 1} of ${EDITOR_STEPS.length}`;
+  const isIncomplete =
+    view.step === 'publish' && !hasUnsavedValues && Boolean(editor.activity?.missingFields.length);
   const [isRestored, setIsRestored] = useState(source.storedDraft !== null);
 
   function discardRestoredValues() {
@@ -60,7 +62,7 @@ export function EditorSteps({ source, initialStep }: EditorStepsProps) {
           isDraft && progress,
           view.step !== 'basics' && form.values.title.trim(),
         )}
-        title={getStepDetails(view.step, editor.isPlace).title}
+        title={isIncomplete ? 'Not quite ready' : getStepDetails(view.step, editor.isPlace).title}
       />
       <OfflineNotice message="What you enter is kept on this phone." />
       {isRestored && view.key === 0 && hasUnsavedValues && (
@@ -85,12 +87,11 @@ function EditorHeader({ editor }: EditorProps) {
         onBack={editor.closeEditor}
         actions={
           editor.isDraft && (
-            <Button
+            <HeaderAction
               label="Save draft"
-              variant="link"
-              compact
+              icon="content-save-outline"
               disabled={editor.isBusy}
-              onPress={() => editor.saveAndStay('Draft saved')}
+              onPress={() => editor.saveDraft('Draft saved')}
             />
           )
         }

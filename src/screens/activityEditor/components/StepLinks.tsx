@@ -11,12 +11,12 @@ import { EDITOR_STEPS, isStepBefore, locateErrors, getStepDetails } from '../for
 import type { EditorProps } from '../useActivityEditor';
 
 /** On a narrower screen the check marks would truncate the labels. */
-const MIN_WIDTH_FOR_CHECKS = 360;
+const MIN_WIDTH_FOR_CHECK_ICONS = 360;
 
 export function StepLinks({ editor }: EditorProps) {
   const styles = useStyles();
   const { width, fontScale } = useWindowDimensions();
-  const hasRoomForChecks = width / fontScale >= MIN_WIDTH_FOR_CHECKS;
+  const showsCheckIcons = width / fontScale >= MIN_WIDTH_FOR_CHECK_ICONS;
   const { activity, isDraft, view } = editor;
   const missingFields = describeMissingFields(activity?.missingFields ?? []);
   const incompleteSteps = locateErrors(missingFields).map(({ step }) => step);
@@ -45,7 +45,7 @@ export function StepLinks({ editor }: EditorProps) {
           >
             <View style={[styles.bar, (isPassed || isCurrent) && styles.reachedBar]} />
             <View style={styles.caption}>
-              {isComplete && hasRoomForChecks && (
+              {isComplete && showsCheckIcons && (
                 <Icon name="check" size={12} color="textSecondary" />
               )}
               <Text

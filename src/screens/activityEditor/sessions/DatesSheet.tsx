@@ -1,11 +1,10 @@
-import { StyleSheet } from 'react-native';
-
 import { Button } from '../../../components/Button';
 import { Chip, ChipGroup } from '../../../components/Chip';
 import { Field } from '../../../components/Field';
 import { DateField } from '../../../components/form/DateField';
 import { Sheet } from '../../../components/Sheet';
 import { Text } from '../../../components/Text';
+import { useIsNarrowForText } from '../../../hooks/useIsNarrowForText';
 import { formatDate } from '../../../utils/dates';
 import { toggleValue } from '../../search/filters';
 import { getDateRangeError } from '../form/validation';
@@ -18,6 +17,7 @@ interface DatesSheetProps extends EditorProps {
 
 export function DatesSheet({ editor, onClose }: DatesSheetProps) {
   const { values, setFieldValue } = editor.form;
+  const isNarrow = useIsNarrowForText();
   const { preview, skippedDates } = usePendingSchedule(values, editor.activity);
   const newDates = preview?.dates.filter(({ exists }) => !exists).map(({ date }) => date) ?? [];
   const dates = [...new Set([...newDates, ...skippedDates])].sort();
@@ -56,7 +56,7 @@ export function DatesSheet({ editor, onClose }: DatesSheetProps) {
                 accessibilityLabel={`${formatDate(date)}${isSkipped ? ', skipped' : ''}`}
                 icon={isSkipped ? 'close' : 'check'}
                 selected={!isSkipped}
-                style={styles.date}
+                style={{ minWidth: isNarrow ? '100%' : '48%' }}
                 onPress={() =>
                   setFieldValue('skippedDates', toggleValue(values.skippedDates, date) ?? [])
                 }
@@ -68,7 +68,3 @@ export function DatesSheet({ editor, onClose }: DatesSheetProps) {
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({
-  date: { minWidth: '48%' },
-});

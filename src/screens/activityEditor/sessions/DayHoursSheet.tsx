@@ -45,14 +45,7 @@ export function DayHoursSheet({ weekday, periods, onChange, onClose }: DayHoursS
       visible
       title={getWeekdayName(weekday)}
       onClose={onClose}
-      footer={
-        <>
-          {lastPeriod && (
-            <Button label="Use for every open day" variant="tinted" onPress={copyHours} />
-          )}
-          <Button label="Done" accessibilityLabel="Done with these hours" onPress={onClose} />
-        </>
-      }
+      footer={<Button label="Done" accessibilityLabel="Done with these hours" onPress={onClose} />}
     >
       <SwitchRow
         title="Open"
@@ -85,6 +78,7 @@ export function DayHoursSheet({ weekday, periods, onChange, onClose }: DayHoursS
           }
         />
       )}
+      {lastPeriod && <Button label="Use for every open day" variant="tinted" onPress={copyHours} />}
     </Sheet>
   );
 }

@@ -87,7 +87,7 @@ export function ScheduleSummary({ editor }: EditorProps) {
           variant="link"
           compact
           disabled={editor.isBusy}
-          onPress={() => editor.saveAndStay('Sessions added')}
+          onPress={() => editor.saveDraft('Sessions added')}
         />
       )}
     </>

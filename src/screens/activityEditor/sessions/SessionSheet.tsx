@@ -16,7 +16,7 @@ import { ApiError } from '../../../services/httpClient';
 import { formatDate } from '../../../utils/dates';
 import { formatCount } from '../../../utils/text';
 import { getVenueDate } from '../../../utils/venueTime';
-import { BookedSessionsButton } from '../../business/sessions/BookedSessionsButton';
+import { useBookedSeatsRefusal } from '../../business/sessions/useBookedSeatsRefusal';
 import { SeatsField } from './SeatsField';
 import { TimeFields } from './TimeFields';
 import { useSessionForm } from './useSessionForm';
@@ -110,6 +110,7 @@ function RemoveButton({ session, scope, bookedAction, onClose }: RemoveButtonPro
   const showToast = useShowToast();
   const isOnline = useIsOnline();
   const removeMutation = useRemoveSessions();
+  const refusalProps = useBookedSeatsRefusal(session.activityId, removeMutation.error, onClose);
   const [isConfirming, setIsConfirming] = useState(false);
   const label = scope === 'single' ? 'Remove this session' : 'Remove this and later sessions';
 
@@ -158,13 +159,8 @@ function RemoveButton({ session, scope, bookedAction, onClose }: RemoveButtonPro
         error={removeMutation.error}
         onConfirm={removeSessions}
         onCancel={cancelRemoval}
-      >
-        <BookedSessionsButton
-          activityId={session.activityId}
-          error={removeMutation.error}
-          onLeave={onClose}
-        />
-      </ConfirmDialog>
+        {...refusalProps}
+      />
     </>
   );
 }

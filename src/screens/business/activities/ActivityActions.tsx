@@ -7,7 +7,7 @@ import { ListGroup } from '../../../components/ListGroup';
 import { ListRow } from '../../../components/ListRow';
 import { useShowToast } from '../../../components/Toast';
 import { type ActivityCommand, useActivityCommand } from '../../../hooks/useOwnListings';
-import { BookedSessionsButton } from '../sessions/BookedSessionsButton';
+import { useBookedSeatsRefusal } from '../sessions/useBookedSeatsRefusal';
 import { ActivityActionsSheet } from './ActivityActionsSheet';
 import { commandDetails } from './activityCommands';
 import { getActivityTitle, listMissingDetails } from './activityTexts';
@@ -16,12 +16,17 @@ interface ActivityActionsProps {
   activity: ManagedActivity;
   providerId?: string;
   /** Receives the status whose list should be shown after a command. */
-  onMoved: (status: ActivityStatus) => void;
+  onStatusChange: (status: ActivityStatus) => void;
   onClose: () => void;
 }
 
 /** The actions sheet, and then the dialog of the selected command. */
-export function ActivityActions({ activity, providerId, onMoved, onClose }: ActivityActionsProps) {
+export function ActivityActions({
+  activity,
+  providerId,
+  onStatusChange,
+  onClose,
+}: ActivityActionsProps) {
   const [command, setCommand] = useState<ActivityCommand>();
 
   if (!command) {
@@ -38,23 +43,29 @@ export function ActivityActions({ activity, providerId, onMoved, onClose }: Acti
     return <MissingDetailsDialog activity={activity} providerId={providerId} onClose={onClose} />;
   }
   return (
-    <CommandDialog activity={activity} command={command} onMoved={onMoved} onClose={onClose} />
+    <CommandDialog
+      activity={activity}
+      command={command}
+      onStatusChange={onStatusChange}
+      onClose={onClose}
+    />
   );
 }
 
 function CommandDialog({
   activity,
   command,
-  onMoved,
+  onStatusChange,
   onClose,
 }: ActivityActionsProps & { command: ActivityCommand }) {
   const showToast = useShowToast();
   const mutation = useActivityCommand(activity.id, command);
+  const refusalProps = useBookedSeatsRefusal(activity.id, mutation.error, onClose);
   const { label, consequence, successMessage, nextStatus } = commandDetails[command];
 
   function handleSuccess() {
     showToast(successMessage);
-    onMoved(nextStatus ?? activity.status);
+    onStatusChange(nextStatus ?? activity.status);
     onClose();
   }
 
@@ -69,9 +80,8 @@ function CommandDialog({
       error={mutation.error}
       onConfirm={() => mutation.mutate(undefined, { onSuccess: handleSuccess })}
       onCancel={onClose}
-    >
-      <BookedSessionsButton activityId={activity.id} error={mutation.error} onLeave={onClose} />
-    </ConfirmDialog>
+      {...refusalProps}
+    />
   );
 }
 
@@ -79,7 +89,7 @@ function MissingDetailsDialog({
   activity,
   providerId,
   onClose,
-}: Omit<ActivityActionsProps, 'onMoved'>) {
+}: Omit<ActivityActionsProps, 'onStatusChange'>) {
   const navigation = useNavigation();
 
   function openEditor() {

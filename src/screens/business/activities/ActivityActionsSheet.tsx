@@ -8,6 +8,7 @@ import { Sheet } from '../../../components/Sheet';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import type { ActivityCommand } from '../../../hooks/useOwnListings';
 import { useShareLink } from '../../../hooks/useShareLink';
+import type { EditorStep } from '../../activityEditor/form/steps';
 import { commandDetails, listCommands } from './activityCommands';
 import { getActivityTitle } from './activityTexts';
 
@@ -28,10 +29,17 @@ export function ActivityActionsSheet({
   const isOnline = useIsOnline();
   const shareLink = useShareLink();
   const title = getActivityTitle(activity);
+  const isBookable =
+    !providerId && activity.status === 'published' && activity.openingHours.length === 0;
 
-  function openEditor() {
+  function openEditor(step?: EditorStep) {
     onClose();
-    navigation.navigate('ActivityEditor', { activityId: activity.id, providerId });
+    navigation.navigate('ActivityEditor', { activityId: activity.id, providerId, step });
+  }
+
+  function openSessions() {
+    onClose();
+    navigation.navigate('OwnSessions', { activityId: activity.id });
   }
 
   function openDetail() {
@@ -43,7 +51,21 @@ export function ActivityActionsSheet({
     <Sheet visible title={title} onClose={onClose}>
       <OfflineNotice message="Connect to make changes." />
       <ListGroup plain>
-        <ListRow icon="pencil-outline" title="Edit" onPress={openEditor} />
+        <ListRow icon="pencil-outline" title="Edit" onPress={() => openEditor()} />
+        {isBookable && (
+          <ListRow
+            icon="calendar-plus"
+            title="Add or change dates"
+            onPress={() => openEditor('sessions')}
+          />
+        )}
+        {isBookable && (
+          <ListRow
+            icon="account-multiple-outline"
+            title="Sessions and bookings"
+            onPress={openSessions}
+          />
+        )}
         <ListRow icon="eye-outline" title="View as a family" onPress={openDetail} />
         {activity.status === 'published' && (
           <ListRow

@@ -1,7 +1,6 @@
 import { useState } from 'react';
 
 import type { ActivityCounts, ActivityStatus, ManagedActivity } from '../../../api';
-import { ActivityRowsSkeleton } from '../../../components/activity/ActivityRow';
 import { Button } from '../../../components/Button';
 import { EmptyState } from '../../../components/EmptyState';
 import { PagedList } from '../../../components/PagedList';
@@ -9,6 +8,7 @@ import { SegmentedControl } from '../../../components/SegmentedControl';
 import { useOwnActivities, useOwnActivityCounts } from '../../../hooks/useOwnListings';
 import { stateImages } from '../../../theme';
 import { formatNumber } from '../../../utils/text';
+import { CardRowsSkeleton } from '../CardRowsSkeleton';
 import { ActivityActions } from './ActivityActions';
 import { ManagedActivityCard } from './ManagedActivityCard';
 
@@ -69,7 +69,7 @@ export function ManagedActivityList({ providerId, onCreate }: ManagedActivityLis
             onOpenActions={setSelectedActivity}
           />
         )}
-        skeleton={<ActivityRowsSkeleton />}
+        skeleton={<CardRowsSkeleton />}
         emptyState={
           <EmptyState image={stateImages.noActivities} {...emptyTexts[status]}>
             {status !== 'archived' && (
@@ -85,7 +85,7 @@ export function ManagedActivityList({ providerId, onCreate }: ManagedActivityLis
         <ActivityActions
           activity={selectedActivity}
           providerId={providerId}
-          onMoved={setChosenStatus}
+          onStatusChange={setChosenStatus}
           onClose={() => setSelectedActivity(undefined)}
         />
       )}

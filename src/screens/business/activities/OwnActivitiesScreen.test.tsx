@@ -3,7 +3,6 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import type { ManagedActivity } from '../../../api';
 import { buildUser } from '../../../testing/accountBuilders';
-import { buildProvider } from '../../../testing/activityBuilders';
 import { buildManagedActivity } from '../../../testing/listingBuilders';
 import { getRequests, matchPath, mockApi } from '../../../testing/mockApi';
 import { renderScreen } from '../../../testing/renderScreen';
@@ -17,7 +16,7 @@ async function openActions(overrides: Partial<ManagedActivity>) {
   const activity = buildManagedActivity(overrides);
   const counts = { published: 0, draft: 0, archived: 0, [activity.status]: 1 };
   const shareLink = jest.fn().mockResolvedValue(undefined);
-  mockApi.onGet(matchPath('/me/provider')).reply(200, buildProvider());
+
   mockApi
     .onGet(matchPath('/me/activities'))
     .reply(200, { items: [activity], nextCursor: null, counts });
@@ -92,6 +91,25 @@ test('a refusal for booked seats leads to the activity’s sessions', async () =
   pressButton('Archive');
 
   fireEvent.press(await screen.findByRole('button', { name: 'See who has booked' }));
+
+  expect(onNavigate).toHaveBeenCalledWith('OwnSessions', { activityId: 'activity-1' });
+});
+
+test('a published activity leads to its dates', async () => {
+  const { onNavigate } = await openActions({ status: 'published' });
+
+  pressButton('Add or change dates');
+
+  expect(onNavigate).toHaveBeenCalledWith('ActivityEditor', {
+    activityId: 'activity-1',
+    step: 'sessions',
+  });
+});
+
+test('a published activity leads to its bookings', async () => {
+  const { onNavigate } = await openActions({ status: 'published' });
+
+  pressButton('Sessions and bookings');
 
   expect(onNavigate).toHaveBeenCalledWith('OwnSessions', { activityId: 'activity-1' });
 });

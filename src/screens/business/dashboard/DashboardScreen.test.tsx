@@ -125,3 +125,9 @@ test('choosing a period requests its days', async () => {
     getRequests('/me/earnings').map((each) => getQueryParameters(each).get('dayCount')),
   ).toEqual(['7', '30']);
 });
+
+test('the balance stays after the last activity is unpublished', async () => {
+  await renderDashboard({ activityCounts: { published: 0, draft: 1, archived: 0 } });
+
+  expect(await screen.findByRole('button', { name: /^Balance/ })).toBeOnTheScreen();
+});

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { Button } from '../../../components/Button';
 import { IconButton } from '../../../components/IconButton';
@@ -10,7 +11,7 @@ import { Skeleton, SkeletonGroup } from '../../../components/Skeleton';
 import { DEFAULT_DAY_COUNT, useEarnings } from '../../../hooks/useEarnings';
 import { useGreeting } from '../../../hooks/useGreeting';
 import { useOwnProvider, useProviderDashboard } from '../../../hooks/useOwnProvider';
-import { radii } from '../../../theme';
+import { radii, spacing } from '../../../theme';
 import { ChecklistSection } from './ChecklistSection';
 import { EarningsSection } from './EarningsSection';
 import { SessionsSection } from './SessionsSection';
@@ -21,6 +22,8 @@ export function DashboardScreen() {
   const dashboardQuery = useProviderDashboard();
   const [dayCount, setDayCount] = useState(DEFAULT_DAY_COUNT);
   const earningsQuery = useEarnings(dayCount);
+  // The default period stays cached while another one loads.
+  const hasEarnings = Boolean(useEarnings().data?.currencies.length);
 
   return (
     <Screen
@@ -31,6 +34,7 @@ export function DashboardScreen() {
       <StaleDataNotice query={dashboardQuery} />
       <QueryView query={dashboardQuery} skeleton={<DashboardSkeleton />}>
         {(dashboard) =>
+          hasEarnings ||
           dashboard.activityCounts.published + dashboard.activityCounts.archived > 0 ? (
             <>
               <StatsSection dashboard={dashboard} />
@@ -82,9 +86,18 @@ function DashboardTitle() {
 function DashboardSkeleton() {
   return (
     <SkeletonGroup>
-      <Skeleton height={96} radius={radii.tile} />
-      <Skeleton width="45%" height={24} />
-      <Skeleton height={224} radius={radii.card} />
+      <View style={styles.tiles}>
+        {Array.from({ length: 3 }, (_, tileIndex) => (
+          <Skeleton key={tileIndex} height={96} radius={radii.tile} style={styles.tile} />
+        ))}
+      </View>
+      <Skeleton width="45%" height={24} /> <Skeleton height={156} radius={radii.card} />
+      <Skeleton width="30%" height={24} /> <Skeleton height={240} radius={radii.card} />
     </SkeletonGroup>
   );
 }
+
+const styles = StyleSheet.create({
+  tiles: { flexDirection: 'row', gap: spacing.sm },
+  tile: { flex: 1 },
+});

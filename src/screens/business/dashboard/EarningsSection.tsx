@@ -11,7 +11,7 @@ import { ListRow } from '../../../components/ListRow';
 import { type QueryState, QueryView } from '../../../components/QueryView';
 import { SectionHeader } from '../../../components/SectionHeader';
 import { Sheet } from '../../../components/Sheet';
-import { Skeleton } from '../../../components/Skeleton';
+import { Skeleton, SkeletonGroup } from '../../../components/Skeleton';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import { radii, sizes, spacing } from '../../../theme';
@@ -39,7 +39,15 @@ export function EarningsSection({ query, ...pickerProps }: EarningsSectionProps)
         title="Earnings"
         trailing={!hasNoEarnings && <DayCountPicker {...pickerProps} />}
       />
-      <QueryView compact query={query} skeleton={<Skeleton height={240} radius={radii.card} />}>
+      <QueryView
+        compact
+        query={query}
+        skeleton={
+          <SkeletonGroup>
+            <Skeleton height={240} radius={radii.card} />
+          </SkeletonGroup>
+        }
+      >
         {(earnings) => <EarningsCards earnings={earnings} />}
       </QueryView>
     </>
@@ -62,13 +70,13 @@ function EarningsCards({ earnings }: { earnings: Earnings }) {
   }
   return (
     <>
-      {earnings.currencies.map((each) => (
-        <Card key={each.currency}>
-          <EarningsChart earnings={each} />
+      {earnings.currencies.map((currencyEarnings) => (
+        <Card key={currencyEarnings.currency}>
+          <EarningsChart earnings={currencyEarnings} />
           <Divider />
           <ListRow
             title="Balance"
-            value={formatAmount(each.owedCents, each.currency)}
+            value={formatAmount(currencyEarnings.owedCents, currencyEarnings.currency)}
             onPress={() => navigation.navigate('Earnings')}
           />
         </Card>

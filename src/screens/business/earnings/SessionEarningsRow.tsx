@@ -5,6 +5,7 @@ import type { SessionEarnings } from '../../../api';
 import { Card } from '../../../components/Card';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
+import { useIsNarrowForText } from '../../../hooks/useIsNarrowForText';
 import { spacing } from '../../../theme';
 import { formatAmount } from '../../../utils/price';
 import { formatCount, joinDetails } from '../../../utils/text';
@@ -16,19 +17,20 @@ interface SessionEarningsRowProps {
 
 export function SessionEarningsRow({ session }: SessionEarningsRowProps) {
   const navigation = useNavigation();
+  const isStacked = useIsNarrowForText();
   const { id, activityTitle, startsAt, booked, isCancelled, amounts } = session;
   const startText = formatVenueDateTime(startsAt);
-  const netTexts = amounts.map((each) => formatAmount(each.netCents, each.currency));
+  const netTexts = amounts.map((amount) => formatAmount(amount.netCents, amount.currency));
   const details = joinDetails(
     isCancelled ? 'Canceled' : formatCount(booked, 'seat'),
     ...amounts
-      .filter((each) => each.refundedCents > 0)
-      .map((each) => `${formatAmount(each.refundedCents, each.currency)} refunded`),
+      .filter((amount) => amount.refundedCents > 0)
+      .map((amount) => `${formatAmount(amount.refundedCents, amount.currency)} refunded`),
   );
 
   const card = (
-    <Card style={styles.card}>
-      <View style={styles.titles}>
+    <Card style={!isStacked && styles.row}>
+      <View style={!isStacked && styles.titles}>
         <Text variant="caption" color="textMuted">
           {startText}
         </Text>
@@ -39,7 +41,11 @@ export function SessionEarningsRow({ session }: SessionEarningsRowProps) {
           {details}
         </Text>
       </View>
-      <Text variant="subheading" align="right" color={isCancelled ? 'textMuted' : 'text'}>
+      <Text
+        variant="subheading"
+        align={isStacked ? 'left' : 'right'}
+        color={isCancelled ? 'textMuted' : 'text'}
+      >
         {netTexts.join('\n')}
       </Text>
     </Card>
@@ -59,6 +65,6 @@ export function SessionEarningsRow({ session }: SessionEarningsRowProps) {
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   titles: { flex: 1 },
 });

@@ -1,14 +1,13 @@
-import { useNavigation } from '@react-navigation/native';
-
 import type { ProviderProfile } from '../../../api';
 import { FormScreen } from '../../../components/form/FormScreen';
 import { ListGroup } from '../../../components/ListGroup';
 import { QueryFallback } from '../../../components/QueryView';
 import { Screen } from '../../../components/Screen';
-import { ListSkeleton } from '../../../components/Skeleton';
 import { useShowToast } from '../../../components/Toast';
+import { useCloseScreen } from '../../../hooks/useCloseScreen';
 import { useForm } from '../../../hooks/useForm';
 import { useOwnProvider, useUpdateOwnProvider } from '../../../hooks/useOwnProvider';
+import { FormSkeleton } from '../FormSkeleton';
 import { BusinessFields } from './BusinessFields';
 import { businessFormSchema, getBusinessValues } from './businessForm';
 import { PublicPageRow } from './PublicPageRow';
@@ -22,13 +21,13 @@ export function BusinessEditorScreen() {
     <BusinessEditor provider={providerQuery.data} />
   ) : (
     <Screen title={TITLE} backButton="close" scrollable>
-      <QueryFallback query={providerQuery} skeleton={<ListSkeleton />} />
+      <QueryFallback query={providerQuery} skeleton={<FormSkeleton />} />
     </Screen>
   );
 }
 
 function BusinessEditor({ provider }: { provider: ProviderProfile }) {
-  const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const showToast = useShowToast();
   const updateProvider = useUpdateOwnProvider();
   const form = useForm({
@@ -37,7 +36,7 @@ function BusinessEditor({ provider }: { provider: ProviderProfile }) {
     onSubmit: async (changes) => {
       await updateProvider.mutateAsync(changes);
       showToast('Business profile saved.');
-      navigation.goBack();
+      closeScreen();
     },
   });
 

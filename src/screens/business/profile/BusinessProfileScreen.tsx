@@ -68,6 +68,12 @@ function BusinessGroup({ provider }: { provider: ProviderProfile }) {
         onPress={() => navigation.navigate('BusinessEditor')}
       />
       <PublicPageRow providerId={provider.id} />
+      <ListRow
+        icon="calendar-month-outline"
+        title="Sessions and bookings"
+        onPress={() => navigation.navigate('OwnSessions')}
+      />
+      <ListRow icon="chart-bar" title="Earnings" onPress={() => navigation.navigate('Earnings')} />
     </ListGroup>
   );
 }

@@ -1,9 +1,8 @@
-import { useNavigation } from '@react-navigation/native';
-
 import { FormScreen } from '../../../components/form/FormScreen';
 import { FormTextField } from '../../../components/form/FormTextField';
 import { LargeTitle } from '../../../components/LargeTitle';
 import { useAppMode } from '../../../contexts/AppModeContext';
+import { useCloseScreen } from '../../../hooks/useCloseScreen';
 import { useCurrentUser } from '../../../hooks/useCurrentUser';
 import { useForm } from '../../../hooks/useForm';
 import { useCreateProvider } from '../../../hooks/useOwnProvider';
@@ -12,7 +11,7 @@ import { BusinessFields } from './BusinessFields';
 import { getBusinessValues, setupFormSchema } from './businessForm';
 
 export function BusinessSetupScreen() {
-  const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const { setMode } = useAppMode();
   const updateProfile = useUpdateProfile();
   const createProvider = useCreateProvider();
@@ -26,7 +25,7 @@ export function BusinessSetupScreen() {
       await updateProfile.mutateAsync({ displayName });
       await createProvider.mutateAsync(business);
       setMode('provider');
-      navigation.goBack();
+      closeScreen();
     },
   });
 

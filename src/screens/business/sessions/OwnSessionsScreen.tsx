@@ -1,7 +1,6 @@
 import { useState } from 'react';
 
 import type { SessionPeriod } from '../../../api';
-import { ActivityRowsSkeleton } from '../../../components/activity/ActivityRow';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { EmptyState } from '../../../components/EmptyState';
@@ -10,6 +9,7 @@ import { Screen } from '../../../components/Screen';
 import { useOwnSessions } from '../../../hooks/useOwnListings';
 import type { RootScreenProps } from '../../../navigation/types';
 import { spacing, stateImages } from '../../../theme';
+import { CardRowsSkeleton } from '../CardRowsSkeleton';
 import { PeriodControl } from './PeriodControl';
 import { SessionRow } from './SessionRow';
 
@@ -20,7 +20,16 @@ const emptyTexts = {
 
 export function OwnSessionsScreen({ navigation, route }: RootScreenProps<'OwnSessions'>) {
   const [period, setPeriod] = useState<SessionPeriod>('upcoming');
-  const sessionsQuery = useOwnSessions(period, route.params?.activityId);
+  const activityId = route.params?.activityId;
+  const sessionsQuery = useOwnSessions(period, activityId);
+
+  function addDates() {
+    if (activityId) {
+      navigation.navigate('ActivityEditor', { activityId, step: 'sessions' });
+    } else {
+      navigation.popTo('Tabs', { screen: 'Activities' });
+    }
+  }
 
   return (
     <Screen title="Sessions">
@@ -32,14 +41,16 @@ export function OwnSessionsScreen({ navigation, route }: RootScreenProps<'OwnSes
             <SessionRow session={session} />
           </Card>
         )}
-        skeleton={<ActivityRowsSkeleton />}
+        skeleton={<CardRowsSkeleton />}
         emptyState={
           <EmptyState image={stateImages.noBookings} {...emptyTexts[period]}>
-            <Button
-              label="Go to activities"
-              variant="tinted"
-              onPress={() => navigation.popTo('Tabs', { screen: 'Activities' })}
-            />
+            {period === 'upcoming' && (
+              <Button
+                label={activityId ? 'Add dates' : 'Go to activities'}
+                variant="tinted"
+                onPress={addDates}
+              />
+            )}
           </EmptyState>
         }
       />

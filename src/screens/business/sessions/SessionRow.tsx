@@ -5,6 +5,7 @@ import type { ManagedSession } from '../../../api';
 import { Icon } from '../../../components/Icon';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
+import { useIsNarrowForText } from '../../../hooks/useIsNarrowForText';
 import { createStyles, radii, sizes, spacing } from '../../../theme';
 import { formatVenueDateTime, formatVenueDay, formatVenueTime } from '../../../utils/venueTime';
 import { ProgressBar } from '../ProgressBar';
@@ -18,7 +19,11 @@ interface SessionRowProps {
 export function SessionRow({ session, hideDay }: SessionRowProps) {
   const styles = useStyles();
   const navigation = useNavigation();
+  const isStacked = useIsNarrowForText();
   const { activityTitle, startsAt, booked, capacity, waitlistLength } = session;
+  const startText = [!hideDay && formatVenueDay(startsAt), isStacked && formatVenueTime(startsAt)]
+    .filter(Boolean)
+    .join('\n');
   const isFull = session.seatsLeft === 0;
   const waitlist = waitlistLength > 0 && `${waitlistLength} on the waitlist`;
 
@@ -28,16 +33,16 @@ export function SessionRow({ session, hideDay }: SessionRowProps) {
       onPress={() => navigation.navigate('Roster', { sessionId: session.id })}
       style={styles.row}
     >
-      <TimeTile timestamp={startsAt} />
+      {!isStacked && <TimeTile timestamp={startsAt} />}
       <View style={styles.details}>
-        <View style={styles.summary}>
-          <View style={styles.titles}>
-            {!hideDay && (
+        <View style={!isStacked && styles.summary}>
+          <View style={!isStacked && styles.titles}>
+            {startText !== '' && (
               <Text variant="caption" color="textMuted">
-                {formatVenueDay(startsAt)}
+                {startText}
               </Text>
             )}
-            <Text variant="label" weight="semibold" numberOfLines={2}>
+            <Text variant="label" weight="semibold">
               {activityTitle}
             </Text>
           </View>
