@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 
 import {
@@ -50,7 +51,7 @@ export function useIsEditor(): boolean {
 }
 
 export function useEditorOverview() {
-  return useQuery(getEditorOverviewOptions());
+  return useQuery({ ...getEditorOverviewOptions(), subscribed: useIsFocused() });
 }
 
 export function useModerationQueue() {

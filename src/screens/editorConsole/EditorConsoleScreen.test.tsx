@@ -70,7 +70,8 @@ test.each([
 test('an edited post also shows the text that was reported', async () => {
   await renderQueue('review', { earlierVersions: [{ text: 'Rude words', photoUrls: [] }] });
 
-  expect(screen.getByText('When reported: “Rude words”')).toBeOnTheScreen();
+  expect(screen.getByText('When reported')).toBeOnTheScreen();
+  expect(screen.getByText('“Rude words”')).toBeOnTheScreen();
 });
 
 test('a hidden post that its author deleted is not offered for restoring', async () => {

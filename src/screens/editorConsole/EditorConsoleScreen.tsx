@@ -5,8 +5,10 @@ import { BackButton } from '../../components/BackButton';
 import { Button } from '../../components/Button';
 import { LargeTitle } from '../../components/LargeTitle';
 import { Screen } from '../../components/Screen';
+import { ScreenHeader } from '../../components/ScreenHeader';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { useModerationQueue } from '../../hooks/useEditorConsole';
+import { useIsNarrowForText } from '../../hooks/useIsNarrowForText';
 import type { RootScreenProps } from '../../navigation/types';
 import { spacing } from '../../theme';
 import { formatNumber, joinDetails } from '../../utils/text';
@@ -46,13 +48,7 @@ export function EditorConsoleScreen({ navigation }: RootScreenProps<'EditorConso
     <Screen
       header={
         <View style={styles.header}>
-          <View style={styles.titleRow}>
-            <BackButton />
-            <View style={styles.title}>
-              <LargeTitle overline="Editor Console" title={sectionTitles[section]} />
-            </View>
-            <ToolsMenu />
-          </View>
+          <ConsoleTitle title={sectionTitles[section]} />
           <SegmentedControl
             label="Section"
             options={options}
@@ -67,6 +63,22 @@ export function EditorConsoleScreen({ navigation }: RootScreenProps<'EditorConso
       {section === 'lists' && <ListsSection />}
       {section === 'campaigns' && <CampaignsSection />}
     </Screen>
+  );
+}
+
+function ConsoleTitle({ title }: { title: string }) {
+  // Large text would break the large title inside a word.
+  if (useIsNarrowForText()) {
+    return <ScreenHeader title={title} actions={<ToolsMenu />} />;
+  }
+  return (
+    <View style={styles.titleRow}>
+      <BackButton />
+      <View style={styles.title}>
+        <LargeTitle overline="Editor Console" title={title} />
+      </View>
+      <ToolsMenu />
+    </View>
   );
 }
 

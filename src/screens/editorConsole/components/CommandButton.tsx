@@ -2,6 +2,7 @@ import { Children, type PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button, type ButtonProps } from '../../../components/Button';
+import { useIsNarrowForText } from '../../../hooks/useIsNarrowForText';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { spacing } from '../../../theme';
 
@@ -16,10 +17,12 @@ export function CommandButton({ disabled, ...buttonProps }: ButtonProps) {
 }
 
 export function CommandRow({ children }: PropsWithChildren) {
+  const isStacked = useIsNarrowForText();
+
   return (
     <View style={styles.row}>
       {Children.map(children, (button) => (
-        <View style={styles.cell}>{button}</View>
+        <View style={[styles.cell, isStacked && styles.stackedCell]}>{button}</View>
       ))}
     </View>
   );
@@ -27,5 +30,6 @@ export function CommandRow({ children }: PropsWithChildren) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  cell: { flexGrow: 1, minWidth: '40%' },
+  cell: { flexGrow: 1, flexBasis: '40%' },
+  stackedCell: { flexBasis: '100%' },
 });

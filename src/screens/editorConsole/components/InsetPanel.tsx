@@ -45,5 +45,5 @@ const useStyles = createStyles(({ colors, scheme }) => ({
     justifyContent: 'space-between',
     columnGap: spacing.md,
   },
-  value: { flexShrink: 1 },
+  value: { maxWidth: '100%' },
 }));

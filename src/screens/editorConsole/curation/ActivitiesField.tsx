@@ -10,6 +10,7 @@ import { Photo } from '../../../components/Photo';
 import { SectionHeader } from '../../../components/SectionHeader';
 import { Text } from '../../../components/Text';
 import type { Form } from '../../../hooks/useForm';
+import { useIsNarrowForText } from '../../../hooks/useIsNarrowForText';
 import { radii, sizes, spacing } from '../../../theme';
 import {
   type ActivityEntry,
@@ -115,11 +116,12 @@ interface EntryRowProps {
 }
 
 function EntryRow({ entry, onMove, onRemove }: EntryRowProps) {
+  const isNarrow = useIsNarrowForText();
   const title = getEntryTitle(entry);
 
   return (
     <ListRow
-      leading={<Photo url={entry.card?.photoUrl} style={styles.photo} />}
+      leading={!isNarrow && <Photo url={entry.card?.photoUrl} style={styles.photo} />}
       title={title}
       subtitle={entry.card ? undefined : 'Families don’t see it'}
       trailing={

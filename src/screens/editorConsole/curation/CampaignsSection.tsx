@@ -13,8 +13,9 @@ import { useEditorCampaigns } from '../../../hooks/useEditorCuration';
 import { spacing, stateImages } from '../../../theme';
 import { OFFLINE_MESSAGE } from '../components/CommandButton';
 import { useConfirmation } from '../components/useConfirmation';
-import { DeleteButton, WindowStatePill } from './CurationParts';
 import { buildDeletionConfirmation, describeWindow } from './curationTexts';
+import { DeleteButton } from './DeleteButton';
+import { WindowStatePill } from './WindowStatePill';
 
 interface CampaignCardProps {
   campaign: EditorCampaign;

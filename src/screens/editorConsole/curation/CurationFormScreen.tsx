@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import type { PropsWithChildren } from 'react';
 
 import { FormScreen } from '../../../components/form/FormScreen';
-import { Button } from '../../../components/Button';
 import type { Form } from '../../../hooks/useForm';
+import { HeaderAction } from '../../business/HeaderAction';
 import { type CurationValues, getPublishedCards } from './curationForm';
 import type { CurationPreview } from './CurationPreviewScreen';
 
@@ -36,8 +36,8 @@ export function CurationFormScreen<Values extends CurationValues>({
   return (
     <FormScreen
       {...screenProps}
-      subtitle={submitCount > 0 && !isValid ? 'Check the fields in red' : undefined}
-      actions={<Button label="Preview" variant="link" compact onPress={openPreview} />}
+      subtitle={submitCount > 0 && !isValid ? 'Some fields need fixing' : undefined}
+      actions={<HeaderAction label="Preview" icon="eye-outline" onPress={openPreview} />}
     />
   );
 }

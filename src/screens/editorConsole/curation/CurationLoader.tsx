@@ -3,8 +3,8 @@ import type { ReactNode } from 'react';
 import { RemovedState } from '../../../components/RemovedState';
 import { Screen } from '../../../components/Screen';
 import { QueryFallback, type QueryState } from '../../../components/QueryView';
-import { ListSkeleton } from '../../../components/Skeleton';
 import { isNotFoundError } from '../../../utils/errorMessages';
+import { FormSkeleton } from '../../business/FormSkeleton';
 
 interface CurationLoaderProps<Data> {
   title: string;
@@ -22,7 +22,7 @@ export function CurationLoader<Data>({ title, query, children }: CurationLoaderP
       {isNotFoundError(query.error) ? (
         <RemovedState title="This has been deleted" message="Another editor got here first." />
       ) : (
-        <QueryFallback query={query} skeleton={<ListSkeleton />} />
+        <QueryFallback query={query} skeleton={<FormSkeleton />} />
       )}
     </Screen>
   );

@@ -27,7 +27,7 @@ const SOURCE_OPTIONS = [
 ] as const;
 const MIN_HEIGHT_RATIO = 0.7;
 
-/** Unlike ActivityChooser, it stays open for several activities and can search another city. */
+/** Unlike ActivityChooser, it stays open for several activities and suggests trending ones. */
 export function CurationPicker({
   region,
   radiusKm = MAX_RADIUS_KM,

@@ -1,16 +1,18 @@
 import { useNavigation } from '@react-navigation/native';
 
-import { ActivityRow, ActivityRowsSkeleton } from '../../../components/activity/ActivityRow';
+import { ActivityRow } from '../../../components/activity/ActivityRow';
 import { Card } from '../../../components/Card';
 import { EmptyState } from '../../../components/EmptyState';
 import { PagedList } from '../../../components/PagedList';
 import { useEditorLists } from '../../../hooks/useEditorCuration';
 import { spacing, stateImages } from '../../../theme';
 import { formatCount, joinDetails } from '../../../utils/text';
+import { CardRowsSkeleton } from '../../business/CardRowsSkeleton';
 import { OFFLINE_MESSAGE } from '../components/CommandButton';
 import { useConfirmation } from '../components/useConfirmation';
-import { DeleteButton, WindowStatePill } from './CurationParts';
 import { buildDeletionConfirmation, describeWindow, formatRadius } from './curationTexts';
+import { DeleteButton } from './DeleteButton';
+import { WindowStatePill } from './WindowStatePill';
 
 export function ListsSection() {
   const navigation = useNavigation();
@@ -22,7 +24,7 @@ export function ListsSection() {
       <PagedList
         query={listsQuery}
         offlineMessage={OFFLINE_MESSAGE}
-        skeleton={<ActivityRowsSkeleton />}
+        skeleton={<CardRowsSkeleton />}
         renderItem={(list) => (
           <Card padding={spacing.md}>
             <ActivityRow

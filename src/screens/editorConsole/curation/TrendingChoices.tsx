@@ -3,9 +3,12 @@ import type { ChoiceProps } from '../../../components/activityChooser/ChoiceList
 import { EmptyState } from '../../../components/EmptyState';
 import { QueryView } from '../../../components/QueryView';
 import { ChoiceRow } from '../../../components/activityChooser/ChoiceRow';
+import { Text } from '../../../components/Text';
 import { useTrendingActivities } from '../../../hooks/useEditorCuration';
 import type { MapCircle } from '../../../services/map/types';
 import { stateImages } from '../../../theme';
+import { formatAgeLabel } from '../../../utils/ages';
+import { formatPrice } from '../../../utils/price';
 import { formatCount, joinDetails } from '../../../utils/text';
 
 interface TrendingChoicesProps extends ChoiceProps {
@@ -26,19 +29,28 @@ export function TrendingChoices({ area, addedIds, onChoose }: TrendingChoicesPro
             message="No one has booked or saved anything nearby in the last two weeks."
           />
         ) : (
-          items.map(({ activity, bookingCount, saveCount }) => (
-            <ChoiceRow
-              key={activity.id}
-              activity={activity}
-              subtitle={joinDetails(
-                formatCount(bookingCount, 'booking'),
-                formatCount(saveCount, 'save'),
-              )}
-              caption="In the last two weeks"
-              isAdded={addedIds?.includes(activity.id)}
-              onChoose={onChoose}
-            />
-          ))
+          <>
+            <Text variant="label" color="textSecondary">
+              Most booked and saved in the last two weeks
+            </Text>
+            {items.map(({ activity, bookingCount, saveCount }) => (
+              <ChoiceRow
+                key={activity.id}
+                activity={activity}
+                subtitle={joinDetails(
+                  formatCount(bookingCount, 'booking'),
+                  formatCount(saveCount, 'save'),
+                )}
+
+                caption={joinDetails(
+                  formatAgeLabel(activity),
+                  formatPrice(activity.priceCents, activity.currency),
+                )}
+                isAdded={addedIds?.includes(activity.id)}
+                onChoose={onChoose}
+              />
+            ))}
+          </>
         )
       }
     </QueryView>

@@ -9,6 +9,7 @@ import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import { useShowToast } from '../../../components/Toast';
 import { useEditorCommand } from '../../../hooks/useEditorConsole';
+import { useIsNarrowForText } from '../../../hooks/useIsNarrowForText';
 import { radii, sizes, spacing } from '../../../theme';
 import { getErrorMessage } from '../../../utils/errorMessages';
 import { formatCount } from '../../../utils/text';
@@ -28,7 +29,7 @@ interface CaseCardProps {
 const PHOTO_SIZE = 56;
 
 export function CaseCard({ item, onOpen, onConfirm }: CaseCardProps) {
-  const { content } = item;
+  const isNarrow = useIsNarrowForText();
   const title = getCaseTitle(item);
   const summary = getCaseSummary(item);
 
@@ -40,42 +41,42 @@ export function CaseCard({ item, onOpen, onConfirm }: CaseCardProps) {
         onPress={onOpen}
         style={styles.subject}
       >
-        {item.targetType === 'user' && (
-          <Avatar
-            name={getAuthorName(item)}
-            photoUrl={content.author?.avatarUrl}
-            size={PHOTO_SIZE}
-          />
-        )}
-        {content.photoUrls.length > 0 && <Photo url={content.photoUrls[0]} style={styles.photo} />}
+        {!isNarrow && <CaseThumbnail item={item} />}
         <View style={styles.titles}>
-          <Text weight="semibold" numberOfLines={2}>
-            {title}
-          </Text>
+          <Text weight="semibold">{title}</Text>
           <Text variant="caption" color="textMuted" numberOfLines={2}>
             {summary}
           </Text>
         </View>
         <Icon name="chevron-right" size={20} color="textMuted" />
       </Touchable>
-      {item.targetType !== 'activity' && <ReportedText content={content} numberOfLines={4} />}
+      {item.targetType !== 'activity' && <ReportedText content={item.content} numberOfLines={4} />}
       <DecisionButtons item={item} onConfirm={onConfirm} />
     </ConsoleCard>
   );
 }
 
+function CaseThumbnail({ item }: Pick<CaseCardProps, 'item'>) {
+  const { author, photoUrls } = item.content;
+
+  if (item.targetType === 'user') {
+    return <Avatar name={getAuthorName(item)} photoUrl={author?.avatarUrl} size={PHOTO_SIZE} />;
+  }
+  return photoUrls[0] ? <Photo url={photoUrls[0]} style={styles.photo} /> : null;
+}
+
 function CaseStatus({ item }: Pick<CaseCardProps, 'item'>) {
   const { isHidden, isDeleted, author } = item.content;
-  const reports = formatCount(item.reportCount, 'report');
 
   return (
     <View style={styles.status}>
       <View style={styles.pills}>
-        {isHidden ? (
-          <StatusPill tone="error" icon="eye-off-outline" label={`Auto-hidden · ${reports}`} />
-        ) : (
-          <StatusPill tone="warning" icon="flag-outline" label={reports} />
-        )}
+        {isHidden && <StatusPill tone="error" icon="eye-off-outline" label="Auto-hidden" />}
+        <StatusPill
+          tone="warning"
+          icon="flag-outline"
+          label={formatCount(item.reportCount, 'report')}
+        />
         {isDeleted && <StatusPill label="Deleted by its author" />}
         {author?.isSuspended && <StatusPill label="Account suspended" />}
       </View>

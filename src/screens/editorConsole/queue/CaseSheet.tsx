@@ -32,16 +32,6 @@ export function CaseSheet({ item, onConfirm, onClose }: CaseSheetProps) {
       <View style={styles.content}>
         {content.author && <AuthorRow author={content.author} />}
         <ReportedText content={content} />
-        {[...photoUrls].map((url, photoIndex) => (
-          <Image
-            key={url}
-            source={url}
-            accessible
-            accessibilityLabel={`Photo ${photoIndex + 1}`}
-            contentFit="contain"
-            style={styles.photo}
-          />
-        ))}
         <ListGroup plain title="Why it was reported">
           {reasons.map(({ reason, count }) => (
             <ListRow
@@ -52,6 +42,16 @@ export function CaseSheet({ item, onConfirm, onClose }: CaseSheetProps) {
             />
           ))}
         </ListGroup>
+        {[...photoUrls].map((url, photoIndex) => (
+          <Image
+            key={url}
+            source={url}
+            accessible
+            accessibilityLabel={`Photo ${photoIndex + 1}`}
+            contentFit="contain"
+            style={styles.photo}
+          />
+        ))}
         <CaseActions item={item} onConfirm={onConfirm} onClose={onClose} />
       </View>
     </Sheet>

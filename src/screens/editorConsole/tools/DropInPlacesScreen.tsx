@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { ActivityRowsSkeleton } from '../../../components/activity/ActivityRow';
 import { SelectField } from '../../../components/form/SelectField';
 import { IconButton } from '../../../components/IconButton';
 import { Screen } from '../../../components/Screen';
@@ -10,6 +9,7 @@ import { useOperatorProviders } from '../../../hooks/useEditorConsole';
 import type { RootScreenProps } from '../../../navigation/types';
 import { spacing } from '../../../theme';
 import { ManagedActivityList } from '../../business/activities/ManagedActivityList';
+import { CardRowsSkeleton } from '../../business/CardRowsSkeleton';
 
 const TITLE = 'Drop-in places';
 
@@ -23,7 +23,7 @@ export function DropInPlacesScreen({ navigation }: RootScreenProps<'DropInPlaces
   if (!providerId) {
     return (
       <Screen title={TITLE} scrollable>
-        <QueryFallback query={providersQuery} skeleton={<ActivityRowsSkeleton />} />
+        <QueryFallback query={providersQuery} skeleton={<CardRowsSkeleton />} />
       </Screen>
     );
   }

@@ -91,8 +91,8 @@ function RefundCard({ refund, onConfirm }: RefundCardProps) {
       </InsetPanel>
       <CommandRow>
         <CommandButton
-          label="Mark as settled"
-          accessibilityLabel={`Mark ${activityTitle} as settled`}
+          label="Settle"
+          accessibilityLabel={`Settle ${activityTitle}`}
           onPress={() => onConfirm(buildSettlementConfirmation(refund))}
         />
         <CommandButton

@@ -1,6 +1,5 @@
 import type { SuspendedUser } from '../../../api';
 import { Avatar } from '../../../components/Avatar';
-import { Divider } from '../../../components/Divider';
 import { EmptyState } from '../../../components/EmptyState';
 import { ListRow } from '../../../components/ListRow';
 import { PagedList } from '../../../components/PagedList';
@@ -8,6 +7,7 @@ import { Screen } from '../../../components/Screen';
 import { useSuspendedUsers } from '../../../hooks/useEditorConsole';
 import { stateImages } from '../../../theme';
 import { CommandButton, OFFLINE_MESSAGE } from '../components/CommandButton';
+import { ConsoleCard, ConsoleCardsSkeleton } from '../components/ConsoleCard';
 import { type Confirmation, useConfirmation } from '../components/useConfirmation';
 import { formatElapsedTime } from '../timestamps';
 
@@ -32,20 +32,20 @@ export function SuspendedUsersScreen() {
       <PagedList
         query={usersQuery}
         offlineMessage={OFFLINE_MESSAGE}
-        ItemSeparatorComponent={Divider}
+        skeleton={<ConsoleCardsSkeleton />}
         renderItem={(user) => (
-          <ListRow
-            leading={<Avatar name={user.displayName} photoUrl={user.avatarUrl} />}
-            title={user.displayName}
-            subtitle={`Suspended ${formatElapsedTime(user.suspendedAt)}`}
-            trailing={
-              <CommandButton
-                label="Restore"
-                accessibilityLabel={`Restore ${user.displayName}`}
-                onPress={() => requestConfirmation(buildRestorationConfirmation(user))}
-              />
-            }
-          />
+          <ConsoleCard>
+            <ListRow
+              leading={<Avatar name={user.displayName} photoUrl={user.avatarUrl} />}
+              title={user.displayName}
+              subtitle={`Suspended ${formatElapsedTime(user.suspendedAt)}`}
+            />
+            <CommandButton
+              label="Restore"
+              accessibilityLabel={`Restore ${user.displayName}`}
+              onPress={() => requestConfirmation(buildRestorationConfirmation(user))}
+            />
+          </ConsoleCard>
         )}
         emptyState={
           <EmptyState

@@ -54,7 +54,7 @@ export function ToolsMenu() {
   const navigation = useNavigation();
   const [isOpen, setIsOpen] = useState(false);
   const overview = useEditorOverview().data;
-  const waitingCount = overview ? overview.unverifiedProviderCount + overview.failedRefundCount : 0;
+  const pendingCount = overview ? overview.unverifiedProviderCount + overview.failedRefundCount : 0;
 
   function openTool({ screen }: Tool) {
     setIsOpen(false);
@@ -66,7 +66,7 @@ export function ToolsMenu() {
       <IconButton
         icon="view-grid-outline"
         label="More tools"
-        badgeCount={waitingCount}
+        badgeCount={pendingCount}
         onPress={() => setIsOpen(true)}
       />
       <Sheet visible={isOpen} title="More tools" onClose={() => setIsOpen(false)}>
