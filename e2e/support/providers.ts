@@ -4,6 +4,7 @@ import { signInPage, type TestUser } from './accounts';
 
 export const PROVIDER_EMAIL = 'maya@example.com';
 export const PROVIDER_NAME = 'Tiny Tumblers';
+export const SEEDED_PROVIDER_EMAIL = 'elena@example.com';
 
 /** Launches the app in provider mode as `email`, who must own a business. */
 export async function openDashboard(

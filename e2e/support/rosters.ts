@@ -1,9 +1,10 @@
 import type { APIRequestContext, Page } from '@playwright/test';
 
-import type { BookingDetail, SignInResponse } from '../../src/api';
+import type { BookingDetail } from '../../src/api';
 import type { TestUser } from './accounts';
 import { approveOrder } from './bookings';
 import { pressButton } from './buttons';
+import { createFamily } from './editorConsole';
 import { openDashboard } from './providers';
 
 type FamilyHeaders = TestUser['headers'];
@@ -33,10 +34,7 @@ export async function addPayingFamily(
   displayName: string,
   note = '',
 ): Promise<{ headers: FamilyHeaders; bookingPath: string }> {
-  const signIn: SignInResponse = await (
-    await api.post('/dev/users', { data: { displayName } })
-  ).json();
-  const headers = { Authorization: `Bearer ${signIn.accessToken}` };
+  const { headers } = await createFamily(api, displayName);
   const data = { sessionId, qty: 2, phone: '(312) 555-0142', note };
   const booking: BookingDetail = await (await api.post('/bookings', { headers, data })).json();
   const bookingPath = `/bookings/${booking.id}`;
