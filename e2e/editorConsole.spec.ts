@@ -1,6 +1,6 @@
 import type { APIRequestContext } from '@playwright/test';
 
-import { openTab } from './support/accounts';
+import { createFamily, openTab } from './support/accounts';
 import {
   addPhotos,
   chooseArea,
@@ -11,10 +11,9 @@ import {
   pickValue,
 } from './support/activityEditor';
 import { bookSeat, createBookableSession } from './support/bookings';
+import { confirmAction } from './support/buttons';
 import {
-  confirmAction,
   createFailedRefund,
-  createFamily,
   EDITOR,
   fileReports,
   openConsole,

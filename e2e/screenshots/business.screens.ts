@@ -1,7 +1,6 @@
 import { openTab, signInByEmail } from '../support/accounts';
 import { getButton, getInput } from '../support/activityEditor';
-import { pressButton } from '../support/buttons';
-import { confirmAction } from '../support/editorConsole';
+import { confirmAction, pressButton } from '../support/buttons';
 import { openDashboard, SEEDED_PROVIDER_EMAIL, setUpBusiness } from '../support/providers';
 import { test } from '../support/screenshots';
 

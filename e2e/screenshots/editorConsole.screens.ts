@@ -1,13 +1,7 @@
-import { openTab } from '../support/accounts';
+import { createFamily, openTab } from '../support/accounts';
 import { getButton, getInput, openStep } from '../support/activityEditor';
-import {
-  confirmAction,
-  createFailedRefund,
-  createFamily,
-  fileReports,
-  openConsole,
-  openTool,
-} from '../support/editorConsole';
+import { confirmAction } from '../support/buttons';
+import { createFailedRefund, fileReports, openConsole, openTool } from '../support/editorConsole';
 import { test } from '../support/screenshots';
 
 const EMPTY_PAGE = { items: [], nextCursor: null, openCount: 0 };

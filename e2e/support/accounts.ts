@@ -39,6 +39,17 @@ export async function signInPage(
   return { ...user, headers: { Authorization: `Bearer ${accessToken}` } };
 }
 
+/** Creates a user for `api` requests only. */
+export async function createFamily(
+  api: APIRequestContext,
+  displayName = 'Chris M.',
+): Promise<TestUser> {
+  const { user, accessToken } = await (
+    await api.post('/dev/users', { data: { displayName } })
+  ).json();
+  return { ...user, headers: { Authorization: `Bearer ${accessToken}` } };
+}
+
 export async function getEmailedCode(api: APIRequestContext, email: string): Promise<string> {
   const { items } = await (await api.get('/dev/emails', { params: { to: email } })).json();
   return items[0].body.match(/\b\d{6}\b/)[0];

@@ -1,7 +1,7 @@
 import type { APIRequestContext, Page } from '@playwright/test';
 
 import type { ReportTargetType } from '../../src/api';
-import { openTab, type TestUser, type UserOptions } from './accounts';
+import { createFamily, openTab, type UserOptions } from './accounts';
 import { getButton } from './activityEditor';
 import { bookSeat, createBookableSession } from './bookings';
 
@@ -26,28 +26,12 @@ export async function openTool(page: Page, title: string): Promise<void> {
   await getButton(page, new RegExp(`^${title}`)).click();
 }
 
-export async function confirmAction(page: Page, label: string): Promise<void> {
-  const dialog = page.getByRole('alertdialog');
-  await dialog.getByRole('button', { name: label, exact: true }).click();
-  await dialog.waitFor({ state: 'hidden' });
-}
-
 /** The picker must be open; it is closed afterwards. */
 export async function pickActivities(page: Page, titles: string[]): Promise<void> {
   for (const title of titles) {
     await page.getByRole('dialog').getByRole('button', { name: title }).click();
   }
   await getButton(page, /^Done · /).click();
-}
-
-export async function createFamily(
-  api: APIRequestContext,
-  displayName = 'Chris M.',
-): Promise<TestUser> {
-  const { user, accessToken } = await (
-    await api.post('/dev/users', { data: { displayName } })
-  ).json();
-  return { ...user, headers: { Authorization: `Bearer ${accessToken}` } };
 }
 
 export async function fileReports(

@@ -2,9 +2,9 @@ import type { APIRequestContext, Page } from '@playwright/test';
 
 import type { BookingDetail } from '../../src/api';
 import type { TestUser } from './accounts';
+import { createFamily } from './accounts';
 import { approveOrder } from './bookings';
 import { pressButton } from './buttons';
-import { createFamily } from './editorConsole';
 import { openDashboard } from './providers';
 
 type FamilyHeaders = TestUser['headers'];
