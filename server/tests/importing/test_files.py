@@ -1,6 +1,6 @@
 import pytest
 
-from puddlehop.importing.table import MAX_FILE_BYTES
+from puddlehop.importing import table
 
 HEADER = "title,category,price,lat,lng\n"
 ROW = "Café Crème for Bébés,food,12.50,41.92,-87.65\n"
@@ -99,6 +99,12 @@ async def test_unusable_input_is_refused(import_file, content, options, expected
 
 
 async def test_oversized_file_is_refused_with_its_limit(import_file):
-    result = await import_file(bytes(MAX_FILE_BYTES + 1))
+    result = await import_file(bytes(table.MAX_FILE_BYTES + 1))
 
     assert "limit of 100 MB" in result.stderr
+
+
+async def test_file_at_the_size_limit_is_imported(import_file, monkeypatch):
+    monkeypatch.setattr(table, "MAX_FILE_BYTES", len(CLEAN_FILE.encode()))
+
+    assert (await import_file(CLEAN_FILE)).exit_code == 0

@@ -35,7 +35,7 @@ class Record(NamedTuple):
 
 @dataclass(frozen=True)
 class Table:
-    text: str
+    utf8_content: bytes
     encoding: str
     delimiter: str
     header: Record
@@ -44,7 +44,7 @@ class Table:
 
     def read_data_records(self) -> Iterator[Record]:
         """Yield the records below the header, without blank rows and repeats of the header."""
-        for record in read_records(self.text, self.delimiter):
+        for record in read_records(self.utf8_content, self.delimiter):
             if record.line_number <= self.header.line_number or record.cells == self.header.cells:
                 continue
             if any(map(str.strip, record.cells[len(self.header.cells) :])):
@@ -61,11 +61,11 @@ class Table:
         ]
 
 
-def read_records(text: str, delimiter: str) -> Iterator[Record]:
+def read_records(utf8_content: bytes, delimiter: str) -> Iterator[Record]:
+    # `StringIO` would copy the whole file at 4 bytes a character.
+    lines = io.TextIOWrapper(io.BytesIO(utf8_content), encoding="utf-8")
     # Without `strict`, an unclosed quote would silently absorb the rows that follow it.
-    reader = csv.reader(
-        io.StringIO(text, newline=None), delimiter=delimiter, skipinitialspace=True, strict=True
-    )
+    reader = csv.reader(lines, delimiter=delimiter, skipinitialspace=True, strict=True)
     while True:
         line_number = reader.line_num + 1
         try:
@@ -94,11 +94,11 @@ def decode_file(path: Path, encoding: str | None) -> CharsetMatch:
 
 def read_table(path: Path, mapping: FieldMapping, encoding: str | None) -> Table:
     decoded = decode_file(path, encoding)
-    text = str(decoded)
+    utf8_content = str(decoded).encode()
     candidates = [
-        Table(text, decoded.encoding, delimiter, record, mapping.find_columns(record.cells))
+        Table(utf8_content, decoded.encoding, delimiter, record, mapping.find_columns(record.cells))
         for delimiter in DELIMITERS
-        for record in islice(read_records(text, delimiter), MAX_HEADER_RECORD_INDEX)
+        for record in islice(read_records(utf8_content, delimiter), MAX_HEADER_RECORD_INDEX)
     ]
     if not candidates:
         raise UnusableInputError(f"{path.name} is empty")
