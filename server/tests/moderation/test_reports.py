@@ -28,6 +28,15 @@ async def test_three_reports_from_one_account_hide_nothing(family, create_user_c
     assert await list_reviews(reporter, activity) == [review]
 
 
+async def test_two_accounts_hide_nothing(family, create_user_client, client, activity):
+    review = await create_review(family, activity)
+
+    for _ in range(2):
+        await send_report(await create_user_client(), "review", review["id"])
+
+    assert [each["id"] for each in await list_reviews(client, activity)] == [review["id"]]
+
+
 async def test_three_accounts_hide_a_review_and_change_the_rating(
     family, create_user_client, activity, hide_post
 ):
