@@ -19,17 +19,16 @@ from dev.factories import Factory
 from dev.fakes import Fakes
 from dev.fakes.clock import FakeClock
 from dev.settings import DevSettings
-from puddlehop.accounts.auth_sessions import authenticate_access_token, start_auth_session
 from puddlehop.accounts.models import Role
-from puddlehop.accounts.tokens import TokenSigner
 from puddlehop.app import close_connections
 from puddlehop.migrations import migrate_database
+from tests.clients import BASE_URL, sign_in_user
 
 # Monday, 09:00 in Chicago.
 START_TIME = datetime(2027, 1, 11, 15, 0, tzinfo=UTC)
-BASE_URL = "http://api.test"
 
 hypothesis_settings.register_profile("seeded", derandomize=True, deadline=None, database=None)
+hypothesis_settings.register_profile("thorough", max_examples=2000, deadline=None, database=None)
 hypothesis_settings.load_profile("seeded")
 
 
@@ -98,40 +97,13 @@ async def client(app, database):
         yield client
 
 
-class UserClient(AsyncClient):
-    """A signed-in API client. Like the app, it keeps its access token fresh as the clock moves."""
-
-    def __init__(self, app, user, auth_session, refresh_token):
-        super().__init__(transport=ASGITransport(app), base_url=BASE_URL, auth=self.add_token)
-        self.app_state = app.state
-        self.auth_session = auth_session
-        self.refresh_token = refresh_token
-        self.user = user
-        self.user_id = user.id
-
-    @property
-    def access_token(self):
-        signer = TokenSigner(self.app_state.settings.jwt_secret)
-        return signer.encode_access_token(self.auth_session, self.app_state.adapters.clock.now())
-
-    def add_token(self, request):
-        request.headers["Authorization"] = f"Bearer {self.access_token}"
-        return request
-
-
 @pytest.fixture
-def create_user_client(app, settings, factory, database, clock):
+def create_user_client(app, factory, database):
     """Sign in a new user with the given columns, or the existing `user` on another device."""
 
     async def create_user_client(user=None, **columns):
         user = user or await factory.create_user(**columns)
-        signer = TokenSigner(settings.jwt_secret)
-        sign_in = await start_auth_session(database, signer, user, clock.now())
-        auth_session = await authenticate_access_token(
-            database, signer, sign_in.access_token, clock.now()
-        )
-        await database.commit()
-        return UserClient(app, user, auth_session, sign_in.refresh_token)
+        return await sign_in_user(app, database, user)
 
     return create_user_client
 
