@@ -34,3 +34,9 @@ def test_production_refuses_to_start_naming_the_missing_setting(monkeypatch):
 
     with pytest.raises(SystemExit, match="MEDIA_DIRECTORY"):
         create_production_app()
+
+
+async def test_validation_error_lists_at_most_50_fields(client):
+    response = await client.get("/activities/cards", params={"id": ["invalid"] * 100})
+
+    assert len(response.json()["fields"]) == 50

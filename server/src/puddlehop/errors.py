@@ -19,6 +19,9 @@ TRANSIENT_SQLSTATE_PREFIXES = ("08", "25P03", "40", "53", "57")
 
 logger = logging.getLogger(__name__)
 
+# A body of invalid list elements would otherwise get an answer 100 times its size.
+MAX_REPORTED_FIELD_COUNT = 50
+
 
 class ErrorResponse(ApiModel):
     code: str
@@ -112,7 +115,7 @@ async def handle_validation_error(request: Request, error: RequestValidationErro
     # `loc` starts with the request part (query, body), which names a whole-model error.
     fields = {
         ".".join(map(str, detail["loc"][1:] or detail["loc"])): detail["msg"]
-        for detail in error.errors()
+        for detail in error.errors()[:MAX_REPORTED_FIELD_COUNT]
     }
     message = "; ".join(f"{field}: {problem}" for field, problem in fields.items())
     return await handle_api_error(request, InvalidRequestError(message, fields))

@@ -1,5 +1,8 @@
 """POST /media. It is here because it needs `accounts`, which imports `media` for avatars."""
 
+import asyncio
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
 from datetime import timedelta
 from http import HTTPStatus
 
@@ -25,6 +28,8 @@ from puddlehop.schemas import ApiModel
 
 UPLOAD_LIMIT = RateLimit("uploads_per_user", 100, timedelta(hours=1), error_code="too_many_uploads")
 MULTIPART_OVERHEAD_BYTES = 16 * 1024
+# Further uploads wait in their temporary files.
+IN_MEMORY_UPLOAD_SEMAPHORE = asyncio.Semaphore(4)
 # Declared by hand: FastAPI would read an `UploadFile` parameter before it checks the token.
 FORM_SCHEMA = {
     "type": "object",
@@ -54,16 +59,18 @@ async def upload_photo(
     # Releases the connection for the transfer and the image work.
     await database.commit()
 
-    content = await read_uploaded_file(request)
-    try:
-        photo = await store_photo(database, adapters.storage, content, now, owner_id=user.id)
-    except IntegrityError:
-        raise UnauthorizedError("account was deleted during the upload") from None
+    async with receive_uploaded_file(request) as file, IN_MEMORY_UPLOAD_SEMAPHORE:
+        content = await file.read()
+        try:
+            photo = await store_photo(database, adapters.storage, content, now, owner_id=user.id)
+        except IntegrityError:
+            raise UnauthorizedError("account was deleted during the upload") from None
     await schedule_photo_cleanup(database, now)
     return UploadedPhoto(url=build_photo_url(public_url, photo.id, PhotoSize.FULL))
 
 
-async def read_uploaded_file(request: Request) -> bytes:
+@asynccontextmanager
+async def receive_uploaded_file(request: Request) -> AsyncIterator[UploadFile]:
     max_body_bytes = MAX_PHOTO_BYTES + MULTIPART_OVERHEAD_BYTES
     set_body_limit(request, max_body_bytes, PhotoTooLargeError(BYTE_LIMIT_MESSAGE))
     try:
@@ -71,6 +78,6 @@ async def read_uploaded_file(request: Request) -> bytes:
             file = form.get("file")
             if not isinstance(file, UploadFile):
                 raise InvalidFieldError("file", "must be a file in a multipart/form-data body")
-            return await file.read()
+            yield file
     except ClientDisconnect:
         raise InvalidFieldError("file", "is incomplete: the client disconnected") from None
