@@ -81,7 +81,7 @@ function SheetContent({ title, onClose, footer, children }: Omit<SheetProps, 'vi
       style={{ maxHeight, paddingBottom: keyboardHeight }}
     >
       <View style={styles.header}>
-        <Text role="heading" variant="heading" style={styles.title}>
+        <Text role="heading" variant="heading" maxFontSizeMultiplier={1.5} style={styles.title}>
           {title}
         </Text>
         <IconButton icon="close" label="Close" variant="inset" size={32} onPress={onClose} />
@@ -114,6 +114,6 @@ const useStyles = createStyles(({ colors }) => ({
     paddingHorizontal: spacing.gutter,
     paddingBottom: spacing.sm,
   },
-  title: { flex: 1 },
+  title: { flex: 1, minWidth: 0 },
   content: { gap: spacing.lg, paddingTop: spacing.xs, paddingHorizontal: spacing.gutter },
 }));
