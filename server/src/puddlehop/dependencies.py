@@ -43,3 +43,11 @@ Database = Annotated[AsyncSession, Depends(get_database, scope="function")]
 AppAdapters = Annotated[Adapters, Depends(get_adapters)]
 CurrentTime = Annotated[datetime, Depends(get_current_time)]
 PublicUrl = Annotated[str, Depends(get_public_url)]
+
+
+async def enable_autocommit(database: Database) -> None:
+    """Skip the round trips of BEGIN and COMMIT, for a router that neither writes nor locks.
+
+    Its results are the same: under READ COMMITTED each statement takes its own snapshot anyway.
+    """
+    await database.connection(execution_options={"isolation_level": "AUTOCOMMIT"})

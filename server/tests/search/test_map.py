@@ -113,7 +113,7 @@ async def test_viewport_may_span_the_antimeridian(factory, get_clusters):
 async def test_dense_cluster_is_capped_and_bounded_by_its_cell(
     create_activities, get_clusters, monkeypatch
 ):
-    monkeypatch.setattr(clusters, "MAX_CLUSTER_COUNT", 2)
+    monkeypatch.setattr(clusters, "MAX_OVERVIEW_CLUSTER_COUNT", 2)
     await create_activities(3, lat=41.90)
     await create_activities(1, lat=41.93)
 
@@ -121,6 +121,25 @@ async def test_dense_cluster_is_capped_and_bounded_by_its_cell(
 
     assert (cluster["count"], cluster["isCapped"]) == (2, True)
     assert cluster["bounds"]["north"] >= 41.93
+
+
+async def test_zooming_in_on_a_capped_venue_lists_all_its_activities(
+    create_activities, get_clusters, monkeypatch
+):
+    monkeypatch.setattr(clusters, "MAX_OVERVIEW_CLUSTER_COUNT", 2)
+    await create_activities(5)
+    [city_cluster] = await get_clusters()
+
+    [district_cluster] = await get_clusters(**city_cluster["bounds"])
+    [street_cluster] = await get_clusters(**district_cluster["bounds"])
+
+    assert (street_cluster["isSingleVenue"], len(street_cluster["activityIds"])) == (True, 5)
+
+
+async def test_viewport_outside_the_radius_has_no_clusters(factory, get_clusters):
+    await factory.create_activity(lat=51.5, lng=-0.1)
+
+    assert await get_clusters(south=51, north=52, west=-1, east=1) == []
 
 
 async def test_cards_keep_the_given_order_and_omit_drafts(factory, search):

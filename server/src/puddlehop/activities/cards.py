@@ -13,6 +13,7 @@ from sqlalchemy import (
     ColumnElement,
     Date,
     Label,
+    Result,
     Select,
     Text,
     Uuid,
@@ -63,8 +64,8 @@ class CardContext:
     window: TimeWindow | None = None
     family: Family | None = None
 
-    def build_parameters(self, activity_ids: Sequence[UUID]) -> dict[str, Any]:
-        parameters = {"activity_ids": activity_ids, "now": self.now, "first_date": self.from_date}
+    def build_parameters(self) -> dict[str, Any]:
+        parameters = {"now": self.now, "first_date": self.from_date}
         return parameters | (self.window.build_parameters() if self.window else {})
 
 
@@ -92,33 +93,29 @@ def build_card_query(session_condition: ColumnElement[bool]) -> Select[*tuple[An
         .limit(1)
         .lateral()
     )
-    return (
-        select(
-            Activity.id,
-            Activity.title,
-            Activity.category,
-            select_unconverted(Activity.participants),
-            Activity.age_min_months,
-            Activity.age_max_months,
-            Activity.price_cents,
-            Activity.currency,
-            Activity.setting,
-            select_unconverted(Activity.amenities),
-            Activity.lat,
-            Activity.lng,
-            Activity.rating_avg,
-            Activity.rating_count,
-            Activity.time_zone,
-            cast(Activity.opening_hours, Text).label("opening_hours"),
-            Activity.photo_ids[1].label("photo_id"),
-            next_session.c.id.label("session_id"),
-            next_session.c.starts_at,
-            next_session.c.ends_at,
-            case((next_session.c.id.is_(None), UPCOMING_SESSIONS.exists())).label("is_full"),
-        )
-        .outerjoin(next_session, true())
-        .where(Activity.id == any_(bindparam("activity_ids", type_=ARRAY(Uuid))))
-    )
+    return select(
+        Activity.id,
+        Activity.title,
+        select_unconverted(Activity.category),
+        select_unconverted(Activity.participants),
+        Activity.age_min_months,
+        Activity.age_max_months,
+        Activity.price_cents,
+        Activity.currency,
+        select_unconverted(Activity.setting),
+        select_unconverted(Activity.amenities),
+        Activity.lat,
+        Activity.lng,
+        Activity.rating_avg,
+        Activity.rating_count,
+        Activity.time_zone,
+        cast(Activity.opening_hours, Text).label("opening_hours"),
+        Activity.photo_ids[1].label("photo_id"),
+        next_session.c.id.label("session_id"),
+        next_session.c.starts_at,
+        next_session.c.ends_at,
+        case((next_session.c.id.is_(None), UPCOMING_SESSIONS.exists())).label("is_full"),
+    ).outerjoin_from(Activity, next_session, true())
 
 
 # Built once: constructing such a statement costs about as much as running it.
@@ -126,6 +123,9 @@ IS_PUBLISHED = Activity.status == ActivityStatus.PUBLISHED
 ANY_STATUS_CARD_QUERY = build_card_query(ActivitySession.booked < ActivitySession.capacity)
 CARD_QUERY = ANY_STATUS_CARD_QUERY.where(IS_PUBLISHED)
 WINDOW_CARD_QUERY = build_card_query(build_session_condition()).where(IS_PUBLISHED)
+CARDS_BY_ID_QUERY = CARD_QUERY.where(
+    Activity.id == any_(bindparam("activity_ids", type_=ARRAY(Uuid)))
+)
 # What the preview of a draft shows in place of the columns that are still null.
 PREVIEW_DEFAULTS = {
     "category": Category.PLAYGROUPS,
@@ -143,7 +143,7 @@ PREVIEW_CARD_QUERY = ANY_STATUS_CARD_QUERY.with_only_columns(
         for name, column in ANY_STATUS_CARD_QUERY.selected_columns.items()
     ),
     maintain_column_froms=True,
-)
+).where(Activity.id == bindparam("activity_id"))
 
 
 async def load_activity_cards(
@@ -152,9 +152,9 @@ async def load_activity_cards(
     """Return the cards in the order of `activity_ids`, leaving out unpublished activities."""
     if not activity_ids:
         return []
-    query = WINDOW_CARD_QUERY if context.window else CARD_QUERY
-    rows = await database.execute(query, context.build_parameters(activity_ids))
-    cards = {row.id: build_card(row._asdict(), context) for row in rows}
+    parameters = context.build_parameters() | {"activity_ids": activity_ids}
+    result = await database.execute(CARDS_BY_ID_QUERY, parameters)
+    cards = {row["id"]: build_card(row, context) for row in convert_to_dicts(result)}
     return [cards[activity_id] for activity_id in activity_ids if activity_id in cards]
 
 
@@ -162,9 +162,15 @@ async def load_preview_card(
     database: AsyncSession, activity_id: UUID, context: CardContext
 ) -> ActivityCard | None:
     """Return the card of an activity in any status, with `PREVIEW_DEFAULTS` for what it lacks."""
-    rows = await database.execute(PREVIEW_CARD_QUERY, context.build_parameters([activity_id]))
-    row = rows.first()
+    parameters = context.build_parameters() | {"activity_id": activity_id}
+    row = (await database.execute(PREVIEW_CARD_QUERY, parameters)).first()
     return build_card(row._asdict(), context) if row else None
+
+
+def convert_to_dicts(result: Result[*tuple[Any, ...]]) -> list[dict[str, Any]]:
+    # Four times as fast as `Row._asdict`.
+    column_names = list(result.keys())
+    return [dict(zip(column_names, row, strict=True)) for row in result.all()]
 
 
 def build_cover_url(public_url: str, photo_id: UUID | None) -> str | None:
@@ -174,20 +180,20 @@ def build_cover_url(public_url: str, photo_id: UUID | None) -> str | None:
 def build_card(row: dict[str, Any], context: CardContext) -> ActivityCard:
     time_zone = ZoneInfo(row["time_zone"])
     availability = build_availability(row, time_zone, context)
-    ages = MonthRange(row["age_min_months"], row["age_max_months"])
     position = Coordinates(row["lat"], row["lng"])
-    day = max(
-        (availability.starts_at or context.now.astimezone(time_zone)).date(), context.from_date
-    )
-    return ActivityCard(
-        **row,
-        age_min=ages.first // 12,
-        age_max=ages.last // 12,
-        photo_url=build_cover_url(context.public_url, row["photo_id"]) or "",
-        distance_km=compute_distance_km(context.center, position) if context.center else None,
-        availability=availability,
-        fit=build_family_fit(context.family, row["participants"], ages, day),
-    )
+    computed_fields: dict[str, object] = {
+        "age_min": row["age_min_months"] // 12,
+        "age_max": row["age_max_months"] // 12,
+        "photo_url": build_cover_url(context.public_url, row["photo_id"]) or "",
+        "distance_km": compute_distance_km(context.center, position) if context.center else None,
+        "availability": availability,
+    }
+    if context.family:
+        starts_at = availability.starts_at or context.now.astimezone(time_zone)
+        day = max(starts_at.date(), context.from_date)
+        ages = MonthRange(row["age_min_months"], row["age_max_months"])
+        computed_fields["fit"] = build_family_fit(context.family, row["participants"], ages, day)
+    return ActivityCard.model_validate(row | computed_fields)
 
 
 @lru_cache(maxsize=OPENING_HOURS_CACHE_SIZE)

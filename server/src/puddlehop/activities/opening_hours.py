@@ -49,11 +49,11 @@ def find_next_opening(
 ) -> tuple[datetime, datetime] | None:
     """Return the start and end of the first period on or after `from_date` that has not ended."""
     first_date = max(from_date, venue_now.date())
-    ordered_periods = sorted(periods, key=lambda period: period.opens_at)
     # Eight days, because today's period may have ended and be the week's only one.
     for day in (first_date + timedelta(days=offset) for offset in range(8)):
-        for period in ordered_periods:
+        day_periods = [period for period in periods if period.weekday == day.isoweekday()]
+        for period in sorted(day_periods, key=lambda period: period.opens_at):
             closes_at = datetime.combine(day, period.closes_at, venue_now.tzinfo)
-            if period.weekday == day.isoweekday() and closes_at > venue_now:
+            if closes_at > venue_now:
                 return datetime.combine(day, period.opens_at, venue_now.tzinfo), closes_at
     return None

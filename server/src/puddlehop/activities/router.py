@@ -1,16 +1,16 @@
 from uuid import UUID
 
-from fastapi import APIRouter
+from fastapi import APIRouter, Depends
 
 from puddlehop.accounts.dependencies import OptionalUser
 from puddlehop.activities import service
 from puddlehop.activities.dependencies import RequestCardContext, ViewerFamily
 from puddlehop.activities.schemas import ActivityCard, ActivityDetail, SessionSummary
 from puddlehop.activities.sessions import list_upcoming_sessions
-from puddlehop.dependencies import CurrentTime, Database
+from puddlehop.dependencies import CurrentTime, Database, enable_autocommit
 from puddlehop.pagination import Page
 
-router = APIRouter(tags=["activities"])
+router = APIRouter(tags=["activities"], dependencies=[Depends(enable_autocommit)])
 
 
 @router.get("/activities/{activity_id}")

@@ -1,14 +1,14 @@
 from uuid import UUID
 
-from fastapi import APIRouter
+from fastapi import APIRouter, Depends
 
 from puddlehop.activities.dependencies import RequestCardContext
 from puddlehop.curation import service
 from puddlehop.curation.schemas import BestOfListDetail, CampaignDetail, Highlights
-from puddlehop.dependencies import Database
+from puddlehop.dependencies import Database, enable_autocommit
 from puddlehop.geo.coordinates import Coordinates, Latitude, Longitude
 
-router = APIRouter(tags=["curation"])
+router = APIRouter(tags=["curation"], dependencies=[Depends(enable_autocommit)])
 
 
 @router.get("/highlights")

@@ -1,8 +1,8 @@
 from typing import Annotated
 
-from fastapi import APIRouter, Query
+from fastapi import APIRouter, Depends, Query
 
-from puddlehop.dependencies import Database
+from puddlehop.dependencies import Database, enable_autocommit
 from puddlehop.geo import service
 from puddlehop.geo.coordinates import Coordinates, Latitude, Longitude, compute_distance_km
 from puddlehop.geo.nearest import find_nearest_city
@@ -13,7 +13,7 @@ from puddlehop.geo.schemas import (
     ResolvedLocation,
 )
 
-router = APIRouter(prefix="/geo", tags=["geo"])
+router = APIRouter(prefix="/geo", tags=["geo"], dependencies=[Depends(enable_autocommit)])
 
 
 @router.get("/resolve")

@@ -28,9 +28,8 @@ from puddlehop.matching.prices import load_party_matches
 from puddlehop.matching.schemas import AlternativeParameters, PartyMatch
 from puddlehop.search.criteria import SearchCriteria
 from puddlehop.search.dates import DateRange
-from puddlehop.search.ranking import find_ranked_matches, resolve_position
 from puddlehop.search.schemas import SearchFilters
-from puddlehop.search.service import load_match_cards
+from puddlehop.search.service import load_first_cards
 
 ALTERNATIVE_COUNT = 3
 MAX_START_DIFFERENCE = timedelta(hours=3)
@@ -79,12 +78,9 @@ async def find_alternatives(
         window=window,
     )
     # One extra, because the activity itself may be among the matches.
-    matches = await find_ranked_matches(
-        database, criteria, resolve_position(None, context.now), ALTERNATIVE_COUNT + 1
-    )
-    other_matches = [match for match in matches if match.id != activity.id][:ALTERNATIVE_COUNT]
-    cards = await load_match_cards(database, criteria, other_matches, context)
-    return await load_party_matches(database, cards, window.party)
+    cards = await load_first_cards(database, criteria, context, ALTERNATIVE_COUNT + 1)
+    other_cards = [card for card in cards if card.id != activity.id][:ALTERNATIVE_COUNT]
+    return await load_party_matches(database, other_cards, window.party)
 
 
 def list_fitting_children(activity: Activity, family: Family | None, day: date) -> list[Child]:

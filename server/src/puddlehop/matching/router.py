@@ -3,10 +3,10 @@
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, Query
+from fastapi import APIRouter, Depends, Query
 
 from puddlehop.activities.dependencies import ViewerCardContext, ViewerFamily
-from puddlehop.dependencies import CurrentTime, Database
+from puddlehop.dependencies import CurrentTime, Database, enable_autocommit
 from puddlehop.matching import alternatives, suggestions, today
 from puddlehop.matching.schemas import (
     AlternativeParameters,
@@ -18,7 +18,7 @@ from puddlehop.matching.schemas import (
 )
 from puddlehop.pagination import Page
 
-router = APIRouter(tags=["matching"])
+router = APIRouter(tags=["matching"], dependencies=[Depends(enable_autocommit)])
 
 
 @router.get("/activities/today")

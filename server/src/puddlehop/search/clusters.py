@@ -33,8 +33,9 @@ MAX_COLUMN_COUNT = 7
 # About 30 m: pins this close overlap at any useful zoom level.
 VENUE_SPAN_DEGREES = 0.0003
 SAMPLE_ID_COUNT = 10
-# A date filter reads the sessions of each activity, so its clusters stop counting sooner.
-MAX_DATED_CLUSTER_COUNT = 50
+# Cells taller than this (about 500 m) stop counting sooner: a city has thousands of matches.
+MAX_STREET_CELL_DEGREES = 0.005
+MAX_OVERVIEW_CLUSTER_COUNT = 50
 
 
 class Grid(NamedTuple):
@@ -47,14 +48,17 @@ class Grid(NamedTuple):
 async def list_clusters(
     database: AsyncSession, criteria: SearchCriteria, viewport: MapBounds
 ) -> list[ActivityCluster]:
-    if not criteria.tiers:
-        return []
     viewport_boxes = split_at_antimeridian(viewport)
     grid = choose_grid(viewport_boxes)
     boxes = [box for part in viewport_boxes if (box := intersect_boxes(part, criteria.box))]
+    if not boxes or not criteria.tiers:
+        return []
 
-    max_count = MAX_DATED_CLUSTER_COUNT if criteria.date_range else MAX_CLUSTER_COUNT
-    parameters = build_parameters(criteria) | grid._asdict()
+    is_street_level = grid.cell_height <= MAX_STREET_CELL_DEGREES
+    max_count = MAX_CLUSTER_COUNT if is_street_level else MAX_OVERVIEW_CLUSTER_COUNT
+    visible_box = boxes[0] if len(boxes) == 1 else criteria.box
+    parameters = build_parameters(criteria, visible_box)
+    parameters |= grid._asdict() | {"max_count": max_count}
     if uses_word_index(frozenset(parameters)):
         # The word index has already read every match, so a limit would save nothing.
         parameters |= build_box_parameters(boxes) | {"box_limit": None}
@@ -117,7 +121,9 @@ def build_cluster_query(names: ParameterNames) -> Select[*tuple[Any, ...]]:
             func.max(lng).label("east"),
             func.min(matches.c.price_cents).label("price_cents"),
             func.min(matches.c.currency).label("currency"),
-            func.array_agg(matches.c.id)[1:MAX_CLUSTER_COUNT].label("activity_ids"),
+            func.array_agg(matches.c.id)[1 : bindparam("max_count", type_=Integer)].label(
+                "activity_ids"
+            ),
         )
         .select_from(boxes.join(matches, true()))
         .group_by(*cell)

@@ -28,8 +28,17 @@ from puddlehop.search.dates import (
     build_window_condition,
     build_window_summary_condition,
 )
-from puddlehop.search.geometry import build_box_condition, build_center_distance_km
-from puddlehop.search.models import search_entries
+from puddlehop.search.geometry import (
+    build_band_condition,
+    build_box_condition,
+    build_center_distance_km,
+)
+from puddlehop.search.models import (
+    BANDS_PER_DEGREE,
+    CATEGORY_BANDS_PER_DEGREE,
+    build_category_band,
+    search_entries,
+)
 
 ParameterNames = frozenset[str]
 Conditions = dict[str, ColumnElement[bool]]
@@ -43,13 +52,11 @@ def build_text_condition(words: ColumnElement[Any], parameter_name: str) -> Colu
 
 
 entry = search_entries.c
-# These read only columns of the position index.
+# These read only columns of the position or category index.
 COVERED_CONDITIONS: Conditions = {
     "max_price_cents": entry.price_cents <= bindparam("max_price_cents"),
     "youngest_months": entry.age_min_months <= bindparam("youngest_months"),
     "oldest_months": entry.age_max_months >= bindparam("oldest_months"),
-    # The planner tests an equality on the index key, but a list only on the fetched entry.
-    "category": entry.category == bindparam("category"),
     "categories": entry.category == any_(bindparam("categories", type_=ARRAY(Text))),
     "settings": entry.setting == any_(bindparam("settings", type_=ARRAY(Text))),
     "participants": entry.participants.overlap(bindparam("participants")),
@@ -73,12 +80,10 @@ def uses_word_index(names: ParameterNames) -> bool:
     return not names.isdisjoint(WORD_INDEX_CONDITIONS)
 
 
-def select_candidates(names: ParameterNames, boxes: FromClause) -> Select[*tuple[Any, ...]]:
-    """Select the entries in one row of `boxes` that pass all but the lookup conditions."""
+def select_entries(names: ParameterNames) -> Select[*tuple[Any, ...]]:
     conditions = COVERED_CONDITIONS | WORD_INDEX_CONDITIONS
-    query = select(
+    return select(
         entry.id,
-        entry.lat_band,
         entry.lat,
         entry.lng,
         entry.price_cents,
@@ -86,8 +91,25 @@ def select_candidates(names: ParameterNames, boxes: FromClause) -> Select[*tuple
         entry.time_zone,
         entry.closing_times,
     ).where(*(condition for name, condition in conditions.items() if name in names))
-    # MATERIALIZED reads the word index once for all boxes.
-    source = query.cte().prefix_with("MATERIALIZED") if uses_word_index(names) else query.subquery()
+
+
+def build_entry_source(names: ParameterNames, boxes: FromClause) -> FromClause:
+    """Build the entries that pass the filters, read from the word, category or position index."""
+    query = select_entries(names)
+    if uses_word_index(names):
+        # MATERIALIZED reads the word index once for all boxes.
+        return query.cte().prefix_with("MATERIALIZED")
+    if "categories" in names:
+        band = build_category_band(entry.lat)
+        is_in_bands = build_band_condition(band, CATEGORY_BANDS_PER_DEGREE, boxes)
+    else:
+        is_in_bands = build_band_condition(entry.lat_band, BANDS_PER_DEGREE, boxes)
+    return query.where(is_in_bands).correlate(boxes).lateral()
+
+
+def select_candidates(names: ParameterNames, boxes: FromClause) -> Select[*tuple[Any, ...]]:
+    """Select the entries in one row of `boxes` that pass all but the lookup conditions."""
+    source = build_entry_source(names, boxes)
     # OFFSET 0 stops the planner from copying the distance expression into each of its uses.
     candidates = (
         select(source, build_center_distance_km(source.c.lat, source.c.lng).label("distance_km"))

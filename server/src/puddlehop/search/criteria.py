@@ -84,11 +84,13 @@ async def resolve_criteria(
     )
 
 
-def build_parameters(criteria: SearchCriteria, tier: Tier | None = None) -> dict[str, Any]:
-    """Return the parameters that select the matches of `tier`, or of all tiers."""
+def build_parameters(
+    criteria: SearchCriteria, box: Box, tier: Tier | None = None
+) -> dict[str, Any]:
+    """Return the parameters that select the matches in `box`: those of `tier`, or of all tiers."""
     parameters = build_filter_parameters(criteria)
     if criteria.text:
-        parameters |= build_text_parameters(criteria.text, criteria.box, tier)
+        parameters |= build_text_parameters(criteria.text, box, tier)
     return parameters
 
 
@@ -103,8 +105,7 @@ def build_filter_parameters(criteria: SearchCriteria) -> dict[str, Any]:
         "max_price_cents": filters.max_price_cents,
         "youngest_months": min((age.last for age in ages), default=None),
         "oldest_months": max((age.first for age in ages), default=None),
-        "category": filters.category[0] if len(filters.category) == 1 else None,
-        "categories": filters.category if len(filters.category) > 1 else None,
+        "categories": filters.category or None,
         "settings": [filters.setting, Setting.BOTH] if filters.setting else None,
         "participants": filters.participants or None,
         "amenities": filters.amenities or None,

@@ -20,7 +20,7 @@ from sqlalchemy import (
 from sqlalchemy.dialects.postgresql import ARRAY
 
 from puddlehop.geo.coordinates import EARTH_RADIUS_KM, Coordinates
-from puddlehop.search.models import BANDS_PER_DEGREE, CELLS_PER_DEGREE, CELLS_PER_ROW
+from puddlehop.search.models import CELLS_PER_DEGREE, CELLS_PER_ROW
 
 # Keeps a position on the edge of a circle inside its box despite rounding errors.
 BOX_MARGIN_KM = 0.001
@@ -84,15 +84,20 @@ def build_box_parameters(boxes: Sequence[Box]) -> dict[str, Any]:
 
 
 def build_box_condition(entries: FromClause, boxes: FromClause) -> ColumnElement[bool]:
-    """Build "the entry is in the box", which reads one index range for each latitude band."""
-    first_band = cast(func.floor(boxes.c.south * BANDS_PER_DEGREE), Integer)
-    last_band = cast(func.floor(boxes.c.north * BANDS_PER_DEGREE), Integer)
-    bands = select(func.generate_series(first_band, last_band)).correlate(boxes)
     return and_(
-        entries.c.lat_band == any_(func.array(bands.scalar_subquery())),
         entries.c.lng.between(boxes.c.west, boxes.c.east),
         entries.c.lat.between(boxes.c.south, boxes.c.north),
     )
+
+
+def build_band_condition(
+    band: ColumnElement[Any], bands_per_degree: int, boxes: FromClause
+) -> ColumnElement[bool]:
+    """Build "`band` overlaps the box", with which an index reads one range for each band."""
+    first_band = cast(func.floor(boxes.c.south * bands_per_degree), Integer)
+    last_band = cast(func.floor(boxes.c.north * bands_per_degree), Integer)
+    bands = select(func.generate_series(first_band, last_band)).correlate(boxes)
+    return band == any_(func.array(bands.scalar_subquery()))
 
 
 def build_center_parameters(center: Coordinates) -> dict[str, Any]:

@@ -2,6 +2,7 @@
 
 from sqlalchemy import (
     Column,
+    ColumnElement,
     Computed,
     Date,
     Double,
@@ -14,6 +15,7 @@ from sqlalchemy import (
     Time,
     Uuid,
     func,
+    literal_column,
 )
 from sqlalchemy.dialects.postgresql import ARRAY, TSVECTOR
 
@@ -23,9 +25,28 @@ from puddlehop.database import Base
 BANDS_PER_DEGREE = 50
 CELLS_PER_DEGREE = 4
 CELLS_PER_ROW = 360 * CELLS_PER_DEGREE + 1
+# A category's entries are sparser, so the bands of the category index are taller.
+CATEGORY_BANDS_PER_DEGREE = 20
 
 # Byte order lets a B-tree index serve prefix ranges in any database locale.
 WORD_TYPE = Text(collation="C")
+
+# A condition on a key column rejects an entry several times faster than one on a covered column.
+KEY_COLUMNS = ["lng", "price_cents", "age_min_months", "age_max_months", "first_date", "last_date"]
+COVERED_COLUMNS = [
+    "weekday_mask",
+    "earliest_time",
+    "latest_time",
+    "lat",
+    "id",
+    "currency",
+    "setting",
+    "participants",
+    "amenities",
+    "title_words",
+    "time_zone",
+    "closing_times",
+]
 
 # One row for each published activity.
 search_entries = Table(
@@ -59,32 +80,23 @@ search_entries = Table(
     Column("title_words", TSVECTOR, nullable=False),
     Column("words", TSVECTOR, nullable=False),
     Index(
-        "ix_search_entries_position",
-        "lat_band",
-        "lng",
-        # A condition on a key column rejects an entry several times faster than one on the rest.
-        "price_cents",
-        "age_min_months",
-        "age_max_months",
-        "first_date",
-        "last_date",
-        "category",
-        postgresql_include=[
-            "weekday_mask",
-            "earliest_time",
-            "latest_time",
-            "lat",
-            "id",
-            "currency",
-            "setting",
-            "participants",
-            "amenities",
-            "title_words",
-            "time_zone",
-            "closing_times",
-        ],
+        "ix_search_entries_position", "lat_band", *KEY_COLUMNS, postgresql_include=COVERED_COLUMNS
     ),
     Index("ix_search_entries_words", "title_words", "words", "cells", postgresql_using="gin"),
+)
+
+
+def build_category_band(lat: ColumnElement[float]) -> ColumnElement[float]:
+    # A literal, because an expression with a parameter does not match the index.
+    return func.floor(lat * literal_column(str(CATEGORY_BANDS_PER_DEGREE)))
+
+
+Index(
+    "ix_search_entries_category",
+    search_entries.c.category,
+    build_category_band(search_entries.c.lat),
+    *(search_entries.c[name] for name in KEY_COLUMNS),
+    postgresql_include=COVERED_COLUMNS,
 )
 
 # The vocabulary of the entries. A word's counts are the sums over its rows: a writer adds a row

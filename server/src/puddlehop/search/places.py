@@ -16,11 +16,12 @@ from puddlehop.geo.nearest import (
     find_nearest_cities,
 )
 from puddlehop.search.geometry import (
+    build_band_condition,
     build_box_condition,
     build_center_distance_km,
     build_center_parameters,
 )
-from puddlehop.search.models import CELLS_PER_DEGREE, search_cells, search_entries
+from puddlehop.search.models import BANDS_PER_DEGREE, CELLS_PER_DEGREE, search_cells, search_entries
 from puddlehop.search.schemas import DEFAULT_RADIUS_KM, NearestPlace, SearchFilters
 from puddlehop.search.service import count_activities
 
@@ -59,6 +60,7 @@ def build_sample_query() -> Select[*tuple[Any, ...]]:
     )
     sample = (
         select(search_entries.c.lat, search_entries.c.lng)
+        .where(build_band_condition(search_entries.c.lat_band, BANDS_PER_DEGREE, cells))
         .where(build_box_condition(search_entries, cells))
         .order_by(search_entries.c.lat_band, search_entries.c.lng)
         .limit(1)

@@ -1,9 +1,10 @@
 """The order of results, read in rings of growing distance until a page is full."""
 
+from collections.abc import Awaitable, Callable
 from datetime import datetime
 from functools import lru_cache
 from math import floor
-from typing import Annotated, Any, NamedTuple
+from typing import Annotated, Any
 from uuid import UUID
 
 from pydantic import Field
@@ -19,7 +20,6 @@ from sqlalchemy import (
     true,
     tuple_,
 )
-from sqlalchemy.ext.asyncio import AsyncSession
 
 from puddlehop.pagination import decode_cursor
 from puddlehop.schemas import RequestModel
@@ -37,6 +37,8 @@ STEPS_PER_KM = 10
 RING_GROWTH_FACTOR = 4
 
 Int64 = Annotated[int, Field(ge=-(2**63), lt=2**63)]
+# Runs a statement around `build_ranking_query` with the parameters of one tier.
+TierReader = Callable[[dict[str, Any]], Awaitable[list[dict[str, Any]]]]
 
 
 class SearchPosition(RequestModel):
@@ -57,13 +59,6 @@ class SearchPosition(RequestModel):
         }
 
 
-class RankedMatch(NamedTuple):
-    tier: Tier
-    step: int
-    tie_break: int
-    id: UUID
-
-
 def build_start_position(seed: int, tier: Tier = Tier.TITLE) -> SearchPosition:
     """Return a position before every result of `tier`."""
     return SearchPosition(seed=seed, tier=tier, step=-1, tie_break=0, id=UUID(int=0))
@@ -76,24 +71,23 @@ def resolve_position(cursor: str | None, now: datetime) -> SearchPosition:
     return build_start_position(seed=now.toordinal())
 
 
-async def find_ranked_matches(
-    database: AsyncSession, criteria: SearchCriteria, after: SearchPosition, limit: int
-) -> list[RankedMatch]:
-    """Return the first `limit` matches that follow `after`."""
-    matches: list[RankedMatch] = []
+async def read_ranked_rows(
+    criteria: SearchCriteria, after: SearchPosition, limit: int, read_tier: TierReader
+) -> list[dict[str, Any]]:
+    """Return the first `limit` matches that follow `after`, each with its `tier` added."""
+    rows: list[dict[str, Any]] = []
     for tier in criteria.tiers:
-        if tier < after.tier or len(matches) == limit:
+        if tier < after.tier or len(rows) == limit:
             continue
         position = after if tier == after.tier else build_start_position(after.seed, tier)
         parameters = {
-            **build_parameters(criteria, tier),
+            **build_parameters(criteria, criteria.box, tier),
             **build_ring_parameters(criteria.filters, position.step),
             **position.build_parameters(),
-            "limit": limit - len(matches),
+            "limit": limit - len(rows),
         }
-        rows = await database.execute(build_ranking_query(frozenset(parameters)), parameters)
-        matches += [RankedMatch(tier, *row) for row in rows]
-    return matches
+        rows += [row | {"tier": tier} for row in await read_tier(parameters)]
+    return rows
 
 
 def build_ring_parameters(filters: SearchFilters, start_step: int) -> dict[str, Any]:

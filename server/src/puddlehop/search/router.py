@@ -3,11 +3,11 @@
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, Query
+from fastapi import APIRouter, Depends, Query
 
 from puddlehop.activities.cards import load_activity_cards
 from puddlehop.activities.dependencies import RequestCardContext, ViewerCardContext, ViewerFamily
-from puddlehop.dependencies import CurrentTime, Database
+from puddlehop.dependencies import CurrentTime, Database, enable_autocommit
 from puddlehop.geo.coordinates import Coordinates, Latitude, Longitude
 from puddlehop.search import clusters, places, service
 from puddlehop.search.criteria import resolve_criteria
@@ -24,7 +24,7 @@ from puddlehop.search.schemas import (
     SearchParameters,
 )
 
-router = APIRouter(tags=["search"])
+router = APIRouter(tags=["search"], dependencies=[Depends(enable_autocommit)])
 
 
 @router.get("/activities")

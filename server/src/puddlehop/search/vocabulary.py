@@ -11,12 +11,14 @@ MAX_CORRECTED_WORD_COUNT = 3
 MIN_LENGTH_FOR_ONE_TYPO = 4
 MIN_LENGTH_FOR_TWO_TYPOS = 8
 
+# In both statements, `(SELECT :parameter)` hides a value from the planner, which then reuses one
+# plan: planning takes longer than running them.
 # chr(1114111) is the last code point, so the range holds the words that start with the token.
 TERMS_QUERY = text("""
     WITH tokens AS (
         SELECT token, ordinal, ordinal = max(ordinal) OVER () AS is_last,
             get_search_stem(token) AS stem
-        FROM unnest(split_search_words(:text)) WITH ORDINALITY AS tokens (token, ordinal)
+        FROM unnest((SELECT split_search_words(:text))) WITH ORDINALITY AS tokens (token, ordinal)
     )
     SELECT token, stem IS NULL AS is_stop_word, matches.*,
         (SELECT reltuples FROM pg_class WHERE oid = 'search_entries'::regclass) AS total_count
@@ -32,7 +34,7 @@ TERMS_QUERY = text("""
             GROUP BY word
             HAVING sum(entry_count) > 0
             ORDER BY starts_with(word, token), sum(entry_count) DESC
-            LIMIT :max_word_count
+            LIMIT (SELECT CAST(:max_word_count AS int))
         ) AS frequent_words
     ) AS matches
     ORDER BY ordinal
@@ -42,8 +44,9 @@ CANDIDATES_QUERY = text("""
     SELECT word, sum(entry_count) AS entry_count
     FROM search_words
     WHERE length(word) BETWEEN :min_length AND :max_length
-        AND (word BETWEEN :head AND :head || chr(1114111)
-            OR reverse(word) BETWEEN :reversed_tail AND :reversed_tail || chr(1114111))
+        AND (word BETWEEN (SELECT :head) AND (SELECT :head || chr(1114111))
+            OR reverse(word)
+                BETWEEN (SELECT :reversed_tail) AND (SELECT :reversed_tail || chr(1114111)))
     GROUP BY word
     HAVING sum(entry_count) > 0
 """)
