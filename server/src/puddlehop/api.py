@@ -36,6 +36,8 @@ from puddlehop.workflows.deletion_pages import router as deletion_pages_router
 from puddlehop.workflows.upload_photo import router as upload_router
 
 ROUTERS = [
+    # First, because routes are tried in order and the feed is the most frequent request.
+    search_router,
     health.router,
     accounts_router,
     account_deletion_router,
@@ -45,7 +47,6 @@ ROUTERS = [
     upload_router,
     notifications_router,
     providers_router,
-    search_router,
     matching_router,
     activities_router,
     publishing_router,
