@@ -1,4 +1,3 @@
-import { useEffect } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 
 import type { SessionSummary } from '../../../api';
@@ -6,6 +5,7 @@ import { Notice } from '../../../components/Notice';
 import type { PagedQuery } from '../../../components/PagedList';
 import { QueryFallback } from '../../../components/QueryView';
 import { Skeleton, SkeletonGroup } from '../../../components/Skeleton';
+import { useAutoLoadPages } from '../../../hooks/useAutoLoadPages';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { useRequireSignIn } from '../../../hooks/useRequireSignIn';
 import { radii, spacing } from '../../../theme';
@@ -34,12 +34,7 @@ export function SessionList({ query, activityId, isBookable, fromDate = '' }: Se
     ({ startsAt }) => getVenueDate(startsAt) >= fromDate,
   );
   const needsNextPage = sessions.length === 0 && query.hasNextPage && !query.isError;
-
-  useEffect(() => {
-    if (needsNextPage && query.fetchStatus === 'idle') {
-      loadLaterSessions(query);
-    }
-  }, [needsNextPage, query]);
+  useAutoLoadPages(query, needsNextPage);
 
   function renderSession(session: SessionSummary) {
     const params = { activityId, sessionId: session.id };
