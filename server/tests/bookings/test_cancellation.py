@@ -7,6 +7,7 @@ from tests.bookings.steps import (
     add_fault,
     cancel_booking,
     capture_booking,
+    crash_server,
     create_approved_booking,
     create_booking,
     create_paid_booking,
@@ -92,6 +93,18 @@ async def test_interrupted_refund_completes_once(family, booking, advance_time, 
     assert status_before_retry == "cancelled"
     assert (await get_booking(family, booking))["status"] == "refunded"
     assert await get_transaction_counts(family, booking) == (1, 1)
+
+
+async def test_retry_after_a_lost_response_finds_the_pending_refund(
+    family, booking, run_during, advance_time
+):
+    await add_fault(family, "refund", "pending")
+    run_during("refund", crash_server)
+    await cancel_booking(family, booking)
+
+    await advance_time(timedelta(minutes=1))
+
+    assert (await get_booking(family, booking))["refundStatus"] == "pending"
 
 
 async def test_refund_outlasts_the_default_attempt_limit(family, booking, advance_time):

@@ -4,8 +4,7 @@ import secrets
 from dataclasses import dataclass, field
 from datetime import datetime, timedelta
 from typing import Any
-
-import httpx
+from urllib.parse import urljoin
 
 API_URL = "https://api-m.sandbox.paypal.com"
 APPROVAL_PATH = "/dev/paypal/checkout"
@@ -74,8 +73,8 @@ class FakeOrder:
 
     def build_approval_link(self) -> Json:
         # The return page is on the development server, at the address that the client used.
-        url = httpx.URL(self.return_url).join(f"{APPROVAL_PATH}/{self.id}")
-        return {"rel": "payer-action", "href": str(url), "method": "GET"}
+        url = urljoin(self.return_url, f"{APPROVAL_PATH}/{self.id}")
+        return {"rel": "payer-action", "href": url, "method": "GET"}
 
     def build_capture_json(self, capture: Transaction) -> Json:
         is_refunded = any(refund.status == "COMPLETED" for refund in self.refunds.values())

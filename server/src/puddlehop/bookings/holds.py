@@ -18,7 +18,7 @@ from puddlehop.bookings.errors import (
     PriceChangedError,
 )
 from puddlehop.bookings.loading import lock_booking, lock_bookings, lock_user
-from puddlehop.bookings.models import Booking, Payment
+from puddlehop.bookings.models import BOOKING_TABLE, Booking, Payment
 from puddlehop.bookings.reconciliation import schedule_hold_expiry
 from puddlehop.bookings.schemas import AttendeeDetails, BookedChild, NewBooking
 from puddlehop.bookings.seats import reserve_seats
@@ -29,11 +29,11 @@ from puddlehop.errors import InvalidFieldError
 MAX_HOLD_COUNT = 3
 
 HOLDS_AND_REPEATED_REQUEST = select(
-    Booking.id, Booking.session_id, Booking.client_request_id, Booking.is_waitlist_offer
+    BOOKING_TABLE.c["id", "session_id", "client_request_id", "is_waitlist_offer"]
 ).where(
-    Booking.user_id == bindparam("user_id"),
-    (Booking.status == BookingStatus.PENDING)
-    | (Booking.client_request_id == bindparam("client_request_id")),
+    BOOKING_TABLE.c.user_id == bindparam("user_id"),
+    (BOOKING_TABLE.c.status == BookingStatus.PENDING)
+    | (BOOKING_TABLE.c.client_request_id == bindparam("client_request_id")),
 )
 
 

@@ -15,6 +15,7 @@ from puddlehop.accounts.models import User
 from puddlehop.activities.models import Activity, ActivitySession
 from puddlehop.bookings.errors import BookingNotFoundError
 from puddlehop.bookings.models import BOOKING_TABLE, Booking
+from puddlehop.database import Base
 from puddlehop.errors import UnauthorizedError
 
 BOOKINGS = (
@@ -31,13 +32,19 @@ BOOKINGS = (
 # A statement of its own: one that waits for a lock returns its joined rows as they were before.
 LOCKED_IDS = select(Booking.id).with_for_update(key_share=True, of=Booking)
 BOOKING_BY_ID = BOOKINGS.where(Booking.id == bindparam("id"))
+BOOKINGS_IN_LOCK_ORDER = BOOKINGS.where(Booking.id.in_(bindparam("ids"))).order_by(
+    ActivitySession.starts_at, ActivitySession.id, Booking.created_at
+)
 LOCKED_ID_BY_ID = (
     select(BOOKING_TABLE.c.id)
     .where(BOOKING_TABLE.c.id == bindparam("id"))
     .with_for_update(key_share=True)
 )
+USER_TABLE = Base.metadata.tables[User.__tablename__]
 LOCKED_USER_ID = (
-    select(User.id).where(User.id == bindparam("user_id")).with_for_update(key_share=True)
+    select(USER_TABLE.c.id)
+    .where(USER_TABLE.c.id == bindparam("user_id"))
+    .with_for_update(key_share=True)
 )
 
 
@@ -71,9 +78,4 @@ async def lock_bookings(
     locked_ids = await database.scalars(
         LOCKED_IDS.join(Booking.session).where(*conditions).order_by(Booking.id)
     )
-    bookings = await database.scalars(
-        BOOKINGS.where(Booking.id.in_(locked_ids.all())).order_by(
-            ActivitySession.starts_at, ActivitySession.id, Booking.created_at
-        )
-    )
-    return bookings.all()
+    return (await database.scalars(BOOKINGS_IN_LOCK_ORDER, {"ids": locked_ids.all()})).all()

@@ -34,6 +34,13 @@ RESERVE_SEATS = ADD_SEATS.where(
     SESSIONS.c.cancelled_at.is_(None),
     SESSIONS.c.starts_at > bindparam("now"),
 ).returning(SESSIONS.c.id)
+LOCKED_SESSIONS = (
+    select(ActivitySession)
+    .where(ActivitySession.id.in_(bindparam("ids")))
+    .order_by(ActivitySession.starts_at, ActivitySession.id)
+    .with_for_update(key_share=True)
+    .execution_options(populate_existing=True)
+)
 
 
 async def reserve_seats(
@@ -73,11 +80,4 @@ async def lock_sessions(
     database: AsyncSession, session_ids: Collection[UUID]
 ) -> Sequence[ActivitySession]:
     """Lock and reload the sessions, in the order that every transaction uses."""
-    sessions = await database.scalars(
-        select(ActivitySession)
-        .where(ActivitySession.id.in_(session_ids))
-        .order_by(ActivitySession.starts_at, ActivitySession.id)
-        .with_for_update(key_share=True)
-        .execution_options(populate_existing=True)
-    )
-    return sessions.all()
+    return (await database.scalars(LOCKED_SESSIONS, {"ids": list(session_ids)})).all()

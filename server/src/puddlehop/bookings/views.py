@@ -4,7 +4,7 @@ from datetime import datetime
 from math import ceil
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, func, select, tuple_
+from sqlalchemy import ColumnElement, bindparam, func, select, tuple_
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from puddlehop.activities.cards import build_cover_url
@@ -34,6 +34,24 @@ PROGRESS_BY_STATUS = {
     PaymentStatus.REFUSED: PaymentProgress.NOT_CHARGED,
 }
 PAYABLE_PROGRESS = (PaymentProgress.AWAITING_APPROVAL, PaymentProgress.DECLINED)
+
+IS_OWN = Booking.user_id == bindparam("user_id")
+UPCOMING_IDS = (
+    select(Booking.id)
+    .join(Booking.session)
+    .where(IS_OWN, Booking.status.in_(ACTIVE_STATUSES), ActivitySession.ends_at > bindparam("now"))
+    .correlate(None)
+)
+UPCOMING_COUNT = select(func.count()).select_from(UPCOMING_IDS.subquery())
+NEXT_BOOKING_ID = (
+    UPCOMING_IDS.where(Booking.status == BookingStatus.CONFIRMED)
+    .order_by(ActivitySession.starts_at, Booking.id)
+    .limit(1)
+    .scalar_subquery()
+)
+HOLDS_AND_NEXT_BOOKING = BOOKINGS.where(
+    IS_OWN, (Booking.status == BookingStatus.PENDING) | (Booking.id == NEXT_BOOKING_ID)
+).order_by(Booking.created_at.desc(), Booking.id)
 
 
 def get_payment_progress(booking: Booking, now: datetime) -> PaymentProgress:
@@ -122,25 +140,11 @@ async def list_bookings(
 async def load_overview(
     database: AsyncSession, user_id: UUID, now: datetime, public_url: str
 ) -> BookingOverview:
-    is_own = Booking.user_id == user_id
-    upcoming_ids = (
-        select(Booking.id)
-        .join(Booking.session)
-        .where(is_own, Booking.status.in_(ACTIVE_STATUSES), ActivitySession.ends_at > now)
-        .correlate(None)
-    )
-    next_id = (
-        upcoming_ids.where(Booking.status == BookingStatus.CONFIRMED)
-        .order_by(ActivitySession.starts_at, Booking.id)
-        .limit(1)
-    )
-    is_shown = (Booking.status == BookingStatus.PENDING) | (Booking.id == next_id.scalar_subquery())
-    bookings = await database.scalars(
-        BOOKINGS.where(is_own, is_shown).order_by(Booking.created_at.desc(), Booking.id)
-    )
+    parameters = {"user_id": user_id, "now": now}
+    bookings = await database.scalars(HOLDS_AND_NEXT_BOOKING, parameters)
     details = [build_booking_detail(booking, now, public_url) for booking in bookings]
     holds = [each for each in details if each.status == BookingStatus.PENDING]
-    counts = await database.scalars(select(func.count()).select_from(upcoming_ids.subquery()))
+    counts = await database.scalars(UPCOMING_COUNT, parameters)
     return BookingOverview(
         next_booking=next((each for each in details if each.status != BookingStatus.PENDING), None),
         pending_bookings=[each for each in holds if not each.is_open_offer],

@@ -16,6 +16,8 @@ from puddlehop.jobs.queue import DELETE_JOBS, LEASE_DURATION, ClaimedJob, JobQue
 # Jobs have a connection pool of their own, so that a backlog cannot starve requests.
 JOB_POOL_SIZE = 4
 POLL_INTERVAL_SECONDS = 1
+# How long the jobs of concurrent requests gather, so that they share a claim and a deletion.
+BATCH_DELAY_SECONDS = 0.2
 HANDLER_TIMEOUT_SECONDS = 60
 # No job is claimed while this many of its name run, so a service that hangs delays only its own.
 MAX_RUNNING_COUNT_PER_NAME = 20
@@ -68,6 +70,8 @@ class JobRunner:
             while self.is_run_requested:
                 self.is_run_requested = False
                 await self.run_due_jobs()
+                if self.is_run_requested:
+                    await asyncio.sleep(BATCH_DELAY_SECONDS)
         finally:
             self.is_serving_requests = False
 
