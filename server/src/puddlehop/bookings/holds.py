@@ -29,7 +29,7 @@ from puddlehop.errors import InvalidFieldError
 MAX_HOLD_COUNT = 3
 
 HOLDS_AND_REPEATED_REQUEST = select(
-    BOOKING_TABLE.c["id", "session_id", "client_request_id", "is_waitlist_offer"]
+    *BOOKING_TABLE.c["id", "session_id", "client_request_id", "is_waitlist_offer"]
 ).where(
     BOOKING_TABLE.c.user_id == bindparam("user_id"),
     (BOOKING_TABLE.c.status == BookingStatus.PENDING)

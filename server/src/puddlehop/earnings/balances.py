@@ -5,7 +5,17 @@ from collections.abc import Collection
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import Integer, case, func, literal, literal_column, select, true, union_all
+from sqlalchemy import (
+    BindParameter,
+    Integer,
+    bindparam,
+    case,
+    func,
+    literal_column,
+    select,
+    true,
+    union_all,
+)
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from puddlehop.activities.models import Activity, ActivitySession
@@ -43,42 +53,41 @@ SESSIONS_WITH_AMOUNTS = (
     select(AMOUNTS).select_from(ActivitySession).join(Activity).join(AMOUNTS, true())
 )
 
+PROVIDER_IDS: BindParameter[list[UUID]] = bindparam("provider_ids")
+IS_FINISHED = ActivitySession.ends_at <= bindparam("now")
+# One statement, so that earnings and payouts come from the same snapshot.
+ENTRIES = union_all(
+    SESSIONS_WITH_AMOUNTS.where(Activity.provider_id.in_(PROVIDER_IDS))
+    .with_only_columns(
+        Activity.provider_id,
+        AMOUNTS.c.currency,
+        func.sum(AMOUNTS.c.net_cents).filter(IS_FINISHED).label("owed"),
+        func.sum(AMOUNTS.c.net_cents).filter(~IS_FINISHED).label("upcoming"),
+        ZERO.label("paid_out"),
+    )
+    .group_by(Activity.provider_id, AMOUNTS.c.currency),
+    select(
+        Payout.provider_id, Payout.currency, -Payout.amount_cents, ZERO, Payout.amount_cents
+    ).where(Payout.provider_id.in_(PROVIDER_IDS)),
+).subquery()
+BALANCES = (
+    select(
+        ENTRIES.c.provider_id,
+        ENTRIES.c.currency,
+        func.coalesce(func.sum(ENTRIES.c.owed), 0).label("owed_cents"),
+        func.coalesce(func.sum(ENTRIES.c.upcoming), 0).label("upcoming_cents"),
+        func.sum(ENTRIES.c.paid_out).label("paid_out_cents"),
+    )
+    .group_by(ENTRIES.c.provider_id, ENTRIES.c.currency)
+    .order_by(ENTRIES.c.currency)
+)
+
 
 async def load_balances(
     database: AsyncSession, provider_ids: Collection[UUID], now: datetime
 ) -> defaultdict[UUID, list[Balance]]:
     """Return each provider's balances in the order of their currency codes."""
-    is_finished = ActivitySession.ends_at <= now
-    # One statement, so that earnings and payouts come from the same snapshot.
-    entries = union_all(
-        SESSIONS_WITH_AMOUNTS.where(Activity.provider_id.in_(provider_ids))
-        .with_only_columns(
-            Activity.provider_id,
-            AMOUNTS.c.currency,
-            func.sum(AMOUNTS.c.net_cents).filter(is_finished).label("owed"),
-            func.sum(AMOUNTS.c.net_cents).filter(~is_finished).label("upcoming"),
-            literal(0).label("paid_out"),
-        )
-        .group_by(Activity.provider_id, AMOUNTS.c.currency),
-        select(
-            Payout.provider_id,
-            Payout.currency,
-            -Payout.amount_cents,
-            literal(0),
-            Payout.amount_cents,
-        ).where(Payout.provider_id.in_(provider_ids)),
-    ).subquery()
-    rows = await database.execute(
-        select(
-            entries.c.provider_id,
-            entries.c.currency,
-            func.coalesce(func.sum(entries.c.owed), 0).label("owed_cents"),
-            func.coalesce(func.sum(entries.c.upcoming), 0).label("upcoming_cents"),
-            func.sum(entries.c.paid_out).label("paid_out_cents"),
-        )
-        .group_by(entries.c.provider_id, entries.c.currency)
-        .order_by(entries.c.currency)
-    )
+    rows = await database.execute(BALANCES, {"provider_ids": list(provider_ids), "now": now})
     balances: defaultdict[UUID, list[Balance]] = defaultdict(list)
     for row in rows:
         balances[row.provider_id].append(Balance.model_validate(row))

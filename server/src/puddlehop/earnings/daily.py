@@ -4,7 +4,7 @@ from datetime import date, datetime, timedelta
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
-from sqlalchemy import Date, cast, func, select
+from sqlalchemy import BigInteger, Date, bindparam, cast, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from puddlehop.activities.models import Activity, ActivitySession
@@ -13,6 +13,16 @@ from puddlehop.earnings.schemas import Balance, CurrencyEarnings, DailyEarnings,
 from puddlehop.providers.models import Provider
 
 SESSION_DATE = cast(func.timezone(Activity.time_zone, ActivitySession.starts_at), Date)
+NET_CENTS_BY_DAY = (
+    SESSIONS_WITH_AMOUNTS.with_only_columns(
+        AMOUNTS.c.currency, SESSION_DATE, cast(func.sum(AMOUNTS.c.net_cents), BigInteger)
+    )
+    .where(Activity.provider_id == bindparam("provider_id"))
+    .where(ActivitySession.starts_at.between(bindparam("earliest"), bindparam("latest")))
+    .group_by(AMOUNTS.c.currency, SESSION_DATE)
+)
+# Covers the rest of today, and a venue whose date differs from the provider's.
+TIME_ZONE_MARGIN = timedelta(days=3)
 
 
 async def get_provider_date(database: AsyncSession, provider_id: UUID, now: datetime) -> date:
@@ -49,18 +59,13 @@ async def load_earnings(
 ) -> Earnings:
     today = await get_provider_date(database, provider.id, now)
     dates = [today - timedelta(days=offset) for offset in reversed(range(2 * day_count))]
-    # A venue's date is within two days of the provider's. Unlike it, the start time has an index.
-    is_near_period = ActivitySession.starts_at.between(
-        now - timedelta(days=len(dates) + 2), now + timedelta(days=3)
-    )
-    rows = await database.execute(
-        SESSIONS_WITH_AMOUNTS.with_only_columns(
-            AMOUNTS.c.currency, SESSION_DATE, func.sum(AMOUNTS.c.net_cents)
-        )
-        .where(Activity.provider_id == provider.id, is_near_period)
-        .group_by(AMOUNTS.c.currency, SESSION_DATE)
-    )
-    net_cents_by_day = {(currency, day): int(net_cents) for currency, day, net_cents in rows}
+    parameters = {
+        "provider_id": provider.id,
+        "earliest": now - timedelta(days=len(dates)) - TIME_ZONE_MARGIN,
+        "latest": now + TIME_ZONE_MARGIN,
+    }
+    rows = await database.execute(NET_CENTS_BY_DAY, parameters)
+    net_cents_by_day = {(currency, day): net_cents for currency, day, net_cents in rows}
     balances = (await load_balances(database, [provider.id], now))[provider.id]
     return Earnings(
         is_verified=provider.verified,
