@@ -24,7 +24,7 @@ from puddlehop.bookings.loading import lock_booking
 from puddlehop.bookings.models import Booking, Payment
 from puddlehop.bookings.refunds import start_refund
 from puddlehop.bookings.transitions import confirm_booking, expire_hold_if_due, fail_booking
-from puddlehop.bookings.updates import update_payment
+from puddlehop.bookings.writing import update_payment
 
 
 def can_send_capture(payment: Payment, now: datetime) -> bool:

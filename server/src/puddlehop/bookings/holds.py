@@ -10,7 +10,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from puddlehop.accounts.models import Child
 from puddlehop.activities.models import Activity, ActivitySession
 from puddlehop.activities.tickets import compute_total_cents
-from puddlehop.bookings.enums import BookingStatus, FailureReason, PaymentStatus
+from puddlehop.bookings.enums import BookingStatus, FailureReason
 from puddlehop.bookings.errors import (
     HoldLimitError,
     OfferClosedError,
@@ -24,6 +24,7 @@ from puddlehop.bookings.schemas import AttendeeDetails, BookedChild, NewBooking
 from puddlehop.bookings.seats import reserve_seats
 from puddlehop.bookings.terms import HOLD_DURATION, lock_bookable_session
 from puddlehop.bookings.transitions import confirm_booking, fail_booking
+from puddlehop.bookings.writing import insert_booking
 from puddlehop.errors import InvalidFieldError
 
 MAX_HOLD_COUNT = 3
@@ -63,7 +64,7 @@ async def create_booking(
     replaced_ids = [hold.id for hold in earlier_bookings if hold.session_id == session.id]
     await replace_holds(database, replaced_ids, now)
 
-    database.add(booking)
+    await insert_booking(database, booking)
     if booking.payment:
         schedule_hold_expiry(database, booking)
     else:
@@ -75,9 +76,11 @@ async def create_booking(
 def build_hold(
     session: ActivitySession, activity: Activity, qty: int, now: datetime, duration: timedelta
 ) -> Booking:
-    total_cents = compute_total_cents(activity, qty)
+    booking_id, total_cents = uuid4(), compute_total_cents(activity, qty)
     return Booking(
-        id=uuid4(),
+        id=booking_id,
+        session_id=session.id,
+        activity_id=activity.id,
         session=session,
         activity=activity,
         status=BookingStatus.PENDING,
@@ -86,7 +89,7 @@ def build_hold(
         currency=activity.currency,
         created_at=now,
         hold_expires_at=min(now + duration, session.starts_at),
-        payment=Payment(status=PaymentStatus.AWAITING_APPROVAL) if total_cents else None,
+        payment=Payment(booking_id=booking_id) if total_cents else None,
         refund=None,
     )
 

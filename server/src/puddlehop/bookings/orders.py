@@ -10,7 +10,7 @@ from puddlehop.adapters.paypal.client import NewOrder, PayPalClient, PayPalError
 from puddlehop.bookings.models import Booking
 from puddlehop.bookings.notices import describe_tickets
 from puddlehop.bookings.return_page import PaymentResult
-from puddlehop.bookings.updates import commit_payment_update
+from puddlehop.bookings.writing import commit_payment_update
 
 
 def build_return_url(page_url: str, booking: Booking, result: PaymentResult) -> str:

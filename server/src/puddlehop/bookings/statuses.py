@@ -6,7 +6,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from puddlehop.bookings.enums import ACTIVE_STATUSES, BookingStatus
 from puddlehop.bookings.models import Booking
-from puddlehop.bookings.updates import update_bookings
+from puddlehop.bookings.writing import update_bookings
 
 PREVIOUS_STATUSES = {
     BookingStatus.CONFIRMED: (BookingStatus.PENDING,),

@@ -18,6 +18,7 @@ from puddlehop.bookings.notices import notify_offer
 from puddlehop.bookings.reconciliation import schedule_hold_expiry
 from puddlehop.bookings.seats import lock_sessions, reserve_offered_seats
 from puddlehop.bookings.terms import lock_bookable_session
+from puddlehop.bookings.writing import insert_booking
 from puddlehop.jobs.definitions import JobContext, define_job
 from puddlehop.waitlists.closure import close_waitlist
 from puddlehop.waitlists.models import WaitlistEntry
@@ -53,7 +54,7 @@ async def offer_seats(database: AsyncSession, entry: WaitlistEntry, now: datetim
     await database.delete(entry)
     offer = build_hold(session, activity, entry.qty, now, OFFER_DURATION)
     offer.user_id, offer.is_waitlist_offer = entry.user_id, True
-    database.add(offer)
+    await insert_booking(database, offer)
     schedule_hold_expiry(database, offer)
     notify_offer(database, offer)
     await reserve_offered_seats(database, session.id, entry.qty)

@@ -1,15 +1,18 @@
-"""Updating the rows of bookings and payments, at half the CPU time of an ORM flush."""
+"""Writing the rows of bookings and payments, at half the CPU time of an ORM flush."""
 
 from collections.abc import Collection, Mapping, Sequence
 
-from sqlalchemy import bindparam, update
+from sqlalchemy import Insert, bindparam, insert, update
 from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import make_transient_to_detached
 from sqlalchemy.orm.attributes import set_committed_value
 
 from puddlehop.autocommit import execute_autocommit
 from puddlehop.bookings.enums import BookingStatus
 from puddlehop.bookings.models import BOOKING_TABLE, PAYMENT_TABLE, Booking, Payment
 
+INSERT_BOOKING = insert(BOOKING_TABLE).returning(BOOKING_TABLE)
+INSERT_PAYMENT = insert(PAYMENT_TABLE).returning(PAYMENT_TABLE)
 # The parameters that are named after a column become the SET clause.
 UPDATE_BOOKINGS = (
     update(BOOKING_TABLE)
@@ -23,6 +26,21 @@ UPDATE_PAYMENT = update(PAYMENT_TABLE).where(PAYMENT_TABLE.c.booking_id == bindp
 def set_committed_values(instance: object, columns: Mapping[str, object]) -> None:
     for name, value in columns.items():
         set_committed_value(instance, name, value)
+
+
+async def insert_row(database: AsyncSession, statement: Insert, row: Booking | Payment) -> None:
+    columns = {name: value for name, value in vars(row).items() if name in statement.table.c}
+    stored_columns = (await database.execute(statement, columns)).mappings().one()
+    set_committed_values(row, dict(stored_columns))
+    make_transient_to_detached(row)
+
+
+async def insert_booking(database: AsyncSession, booking: Booking) -> None:
+    """Store a new booking and its payment, as `database.add` and a flush would."""
+    await insert_row(database, INSERT_BOOKING, booking)
+    if booking.payment:
+        await insert_row(database, INSERT_PAYMENT, booking.payment)
+    database.add(booking)
 
 
 async def update_bookings(
