@@ -6,8 +6,7 @@ import {
   useQuery,
   useQueryClient,
 } from '@tanstack/react-query';
-import { randomUUID } from 'expo-crypto';
-import { useEffect, useRef } from 'react';
+import { useEffect } from 'react';
 
 import { captureBooking, createBooking, type NewBooking } from '../api';
 import { getBookingQuoteOptions } from '../api/@tanstack/react-query.gen';
@@ -22,6 +21,7 @@ import { ApiError } from '../services/httpClient';
 import { getRefetchInterval, POLL_INTERVAL_MS } from '../utils/bookingProgress';
 import { getErrorMessage, isNotFoundError } from '../utils/errorMessages';
 import { createOverviewOptions } from './useBookings';
+import { useRequestId } from './useRequestId';
 
 function getPaymentResultKey(bookingId: string): string[] {
   return ['paymentResult', bookingId];
@@ -44,15 +44,11 @@ export function useBookingQuote(sessionId: string) {
 /** An equal request reuses its `clientRequestId`, so that a double tap or a retry books once. */
 export function useCreateBooking() {
   const queryClient = useQueryClient();
-  const attemptRef = useRef({ requestJson: '', clientRequestId: '' });
+  const getRequestId = useRequestId();
 
   return useMutation({
     mutationFn: async (request: Omit<NewBooking, 'clientRequestId'>) => {
-      const requestJson = JSON.stringify(request);
-      if (attemptRef.current.requestJson !== requestJson) {
-        attemptRef.current = { requestJson, clientRequestId: randomUUID() };
-      }
-      const body = { ...request, clientRequestId: attemptRef.current.clientRequestId };
+      const body = { ...request, clientRequestId: getRequestId(request) };
       const { data } = await createBooking({ body, throwOnError: true });
       return applyBookingChange(queryClient, data);
     },

@@ -11,7 +11,8 @@ export function useWaitlistRequest(
   { sessionId, quoteQuery, requestedQty }: BookingFormState,
   capacity = MAX_QTY,
 ) {
-  const entry = useWaitlistEntries().data?.find((each) => each.sessionId === sessionId);
+  const entries = useWaitlistEntries().data;
+  const entry = entries?.find((candidate) => candidate.sessionId === sessionId);
   const [optedInSessionId, setOptedInSessionId] = useState<string>();
   const seatCount = quoteQuery.data?.options.length ?? 0;
   const minQty = seatCount + 1;

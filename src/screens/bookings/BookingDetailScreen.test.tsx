@@ -13,12 +13,13 @@ jest.mock('expo-calendar/legacy', () => ({ createEventInCalendarAsync: jest.fn()
 
 async function renderDetail(booking: BookingDetail) {
   mockApi.onGet(matchPath('/bookings/booking-1')).reply(200, booking);
-  await renderScreen(BookingDetailScreen, {
+  const result = await renderScreen(BookingDetailScreen, {
     user: buildUser(),
     params: { bookingId: 'booking-1' },
     services: { addCalendarEvent },
   });
   await screen.findByText(booking.activity.title);
+  return result;
 }
 
 async function confirmCancellation() {
@@ -69,4 +70,22 @@ test('a refused cancellation says why', async () => {
   await confirmCancellation();
 
   expect(await screen.findByText(/can no longer be canceled/)).toBeOnTheScreen();
+});
+
+test('a finished visit leads to the review composer', async () => {
+  const booking = buildBooking({ endsAt: '2020-01-18T11:30:00-06:00', cancellableUntil: null });
+  const { onNavigate } = await renderDetail(booking);
+
+  fireEvent.press(screen.getByRole('button', { name: 'Write a review' }));
+
+  expect(onNavigate).toHaveBeenCalledWith('ReviewComposer', { activityId: booking.activity.id });
+});
+
+test('a failed booking can be booked again', async () => {
+  const booking = buildBooking({ status: 'failed', cancellableUntil: null });
+  const { onNavigate } = await renderDetail(booking);
+
+  fireEvent.press(screen.getByRole('button', { name: 'Book again' }));
+
+  expect(onNavigate).toHaveBeenCalledWith('Booking', { activityId: booking.activity.id });
 });

@@ -1,4 +1,3 @@
-import { ActivityRowsSkeleton } from '../../components/activity/ActivityRow';
 import { Card } from '../../components/Card';
 import { QueryFallback, StaleDataNotice } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
@@ -9,13 +8,14 @@ import { isNotFoundError } from '../../utils/errorMessages';
 import { BookingAlternatives } from './components/AlternativesSection';
 import { BookingFacts } from './components/BookingFacts';
 import { BookingNotFound } from './components/BookingNotFound';
+import { BookingDetailSkeleton } from './components/BookingSkeletons';
 import { BookingSummary } from './components/BookingSummary';
 import { CancellationSection } from './components/CancellationSection';
+import { FollowUpActions } from './components/FollowUpActions';
 import { HoldActions } from './components/HoldActions';
 import { OfferForm } from './components/OfferForm';
 import { OutcomeNotices } from './components/OutcomeNotices';
 import { ProviderContact } from './components/ProviderContact';
-import { VisitActions } from './components/VisitActions';
 
 export function BookingDetailScreen({ navigation, route }: RootScreenProps<'BookingDetail'>) {
   const bookingQuery = useBooking(route.params.bookingId);
@@ -27,7 +27,7 @@ export function BookingDetailScreen({ navigation, route }: RootScreenProps<'Book
   if (!booking) {
     return (
       <Screen title="Your booking" scrollable>
-        <QueryFallback query={bookingQuery} skeleton={<ActivityRowsSkeleton />} />
+        <QueryFallback query={bookingQuery} skeleton={<BookingDetailSkeleton />} />
       </Screen>
     );
   }
@@ -51,7 +51,7 @@ export function BookingDetailScreen({ navigation, route }: RootScreenProps<'Book
         />
       </Card>
       <OutcomeNotices booking={booking} />
-      {booking.status === 'confirmed' && <VisitActions booking={booking} />}
+      <FollowUpActions booking={booking} />
       {isCancelledByProvider && <BookingAlternatives bookingId={booking.id} />}
       <BookingFacts booking={booking} />
       <ProviderContact provider={booking.provider} />

@@ -3,11 +3,11 @@ import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { BookingPeriod } from '../../api';
-import { ActivityRowsSkeleton } from '../../components/activity/ActivityRow';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { GuestState } from '../../components/GuestState';
 import { PagedList } from '../../components/PagedList';
+import { StaleDataNotice } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { useAuth } from '../../contexts/AuthContext';
@@ -17,6 +17,8 @@ import { spacing, stateImages } from '../../theme';
 import { formatNumber } from '../../utils/text';
 import { LatestReviewPrompt } from '../reviews/components/ReviewPrompt';
 import { BookingCard } from './components/BookingCard';
+import { BookingCardsSkeleton } from './components/BookingSkeletons';
+import { OfferNotice } from './components/OfferNotice';
 import { WaitlistEntries } from './components/WaitlistEntries';
 
 const PERIOD_OPTIONS = [
@@ -76,10 +78,25 @@ function BookingList({ period }: { period: BookingPeriod }) {
   return (
     <PagedList
       query={bookingsQuery}
-      header={period === 'past' ? <LatestReviewPrompt /> : <WaitlistEntries query={entriesQuery} />}
+      hideStaleNotice
+      header={
+        <>
+          <StaleDataNotice query={bookingsQuery} offlineMessage="Connect to book, pay or cancel." />
+          {period === 'past' ? (
+            <LatestReviewPrompt />
+          ) : (
+            <>
+              {/* The list is in date order, so an offer's own card can be far below. */}
+              {overviewQuery.data?.openOffers.map((offer) => (
+                <OfferNotice key={offer.id} offer={offer} />
+              ))}
+              <WaitlistEntries query={entriesQuery} />
+            </>
+          )}
+        </>
+      }
       renderItem={(booking) => <BookingCard booking={booking} />}
-      skeleton={<ActivityRowsSkeleton />}
-      offlineMessage="Connect to book, pay or cancel."
+      skeleton={<BookingCardsSkeleton />}
       onRefresh={() =>
         Promise.all([bookingsQuery.refetch(), overviewQuery.refetch(), entriesQuery.refetch()])
       }

@@ -1,16 +1,11 @@
-import { ActivityRowsSkeleton } from '../../components/activity/ActivityRow';
-import { Button } from '../../components/Button';
-import { EmptyState } from '../../components/EmptyState';
-import { QueryFallback } from '../../components/QueryView';
-import { Screen } from '../../components/Screen';
 import { useActivitySessions } from '../../hooks/useActivity';
 import { useBooking } from '../../hooks/useBookings';
 import type { RootScreenProps } from '../../navigation/types';
-import { stateImages } from '../../theme';
 import { getPagedItems } from '../../utils/paging';
+import { SessionsFallback } from '../booking/components/SessionsFallback';
 import { MoveForm } from './components/MoveForm';
 
-export function MoveBookingScreen({ navigation, route }: RootScreenProps<'MoveBooking'>) {
+export function MoveBookingScreen({ route }: RootScreenProps<'MoveBooking'>) {
   const bookingQuery = useBooking(route.params.bookingId);
   const sessionsQuery = useActivitySessions(route.params.activityId);
   const booking = bookingQuery.data;
@@ -31,21 +26,11 @@ export function MoveBookingScreen({ navigation, route }: RootScreenProps<'MoveBo
     );
   }
   return (
-    <Screen title="Change session" scrollable>
-      {booking && sessionsQuery.data ? (
-        <EmptyState
-          image={stateImages.noBookings}
-          title="No other sessions yet"
-          message="Your booking stays as it is. New dates will show here as soon as they’re listed."
-        >
-          <Button label="Go back" variant="secondary" onPress={navigation.goBack} />
-        </EmptyState>
-      ) : (
-        <QueryFallback
-          query={booking ? sessionsQuery : bookingQuery}
-          skeleton={<ActivityRowsSkeleton />}
-        />
-      )}
-    </Screen>
+    <SessionsFallback
+      title="Change session"
+      queries={[bookingQuery, sessionsQuery]}
+      emptyTitle="No other sessions yet"
+      emptyMessage="Your booking stays as it is. New dates will show here as soon as they’re listed."
+    />
   );
 }

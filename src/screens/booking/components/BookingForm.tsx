@@ -8,6 +8,7 @@ import { useDiscardGuard } from '../../../hooks/useDiscardGuard';
 import { formatDuration } from '../../../utils/dates';
 import { getPagedItems } from '../../../utils/paging';
 import { joinDetails } from '../../../utils/text';
+import { preventLineBreaks } from '../../bookings/describeBooking';
 import { type InitialParty, useBookingForm } from '../useBookingForm';
 import { useWaitlistRequest } from '../useWaitlistRequest';
 import { AgeWarning } from './AgeWarning';
@@ -58,7 +59,7 @@ export function BookingForm({
       <ActivityRow
         title={activity.title}
         photoUrl={activity.photoUrl}
-        subtitle={joinDetails(activity.provider.name, duration)}
+        subtitle={joinDetails(activity.provider.name, duration && preventLineBreaks(duration))}
       />
       <SessionPicker query={sessionsQuery} sessionId={sessionId} onChange={state.setSessionId} />
       <ChildPicker childIds={state.childIds} onChange={state.setChildIds} />

@@ -3,6 +3,7 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 import { Button } from '../../../components/Button';
 import { SubmitButton } from '../../../components/form/SubmitButton';
 import { useAppMode } from '../../../contexts/AppModeContext';
+import { useOptionalSearchLocation } from '../../../contexts/SearchLocationContext';
 import { useFinishPaying } from '../../../hooks/useCheckout';
 import type { Booking } from '../../../services/bookingCache';
 import { isPayable } from '../../../utils/bookingProgress';
@@ -14,7 +15,9 @@ interface PaymentResultActionsProps {
 export function PaymentResultActions({ booking }: PaymentResultActionsProps) {
   const navigation = useNavigation();
   const finishPaying = useFinishPaying(booking.id);
-  const hasBookingsTab = useAppMode().mode === 'family';
+  const { location } = useOptionalSearchLocation();
+  // Without a location, as after a link on a fresh install, the location step replaces the tabs.
+  const hasBookingsTab = useAppMode().mode === 'family' && location !== null;
   const canPay = isPayable(booking);
   const canRebook = booking.status === 'failed' || booking.paymentProgress === 'notCharged';
 

@@ -1,8 +1,9 @@
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { SessionSummary } from '../../../api';
 import type { PagedQuery } from '../../../components/PagedList';
+import { useAutoLoadPages } from '../../../hooks/useAutoLoadPages';
 import { spacing } from '../../../theme';
 import { formatDate } from '../../../utils/dates';
 import { getPagedItems } from '../../../utils/paging';
@@ -24,13 +25,7 @@ export function SessionPicker({ query, sessionId, onChange }: SessionPickerProps
   const days = groupSessionsByDay(getPagedItems(query.data));
   const selectedDay = days.find(({ sessions }) => sessions.some(({ id }) => id === sessionId));
   // The last loaded day may continue on the next page, and the month sheet lists every month.
-  const needsNextPage = isChoosingMonth || !selectedDay || selectedDay === days.at(-1);
-
-  useEffect(() => {
-    if (needsNextPage && query.fetchStatus === 'idle' && !query.isError) {
-      loadLaterSessions(query);
-    }
-  }, [needsNextPage, query]);
+  useAutoLoadPages(query, isChoosingMonth || !selectedDay || selectedDay === days.at(-1));
 
   function selectDay(day: SessionDay) {
     setIsChoosingMonth(false);

@@ -14,21 +14,27 @@ interface TicketCountProps {
 
 export function TicketCount({ ticketCovers, ...stepperProps }: TicketCountProps) {
   return (
-    <View style={styles.row}>
-      <View style={styles.labels}>
+    <View style={styles.field}>
+      <View style={styles.row}>
         <Text weight="semibold">Tickets</Text>
-        {ticketCovers ? (
-          <Text variant="caption" color="textSecondary">
-            Each covers: {ticketCovers}
-          </Text>
-        ) : null}
+        <Stepper label="tickets" {...stepperProps} />
       </View>
-      <Stepper label="tickets" {...stepperProps} />
+      {ticketCovers ? (
+        <Text variant="caption" color="textSecondary">
+          Each covers: {ticketCovers}
+        </Text>
+      ) : null}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  labels: { flex: 1 },
+  field: { gap: spacing.xs },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.md,
+  },
 });

@@ -72,8 +72,9 @@ const styles = StyleSheet.create({
   card: { gap: spacing.md },
   row: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
-    gap: spacing.md,
+    columnGap: spacing.md,
   },
 });

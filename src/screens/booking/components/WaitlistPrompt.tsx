@@ -1,9 +1,8 @@
-import { useNavigation } from '@react-navigation/native';
-
 import { Notice } from '../../../components/Notice';
 import { useBookingOverview } from '../../../hooks/useBookings';
 import type { Tone } from '../../../theme';
 import { formatCount } from '../../../utils/text';
+import { OfferNotice } from '../../bookings/components/OfferNotice';
 import type { BookingFormState } from '../useBookingForm';
 import type { WaitlistRequest } from '../useWaitlistRequest';
 import { WaitlistPosition } from './WaitlistPosition';
@@ -15,22 +14,11 @@ interface WaitlistPromptProps {
 
 /** On a session with seats: the user's offer or entry, or a warning that the party does not fit. */
 export function WaitlistPrompt({ state, waitlist }: WaitlistPromptProps) {
-  const navigation = useNavigation();
   const openOffers = useBookingOverview().data?.openOffers;
   const offer = openOffers?.find(({ sessionId }) => sessionId === state.sessionId);
 
   if (offer) {
-    return (
-      <Notice
-        tone="success"
-        title="It’s your turn"
-        message={`We’re holding ${formatCount(offer.qty, 'seat')} for you.`}
-        action={{
-          label: 'See offer',
-          onPress: () => navigation.navigate('BookingDetail', { bookingId: offer.id }),
-        }}
-      />
-    );
+    return <OfferNotice offer={offer} />;
   }
   if (waitlist.entry) {
     return <WaitlistPosition entry={waitlist.entry} />;

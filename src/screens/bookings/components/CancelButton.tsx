@@ -1,9 +1,6 @@
-import { useState } from 'react';
-
-import { Button, type ButtonProps } from '../../../components/Button';
-import { ConfirmDialog } from '../../../components/ConfirmDialog';
+import type { ButtonProps } from '../../../components/Button';
+import { ConfirmButton } from '../../../components/ConfirmButton';
 import { useCancelBooking } from '../../../hooks/useBookings';
-import { useIsOnline } from '../../../hooks/useIsOnline';
 import type { Booking } from '../../../services/bookingCache';
 import { formatCount } from '../../../utils/text';
 import { formatTotal } from '../describeBooking';
@@ -40,27 +37,9 @@ function describeDialog(booking: Booking) {
 }
 
 export function CancelButton({ booking, ...buttonProps }: CancelButtonProps) {
-  const isOnline = useIsOnline();
   const cancelMutation = useCancelBooking(booking);
-  const [isConfirming, setIsConfirming] = useState(false);
-
-  function closeDialog() {
-    setIsConfirming(false);
-    cancelMutation.reset();
-  }
 
   return (
-    <>
-      <Button disabled={!isOnline} onPress={() => setIsConfirming(true)} {...buttonProps} />
-      <ConfirmDialog
-        visible={isConfirming}
-        {...describeDialog(booking)}
-        destructive
-        loading={cancelMutation.isPending}
-        error={cancelMutation.error}
-        onConfirm={() => cancelMutation.mutate(undefined, { onSuccess: closeDialog })}
-        onCancel={closeDialog}
-      />
-    </>
+    <ConfirmButton {...buttonProps} dialog={describeDialog(booking)} mutation={cancelMutation} />
   );
 }

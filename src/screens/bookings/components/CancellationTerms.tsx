@@ -5,6 +5,7 @@ import { Text } from '../../../components/Text';
 import { spacing } from '../../../theme';
 import { formatDate } from '../../../utils/dates';
 import { formatVenueTime, getVenueDate } from '../../../utils/venueTime';
+import { preventLineBreaks } from '../describeBooking';
 
 interface CancellationTermsProps {
   cancellableUntil: string;
@@ -12,7 +13,8 @@ interface CancellationTermsProps {
 }
 
 export function CancellationTerms({ cancellableUntil, isFree }: CancellationTermsProps) {
-  const deadline = `${formatDate(getVenueDate(cancellableUntil))} at ${formatVenueTime(cancellableUntil)}`;
+  const date = formatDate(getVenueDate(cancellableUntil));
+  const time = preventLineBreaks(formatVenueTime(cancellableUntil));
 
   return (
     <View accessible style={styles.row}>
@@ -22,7 +24,7 @@ export function CancellationTerms({ cancellableUntil, isFree }: CancellationTerm
           Free cancellation
         </Text>
         <Text variant="label" color="textSecondary">
-          {isFree ? 'Cancel any time' : 'Full refund'} until {deadline}.
+          {isFree ? 'Cancel any time' : 'Full refund'} until {date} at {time}.
         </Text>
       </View>
     </View>

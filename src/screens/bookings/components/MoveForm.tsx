@@ -16,6 +16,7 @@ import { formatCount } from '../../../utils/text';
 import { formatVenueDateTime } from '../../../utils/venueTime';
 import { AgeWarning } from '../../booking/components/AgeWarning';
 import { SessionPicker } from '../../booking/components/SessionPicker';
+import { preventLineBreaks } from '../describeBooking';
 import { BookingSummary } from './BookingSummary';
 
 interface MoveFormProps {
@@ -50,7 +51,7 @@ export function MoveForm({ booking, sessionsQuery, initialSessionId }: MoveFormP
         <>
           <FormError error={moveMutation.variables === sessionId ? moveMutation.error : null} />
           <Text variant="caption" color="textSecondary" align="center">
-            Your tickets move with you, with nothing more to pay.
+            Your tickets move at no extra cost.
           </Text>
           <SubmitButton
             label="Move booking"
@@ -71,7 +72,7 @@ export function MoveForm({ booking, sessionsQuery, initialSessionId }: MoveFormP
         <Notice
           tone="info"
           icon="calendar-arrow-right"
-          title={`Moving to ${formatVenueDateTime(session.startsAt)}`}
+          title={`Moving to ${preventLineBreaks(formatVenueDateTime(session.startsAt))}`}
           message="You keep your current seats until the new ones are yours."
         />
       )}

@@ -63,7 +63,7 @@ export function OfferForm({ booking }: OfferFormProps) {
         </>
       }
     >
-      {!isOnline && <OfflineNotice message="Connect to answer this offer." />}
+      <OfflineNotice message="Connect to answer this offer." />
       <Notice
         tone="success"
         title="It’s your turn"

@@ -1,14 +1,12 @@
-import { StyleSheet, View } from 'react-native';
-
 import type { BookingDetail } from '../../../api';
 import { Button } from '../../../components/Button';
 import { useShowToast } from '../../../components/Toast';
 import { useServices } from '../../../contexts/ServicesContext';
 import { useOpenUrl } from '../../../hooks/useOpenUrl';
 import type { CalendarEvent } from '../../../services/calendar';
-import { spacing } from '../../../theme';
 import { formatCount } from '../../../utils/text';
 import { buildDirectionsUrl } from '../../activity/directions';
+import { ButtonRow } from './ButtonRow';
 
 interface VisitActionsProps {
   booking: BookingDetail;
@@ -44,14 +42,13 @@ export function VisitActions({ booking }: VisitActionsProps) {
   }
 
   return (
-    <View style={styles.row}>
+    <ButtonRow>
       <Button
         label="Add to calendar"
         icon="calendar-plus"
         variant="tinted"
         compact
         onPress={addToCalendar}
-        style={styles.button}
       />
       {lat !== null && lng !== null && (
         <Button
@@ -62,14 +59,8 @@ export function VisitActions({ booking }: VisitActionsProps) {
           onPress={() =>
             openUrl(buildDirectionsUrl({ lat, lng }), 'We couldn’t open your maps app.')
           }
-          style={styles.button}
         />
       )}
-    </View>
+    </ButtonRow>
   );
 }
-
-const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  button: { flexGrow: 1 },
-});

@@ -21,7 +21,7 @@ export function WaitlistEntries({ query }: WaitlistEntriesProps) {
       <Notice
         tone="error"
         message="Couldn’t load your waitlists."
-        action={{ label: 'Try again', onPress: query.refetch }}
+        action={{ label: 'Retry', onPress: query.refetch }}
       />
     );
   }
