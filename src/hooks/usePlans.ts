@@ -18,10 +18,7 @@ import {
 } from '../api/@tanstack/react-query.gen';
 import { refetchQuery } from '../services/refetchQuery';
 import { toIsoDate } from '../utils/dates';
-import { isNotFoundError } from '../utils/errorMessages';
 import { usePagedQuery } from './usePagedQuery';
-
-const PLAN_REFETCH_INTERVAL_MS = 20_000;
 
 export function getPlanKey(planId: string) {
   return getPlanQueryKey({ path: { plan_id: planId } });
@@ -46,8 +43,6 @@ export function usePlan(planId: string) {
   return useQuery({
     ...getPlanOptions({ path: { plan_id: planId } }),
     ...useRefetchOnFocusOptions(),
-    // The socket does not report the user's own removal.
-    refetchInterval: ({ state }) => !isNotFoundError(state.error) && PLAN_REFETCH_INTERVAL_MS,
   });
 }
 

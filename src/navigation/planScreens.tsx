@@ -16,8 +16,8 @@ export type PlanParamList = {
   PlanInvite: { inviteCode: string };
   PlanEditor: { plan: Pick<PlanSummary, 'id' | 'title' | 'date'> } | undefined;
   JoinPlan: undefined;
-  /** Without `planId`, the user chooses a plan or creates one. */
-  AddToPlan: { activityId: string; planId?: string };
+  /** Without `plan`, the user chooses a plan or creates one. */
+  AddToPlan: { activityId: string; plan?: Pick<PlanSummary, 'id' | 'date'> };
 };
 
 // PlanMembers and PlanComments open only above their Plan, which holds the socket subscription.

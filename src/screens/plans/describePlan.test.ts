@@ -23,7 +23,7 @@ test.each([
 
 test.each([
   ['2020-01-18', '10:30 AM · $12'],
-  ['2020-01-19', 'Sat, Jan 18 · 10:30 AM\n$12'],
+  ['2020-01-19', 'Sat, Jan 18\n10:30 AM · $12'],
 ])('in a plan dated %s, a session on 18 January reads %j', (planDate, expectedText) => {
   const item = buildPlanItem({ session: buildSession({ startsAt: '2020-01-18T10:30:00-06:00' }) });
 

@@ -4,7 +4,7 @@ import type { PlanItemDetail, PlanMemberProfile } from '../../api';
 import { formatDate } from '../../utils/dates';
 import { formatPrice } from '../../utils/price';
 import { formatList, joinDetails } from '../../utils/text';
-import { formatVenueDateTime, formatVenueTime, getVenueDate } from '../../utils/venueTime';
+import { formatVenueTime, getVenueDate } from '../../utils/venueTime';
 
 const MAX_BOOKER_NAME_COUNT = 3;
 
@@ -26,20 +26,19 @@ export function getProposalTitle({ activity }: PlanItemDetail): string {
   return activity?.title ?? 'No longer listed';
 }
 
-/** "10:30 AM · $12". A day other than `planDate` is included, and moves the price to a second line. */
+/** "10:30 AM · $12". A day other than `planDate` is added on a line above. */
 export function describeProposal(item: PlanItemDetail, planDate: string | null): string {
   const { activity, session, isSessionCancelled } = item;
   const price = activity && formatPrice(activity.priceCents, activity.currency);
   if (isSessionCancelled) {
-    return joinDetails('Session cancelled', price);
+    return joinDetails('Session canceled', price);
   }
   if (!session) {
     return joinDetails(price);
   }
-  if (getVenueDate(session.startsAt) === planDate) {
-    return joinDetails(formatVenueTime(session.startsAt), price);
-  }
-  return [formatVenueDateTime(session.startsAt), price].filter(Boolean).join('\n');
+  const date = getVenueDate(session.startsAt);
+  const timeAndPrice = joinDetails(formatVenueTime(session.startsAt), price);
+  return date === planDate ? timeAndPrice : `${formatDate(date)}\n${timeAndPrice}`;
 }
 
 /** The members with `memberIds`, in that order. */

@@ -36,7 +36,7 @@ export function CommentMenu({ planId, comment }: CommentMenuProps) {
       {overlay === 'menu' && (
         <ReportSheet
           title={author.displayName}
-          target={{ type: 'user', id: author.id }}
+          target={{ type: 'planComment', id: comment.id }}
           user={author}
           onClose={closeOverlay}
         >

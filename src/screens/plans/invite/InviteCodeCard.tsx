@@ -1,8 +1,6 @@
-import { useState } from 'react';
 import { View } from 'react-native';
 
-import { Button } from '../../../components/Button';
-import { ConfirmDialog } from '../../../components/ConfirmDialog';
+import { ConfirmButton } from '../../../components/ConfirmButton';
 import { Text } from '../../../components/Text';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { useResetInviteCode } from '../../../hooks/usePlanInvites';
@@ -17,12 +15,6 @@ export function InviteCodeCard({ planId, inviteCode }: InviteCodeCardProps) {
   const styles = useStyles();
   const isOnline = useIsOnline();
   const resetCode = useResetInviteCode(planId);
-  const [isConfirming, setIsConfirming] = useState(false);
-
-  function closeDialog() {
-    setIsConfirming(false);
-    resetCode.reset();
-  }
 
   return (
     <View style={styles.card}>
@@ -32,24 +24,18 @@ export function InviteCodeCard({ planId, inviteCode }: InviteCodeCardProps) {
       <Text weight="semibold" align="center" selectable style={styles.code}>
         {inviteCode}
       </Text>
-      <Button
+      <ConfirmButton
         compact
         variant="link"
         icon="refresh"
         label={isOnline ? 'Reset code' : 'Connect to reset the code'}
-        disabled={!isOnline}
-        onPress={() => setIsConfirming(true)}
-      />
-      <ConfirmDialog
-        visible={isConfirming}
-        title="Reset the code?"
-        message="Links and codes that you’ve sent will stop working. Current members stay in the plan."
-        confirmLabel="Reset"
-        destructive
-        loading={resetCode.isPending}
-        error={resetCode.error}
-        onConfirm={() => resetCode.mutate(undefined, { onSuccess: closeDialog })}
-        onCancel={closeDialog}
+        dialog={{
+          title: 'Reset the code?',
+          message:
+            'Links and codes that you’ve sent will stop working. Current members stay in the plan.',
+          confirmLabel: 'Reset',
+        }}
+        mutation={resetCode}
       />
     </View>
   );

@@ -10,7 +10,7 @@ export function AddToPlanButton({ activityId }: AddToPlanButtonProps) {
 
   return (
     <Button
-      label="Add to Plan"
+      label="Add to plan"
       icon="account-group-outline"
       variant="tinted"
       onPress={() => requireSignIn({ name: 'AddToPlan', params: { activityId } })}

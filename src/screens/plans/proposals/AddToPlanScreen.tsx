@@ -1,35 +1,35 @@
-import type { ReactNode } from 'react';
-
+import type { PlanSummary } from '../../../api';
 import { ActivityRow, ActivityRowsSkeleton } from '../../../components/activity/ActivityRow';
 import { FormScreen } from '../../../components/form/FormScreen';
 import { FormTextField } from '../../../components/form/FormTextField';
+import type { PagedQuery } from '../../../components/PagedList';
 import { QueryFallback, QueryView } from '../../../components/QueryView';
 import { Screen } from '../../../components/Screen';
 import { ListSkeleton } from '../../../components/Skeleton';
 import { useActivity } from '../../../hooks/useActivity';
-import type { Form } from '../../../hooks/useForm';
 import { usePlans } from '../../../hooks/usePlans';
 import type { RootScreenProps } from '../../../navigation/types';
 import { getPagedItems } from '../../../utils/paging';
 import { formatPrice } from '../../../utils/price';
 import { PlanChoices } from './PlanChoices';
 import { SessionChoices } from './SessionChoices';
-import { type ProposalValues, useProposalForm } from './useProposalForm';
+import { useProposalForm } from './useProposalForm';
 
 interface ProposalFormProps {
   activityId: string;
   /** The plan that is selected at first; null selects a new one. */
-  planId: string | null;
-  renderPlanChoices?: (form: Form<ProposalValues>) => ReactNode;
+  plan: Pick<PlanSummary, 'id' | 'date'> | null;
+  /** The plans to choose from; absent when the screen was opened from `plan`. */
+  plansQuery?: PagedQuery<PlanSummary>;
 }
 
-const TITLE = 'Add to Plan';
+const TITLE = 'Add to plan';
 
 export function AddToPlanScreen({ route }: RootScreenProps<'AddToPlan'>) {
-  const { activityId, planId } = route.params;
+  const { activityId, plan } = route.params;
 
-  return planId ? (
-    <ProposalForm activityId={activityId} planId={planId} />
+  return plan ? (
+    <ProposalForm activityId={activityId} plan={plan} />
   ) : (
     <ProposalFormWithPlans activityId={activityId} />
   );
@@ -48,15 +48,17 @@ function ProposalFormWithPlans({ activityId }: { activityId: string }) {
   return (
     <ProposalForm
       activityId={activityId}
-      planId={getPagedItems(plansQuery.data)[0]?.id ?? null}
-      renderPlanChoices={(form) => <PlanChoices form={form} plansQuery={plansQuery} />}
+      plan={getPagedItems(plansQuery.data)[0] ?? null}
+      plansQuery={plansQuery}
     />
   );
 }
 
-function ProposalForm({ activityId, planId, renderPlanChoices }: ProposalFormProps) {
+function ProposalForm({ activityId, plan, plansQuery }: ProposalFormProps) {
   const activityQuery = useActivity(activityId);
-  const form = useProposalForm(activityId, planId);
+  const form = useProposalForm(activityId, plan?.id ?? null);
+  const plans = [plan, ...getPagedItems(plansQuery?.data)];
+  const selectedPlan = plans.find((candidate) => candidate?.id === form.values.planId);
 
   return (
     <FormScreen title={TITLE} submitLabel="Add idea" form={form}>
@@ -69,9 +71,10 @@ function ProposalForm({ activityId, planId, renderPlanChoices }: ProposalFormPro
           />
         )}
       </QueryView>
-      {renderPlanChoices?.(form)}
+      {plansQuery && <PlanChoices form={form} plansQuery={plansQuery} />}
       <SessionChoices
         activityId={activityId}
+        planDate={selectedPlan?.date ?? null}
         value={form.values.sessionId}
         hasError={form.getFieldError('sessionId') !== undefined}
         onChange={(sessionId) => form.setFieldValue('sessionId', sessionId)}

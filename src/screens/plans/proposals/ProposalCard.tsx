@@ -6,6 +6,7 @@ import { ActivityRow } from '../../../components/activity/ActivityRow';
 import { Card } from '../../../components/Card';
 import { ConfirmDialog } from '../../../components/ConfirmDialog';
 import { Text } from '../../../components/Text';
+import { useIsNarrowForText } from '../../../hooks/useIsNarrowForText';
 import { useRemovePlanItem } from '../../../hooks/usePlanItems';
 import { spacing } from '../../../theme';
 import { describeProposal, findMembers, getProposalTitle } from '../describePlan';
@@ -22,6 +23,7 @@ interface ProposalCardProps {
 export function ProposalCard({ plan, item }: ProposalCardProps) {
   const [overlay, setOverlay] = useState<'details' | 'removal' | null>(null);
   const closeOverlay = () => setOverlay(null);
+  const isStacked = useIsNarrowForText();
 
   return (
     <Card padding={spacing.md} style={styles.card}>
@@ -36,9 +38,10 @@ export function ProposalCard({ plan, item }: ProposalCardProps) {
             </Text>
           )
         }
-        trailing={<VoteButton item={item} />}
+        trailing={!isStacked && <VoteButton item={item} />}
         onPress={() => setOverlay('details')}
       />
+      {isStacked && <VoteButton item={item} />}
       {item.comment ? (
         <Text variant="label" color="textSecondary" numberOfLines={2}>
           “{item.comment}”

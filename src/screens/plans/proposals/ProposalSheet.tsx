@@ -14,13 +14,21 @@ import { useActivity } from '../../../hooks/useActivity';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { useOpenActivity } from '../../../hooks/useOpenActivity';
 import { formatCount } from '../../../utils/text';
+import { findDefaultSession } from '../../booking/sessionDays';
 import { describeProposal, findMembers, getProposalTitle } from '../describePlan';
+import { useSessionsOnDate } from './useSessionsOnDate';
 
 interface ProposalSheetProps {
   plan: PlanDetail;
   item: PlanItemDetail;
   onRemove: () => void;
   onClose: () => void;
+}
+
+interface ActivityActionsProps {
+  item: PlanItemDetail;
+  planDate: string | null;
+  onNavigate: () => void;
 }
 
 export function ProposalSheet({ plan, item, onRemove, onClose }: ProposalSheetProps) {
@@ -33,7 +41,9 @@ export function ProposalSheet({ plan, item, onRemove, onClose }: ProposalSheetPr
       visible
       title="Idea"
       onClose={onClose}
-      footer={item.activity && <ActivityActions item={item} onNavigate={onClose} />}
+      footer={
+        item.activity && <ActivityActions item={item} planDate={plan.date} onNavigate={onClose} />
+      }
     >
       <ActivityRow
         large
@@ -69,12 +79,17 @@ export function ProposalSheet({ plan, item, onRemove, onClose }: ProposalSheetPr
   );
 }
 
-function ActivityActions({ item, onNavigate }: { item: PlanItemDetail; onNavigate: () => void }) {
+function ActivityActions({ item, planDate, onNavigate }: ActivityActionsProps) {
   const { activityId, session, isSessionCancelled, hasBooked } = item;
   const navigation = useNavigation();
   const openActivity = useOpenActivity();
   const activity = useActivity(activityId).data;
   const isSessionOver = isSessionCancelled || (session !== null && isPast(session.startsAt));
+  const proposedSession = isSessionOver ? null : session;
+  const { sessionsOnDate, isLoading } = useSessionsOnDate(
+    activityId,
+    proposedSession ? null : planDate,
+  );
   const hasSessions = ['session', 'fullyBooked'].includes(activity?.availability.kind ?? '');
   const bookLabel = hasBooked ? 'Book more seats' : 'Book';
 
@@ -82,7 +97,7 @@ function ActivityActions({ item, onNavigate }: { item: PlanItemDetail; onNavigat
     onNavigate();
     navigation.navigate('Booking', {
       activityId,
-      sessionId: isSessionOver ? undefined : session?.id,
+      sessionId: (proposedSession ?? findDefaultSession(sessionsOnDate))?.id,
     });
   }
 
@@ -99,6 +114,7 @@ function ActivityActions({ item, onNavigate }: { item: PlanItemDetail; onNavigat
         <SubmitButton
           label={isSessionOver ? 'Book another time' : bookLabel}
           offlineMessage="You’re offline. Connect to book."
+          loading={isLoading}
           onPress={openBooking}
         />
       )}

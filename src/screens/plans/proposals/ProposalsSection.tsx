@@ -17,6 +17,11 @@ export function ProposalsSection({ plan }: ProposalsSectionProps) {
   const navigation = useNavigation();
   const [isChoosing, setIsChoosing] = useState(false);
   const isEmpty = plan.items.length === 0;
+  const firstActivity = plan.items.find(({ activity }) => activity)?.activity;
+  // Members can live in different cities, so the search starts where the plan takes place.
+  const searchLocation = firstActivity
+    ? { lat: firstActivity.lat, lng: firstActivity.lng, label: firstActivity.title }
+    : undefined;
   const addAction = { label: 'Add an idea', onPress: () => setIsChoosing(true) };
 
   return (
@@ -37,8 +42,14 @@ export function ProposalsSection({ plan }: ProposalsSectionProps) {
       <ActivityChooser
         visible={isChoosing}
         title="Add an idea"
+        searchLocation={searchLocation}
         onClose={() => setIsChoosing(false)}
-        onChoose={({ id }) => navigation.navigate('AddToPlan', { activityId: id, planId: plan.id })}
+        onChoose={({ id }) =>
+          navigation.navigate('AddToPlan', {
+            activityId: id,
+            plan: { id: plan.id, date: plan.date },
+          })
+        }
       />
     </Section>
   );

@@ -3,6 +3,7 @@ import { useCloseScreen } from '../../../hooks/useCloseScreen';
 import { type Form, useForm } from '../../../hooks/useForm';
 import { useAddPlanItem } from '../../../hooks/usePlanItems';
 import { useSavePlan } from '../../../hooks/usePlans';
+import { ApiError } from '../../../services/httpClient';
 import { proposalFormSchema } from '../planSchemas';
 import { useOpenNewPlan } from '../useOpenNewPlan';
 
@@ -43,7 +44,16 @@ export function useProposalForm(activityId: string, planId: string | null): Form
     onSubmit: async (values) => {
       const { sessionId, comment } = values;
       const targetId = values.isNewPlan ? await getOrCreatePlanId(values.title) : values.planId;
-      await addItem.mutateAsync({ planId: targetId, activityId, sessionId, comment });
+      const { data: item } = await addItem.mutateAsync({
+        planId: targetId,
+        activityId,
+        sessionId,
+        comment,
+      });
+      // The server answers a repeated proposal with the first one, and stores no second note.
+      if (comment && item.comment !== comment) {
+        throw new ApiError({ code: 'plan_item_exists' });
+      }
       if (values.isNewPlan) {
         openNewPlan(targetId);
       } else {
