@@ -1,13 +1,12 @@
 import { type QueryClient, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 
-import { listConversations, listPlans, startConversation } from '../api';
+import { listConversations, startConversation } from '../api';
 import {
   getConversationOptions,
   getConversationQueryKey,
   getUnreadTotalOptions,
   getUnreadTotalQueryKey,
   listConversationsInfiniteQueryKey,
-  listPlansInfiniteQueryKey,
 } from '../api/@tanstack/react-query.gen';
 import { useAuth } from '../contexts/AuthContext';
 import { refetchQuery } from '../services/refetchQuery';
@@ -57,13 +56,4 @@ export function useStartConversation() {
   const queryClient = useQueryClient();
 
   return useMutation({ mutationFn: (userId: string) => fetchConversationId(queryClient, userId) });
-}
-
-/** The user's plans, whose members can be messaged. */
-export function useRecipientPlans() {
-  return usePagedQuery({
-    queryKey: [...listPlansInfiniteQueryKey(), 'recipients'],
-    fetchPage: (cursor, signal) => listPlans({ query: { cursor }, signal, throwOnError: true }),
-    staleTime: 0,
-  });
 }

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { GuestState } from '../../components/GuestState';
+import { IconButton } from '../../components/IconButton';
 import { PagedList } from '../../components/PagedList';
 import { Screen } from '../../components/Screen';
 import { useAppMode } from '../../contexts/AppModeContext';
@@ -15,12 +16,30 @@ import { formatCount } from '../../utils/text';
 import { ConversationRow } from './components/ConversationRow';
 
 export function MessagesScreen() {
+  const navigation = useNavigation();
   const { isSignedIn } = useAuth();
+  const isFamily = useAppMode().mode === 'family';
   const unreadCount = useUnreadTotal();
   const subtitle = unreadCount > 0 ? formatCount(unreadCount, 'unread message') : 'Keep in touch';
 
   return (
-    <Screen largeTitle title="Messages" subtitle={subtitle} scrollable={!isSignedIn}>
+    <Screen
+      largeTitle
+      title="Messages"
+      subtitle={subtitle}
+      scrollable={!isSignedIn}
+      actions={
+        isSignedIn &&
+        isFamily && (
+          <IconButton
+            icon="square-edit-outline"
+            label="New message"
+            variant="primary"
+            onPress={() => navigation.navigate('NewMessage')}
+          />
+        )
+      }
+    >
       {isSignedIn ? (
         <ConversationList />
       ) : (
@@ -60,7 +79,7 @@ function NoConversations() {
       message={
         isProvider
           ? 'Questions from families arrive here. You can also write to families who have booked a session.'
-          : 'Send an activity to someone in your plans, or ask a provider a question from their page.'
+          : 'Write to someone in your plans, or ask a provider a question from their page.'
       }
     >
       {isProvider ? (

@@ -1,20 +1,17 @@
-import { StyleSheet } from 'react-native';
-
-import { Avatar } from '../../components/Avatar';
-import { Card } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
+import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
 import { Notice } from '../../components/Notice';
 import { PagedList } from '../../components/PagedList';
 import { Screen } from '../../components/Screen';
 import { SectionHeader } from '../../components/SectionHeader';
 import { useBlockedUsers } from '../../hooks/useBlocks';
-import { spacing, stateImages } from '../../theme';
+import { stateImages } from '../../theme';
 import { UnblockButton } from './components/UnblockButton';
 
 export function PrivacyScreen() {
   return (
-    <Screen title="Privacy and blocking">
+    <Screen title="Privacy">
       <PagedList
         query={useBlockedUsers()}
         offlineMessage="Connect to unblock someone."
@@ -28,13 +25,12 @@ export function PrivacyScreen() {
           </>
         }
         renderItem={(user) => (
-          <Card padding={0} style={styles.card}>
+          <ListGroup>
             <ListRow
               title={user.displayName}
-              leading={<Avatar name={user.displayName} photoUrl={user.avatarUrl} />}
               trailing={<UnblockButton key={user.id} user={user} />}
             />
-          </Card>
+          </ListGroup>
         )}
         emptyState={
           <EmptyState
@@ -48,7 +44,3 @@ export function PrivacyScreen() {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  card: { paddingHorizontal: spacing.lg },
-});

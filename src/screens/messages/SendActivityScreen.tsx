@@ -1,7 +1,9 @@
 import type { ActivityCard } from '../../api';
 import { ActivityRow, ActivityRowsSkeleton } from '../../components/activity/ActivityRow';
 import { describeActivity } from '../../components/activity/describeActivity';
+import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
+import { EmptyState } from '../../components/EmptyState';
 import { OfflineNotice } from '../../components/OfflineNotice';
 import { QueryView } from '../../components/QueryView';
 import { RemovedState } from '../../components/RemovedState';
@@ -11,10 +13,20 @@ import { useDrafts } from '../../contexts/messaging/DraftsContext';
 import { useActivity } from '../../hooks/useActivity';
 import { useStartConversation } from '../../hooks/useConversations';
 import { useIsOnline } from '../../hooks/useIsOnline';
+import { useShareLink } from '../../hooks/useShareLink';
 import type { RootScreenProps } from '../../navigation/types';
-import { spacing } from '../../theme';
+import { spacing, stateImages } from '../../theme';
 import { getErrorMessage } from '../../utils/errorMessages';
 import { RecipientList } from './components/RecipientList';
+
+const emptyState = (
+  <EmptyState
+    compact
+    image={stateImages.noMessages}
+    title="No one to send to yet"
+    message="People from your plans and conversations show up here. Anyone can open a link."
+  />
+);
 
 /** Opens the chosen person's conversation with the activity attached, so that a note can be added. */
 export function SendActivityScreen({ navigation, route }: RootScreenProps<'SendActivity'>) {
@@ -22,6 +34,7 @@ export function SendActivityScreen({ navigation, route }: RootScreenProps<'SendA
   const startMutation = useStartConversation();
   const { updateDraft } = useDrafts();
   const showToast = useShowToast();
+  const shareLink = useShareLink();
   const isOnline = useIsOnline();
 
   function openConversation(userId: string, activity: ActivityCard) {
@@ -52,9 +65,17 @@ export function SendActivityScreen({ navigation, route }: RootScreenProps<'SendA
             </Card>
             <OfflineNotice message="Connect to send this activity." />
             <RecipientList
-              activity={activity}
+              emptyState={emptyState}
               disabled={!isOnline || startMutation.isPending}
               onChoose={(userId) => openConversation(userId, activity)}
+            />
+            <Button
+              variant="secondary"
+              icon="share-variant-outline"
+              label="Share a link instead"
+              onPress={() =>
+                shareLink({ kind: 'activities', targetId: activity.id, title: activity.title })
+              }
             />
           </>
         )}

@@ -1,7 +1,8 @@
 import type { PublicUser } from '../../api';
 import { useAuth } from '../../contexts/AuthContext';
 import { useBlockedUsers } from '../../hooks/useBlocks';
-import { useConversations, useRecipientPlans } from '../../hooks/useConversations';
+import { useConversations } from '../../hooks/useConversations';
+import { usePlans } from '../../hooks/usePlans';
 import { getPagedItems } from '../../utils/paging';
 import { describeRelation } from './messageTexts';
 
@@ -14,7 +15,7 @@ export interface Recipient {
 export function useRecipients() {
   const { userId } = useAuth();
   const conversationsQuery = useConversations();
-  const plansQuery = useRecipientPlans();
+  const plansQuery = usePlans();
   const blockedUsers = getPagedItems(useBlockedUsers().data);
 
   const recentRecipients = getPagedItems(conversationsQuery.data).flatMap(

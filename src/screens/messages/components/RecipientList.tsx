@@ -1,30 +1,26 @@
-import type { ActivityCard } from '../../../api';
+import type { ReactNode } from 'react';
+
 import { Avatar } from '../../../components/Avatar';
-import { Button } from '../../../components/Button';
-import { EmptyState } from '../../../components/EmptyState';
 import { ListGroup } from '../../../components/ListGroup';
 import { ListRow } from '../../../components/ListRow';
 import { QueryFallback } from '../../../components/QueryView';
 import { ShowMoreButton } from '../../../components/ShowMoreButton';
 import { ListSkeleton } from '../../../components/Skeleton';
-import { useShareLink } from '../../../hooks/useShareLink';
-import { stateImages } from '../../../theme';
 import { type Recipient, useRecipients } from '../useRecipients';
 
 interface RecipientListProps {
-  activity: ActivityCard;
-  disabled: boolean;
+  emptyState: ReactNode;
+  disabled?: boolean;
   onChoose: (userId: string) => void;
 }
 
-interface RecipientGroupProps extends Omit<RecipientListProps, 'activity'> {
+interface RecipientGroupProps extends Omit<RecipientListProps, 'emptyState'> {
   title: string;
   recipients: Recipient[];
 }
 
-export function RecipientList({ activity, ...groupProps }: RecipientListProps) {
+export function RecipientList({ emptyState, ...groupProps }: RecipientListProps) {
   const { recentRecipients, planRecipients, conversationsQuery, plansQuery } = useRecipients();
-  const shareLink = useShareLink();
   const unloadedQuery = [conversationsQuery, plansQuery].find(({ data }) => !data);
 
   if (unloadedQuery) {
@@ -32,26 +28,11 @@ export function RecipientList({ activity, ...groupProps }: RecipientListProps) {
   }
   return (
     <>
-      {recentRecipients.length + planRecipients.length === 0 && (
-        <EmptyState
-          compact
-          image={stateImages.noMessages}
-          title="No one to send to yet"
-          message="People from your plans and conversations show up here. Anyone can open a link."
-        />
-      )}
+      {recentRecipients.length + planRecipients.length === 0 && emptyState}
       <RecipientGroup title="Recent conversations" recipients={recentRecipients} {...groupProps} />
       <ShowMoreButton query={conversationsQuery} label="Show more conversations" />
       <RecipientGroup title="From your plans" recipients={planRecipients} {...groupProps} />
       <ShowMoreButton query={plansQuery} label="Show more from your plans" />
-      <Button
-        variant="secondary"
-        icon="share-variant-outline"
-        label="Share a link instead"
-        onPress={() =>
-          shareLink({ kind: 'activities', targetId: activity.id, title: activity.title })
-        }
-      />
     </>
   );
 }
