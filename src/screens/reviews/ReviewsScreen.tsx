@@ -23,10 +23,11 @@ const FILTER_OPTIONS = [
 export function ReviewsScreen({ route }: RootScreenProps<'Reviews'>) {
   const { activityId, activityTitle } = route.params;
   const [filter, setFilter] = useState<ReviewKind | 'all'>('all');
-  const reviewsQuery = useReviews(activityId, filter === 'all' ? undefined : filter);
+  const kind = filter === 'all' ? undefined : filter;
+  const reviewsQuery = useReviews(activityId, kind);
   const summaryQuery = useReviewSummary(activityId);
   const summary = summaryQuery.data;
-  const writeAction = useWriteReviewAction(activityId, summary);
+  const writeAction = useWriteReviewAction(activityId, summary, kind);
 
   return (
     <Screen

@@ -1,15 +1,19 @@
-import type { ReviewSummary } from '../../api';
+import type { ReviewKind, ReviewSummary } from '../../api';
 import { useRequireSignIn } from '../../hooks/useRequireSignIn';
 
 /** The button that opens the composer; undefined for the activity's own provider. */
-export function useWriteReviewAction(activityId: string, summary: ReviewSummary | undefined) {
+export function useWriteReviewAction(
+  activityId: string,
+  summary: ReviewSummary | undefined,
+  kind: ReviewKind = 'review',
+) {
   const requireSignIn = useRequireSignIn();
 
   if (summary?.eligibility === 'ownActivity') {
     return undefined;
   }
   return {
-    label: 'Write a review',
-    onPress: () => requireSignIn({ name: 'ReviewComposer', params: { activityId } }),
+    label: `Write a ${kind}`,
+    onPress: () => requireSignIn({ name: 'ReviewComposer', params: { activityId, kind } }),
   };
 }

@@ -5,6 +5,7 @@ import { Button } from '../../../components/Button';
 import { EmptyState } from '../../../components/EmptyState';
 import { PagedList, type PagedQuery } from '../../../components/PagedList';
 import { Skeleton, SkeletonGroup } from '../../../components/Skeleton';
+import { useIsNarrowForText } from '../../../hooks/useIsNarrowForText';
 import { useRequireSignIn } from '../../../hooks/useRequireSignIn';
 import { radii, spacing, stateImages } from '../../../theme';
 import { IDEA_CARD_HEIGHT, IdeaCard } from './IdeaCard';
@@ -18,22 +19,32 @@ const CELL_PADDING = spacing.md / 2;
 
 export function IdeaGrid({ query, emptyTitle }: IdeaGridProps) {
   const requireSignIn = useRequireSignIn();
+  const columnCount = useIsNarrowForText() ? 1 : 2;
 
   return (
     <View style={styles.grid}>
       <PagedList
         query={query}
-        numColumns={2}
+        numColumns={columnCount}
         renderItem={(idea) => <IdeaCard idea={idea} style={styles.cell} />}
-        skeleton={<IdeaCardsSkeleton />}
+        skeleton={
+          <View style={styles.cell}>
+            <IdeaCardsSkeleton />
+          </View>
+        }
         emptyState={
-          <EmptyState
-            image={stateImages.noReviews}
-            title={emptyTitle}
-            message="A rainy-day game, a hidden playground, a picnic spot: other parents would love to know."
-          >
-            <Button label="Share an idea" onPress={() => requireSignIn({ name: 'IdeaComposer' })} />
-          </EmptyState>
+          <View style={styles.cell}>
+            <EmptyState
+              image={stateImages.noReviews}
+              title={emptyTitle}
+              message="A rainy-day game, a hidden playground, a picnic spot: other parents would love to know."
+            >
+              <Button
+                label="Share an idea"
+                onPress={() => requireSignIn({ name: 'IdeaComposer' })}
+              />
+            </EmptyState>
+          </View>
         }
       />
     </View>

@@ -5,6 +5,7 @@ import { Chip } from '../../../components/Chip';
 import { Icon } from '../../../components/Icon';
 import { SectionHeader } from '../../../components/SectionHeader';
 import { Text } from '../../../components/Text';
+import { useIsNarrowForText } from '../../../hooks/useIsNarrowForText';
 import { spacing } from '../../../theme';
 import { allAmenities, amenityDetails } from '../../../utils/activityLabels';
 
@@ -20,6 +21,8 @@ const CHOICES = [
 
 /** Pressing the selected answer clears it. */
 export function AmenityQuestions({ answers, onChange }: AmenityQuestionsProps) {
+  const isStacked = useIsNarrowForText();
+
   function isSelected(amenity: Amenity, isFound: boolean): boolean {
     return answers.some((answer) => answer.amenity === amenity && answer.isFound === isFound);
   }
@@ -35,7 +38,9 @@ export function AmenityQuestions({ answers, onChange }: AmenityQuestionsProps) {
       {allAmenities.map((amenity) => (
         <View key={amenity} style={styles.row}>
           <Icon name={amenityDetails[amenity].icon} size={22} color="textSecondary" />
-          <Text style={styles.label}>{amenityDetails[amenity].label}</Text>
+          <Text style={[styles.label, isStacked && styles.stackedLabel]}>
+            {amenityDetails[amenity].label}
+          </Text>
           {CHOICES.map(({ label, isFound }) => (
             <Chip
               key={label}
@@ -53,6 +58,7 @@ export function AmenityQuestions({ answers, onChange }: AmenityQuestionsProps) {
 
 const styles = StyleSheet.create({
   questions: { gap: spacing.sm },
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
   label: { flex: 1, paddingLeft: spacing.xs },
+  stackedLabel: { minWidth: '80%' },
 });
