@@ -172,3 +172,19 @@ test('a cancelled booking is refunded', async ({ api, page, signIn }) => {
   await openTab(page, 'Bookings');
   await expect(page.getByRole('button', { name: /Refunded.*Clay Club/ })).toBeVisible();
 });
+
+test.describe('on a fresh install', () => {
+  test.use({ searchLocation: null });
+
+  test('a booking made from a link leads to its detail', async ({ api, page, signIn }) => {
+    await signIn();
+    const { activityId } = await createBookableSession(api, { priceCents: 0 });
+    await openBookingScreen(page, activityId);
+    await page.getByRole('button', { name: 'Confirm free booking' }).click();
+    await declineNotifications(page);
+
+    await page.getByRole('button', { name: 'View booking' }).click();
+
+    await expect(page.getByRole('button', { name: 'Cancel booking' })).toBeVisible();
+  });
+});

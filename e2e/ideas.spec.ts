@@ -1,7 +1,8 @@
+import { createApiUser } from './support/apiUsers';
 import { pressButton } from './support/buttons';
 import { expect, test } from './support/fixtures';
 import { CHICAGO } from './support/locations';
-import { createActivity, createApiUser } from './support/reviews';
+import { createActivity } from './support/reviews';
 
 const IDEA_TEXT = 'Freeze toy dinosaurs and dig them out.';
 const IDEA = { text: IDEA_TEXT, audience: 'nearby', lat: CHICAGO.lat, lng: CHICAGO.lng };

@@ -1,6 +1,8 @@
 import type { Page } from '@playwright/test';
 
 import { openTab, signInByEmail, type TestUser } from './support/accounts';
+import { createApiUser } from './support/apiUsers';
+import { pressButtons } from './support/buttons';
 import { createActivity, readStorage, tapNotification, waitUntilStored } from './support/device';
 import { test as baseTest, expect } from './support/fixtures';
 import {
@@ -12,6 +14,7 @@ import {
   sendMessage,
   startConversation,
 } from './support/messages';
+import { createPlan, joinPlan } from './support/plans';
 
 interface Chat {
   nora: TestUser;
@@ -192,4 +195,14 @@ test('a guest who messages a provider signs in first', async ({ api, page }) => 
 
   await expect(page.getByRole('heading', { name: 'Maya Ortiz' })).toBeVisible();
   await expect(page.getByText('Say hello')).toBeVisible();
+});
+
+test('a new message goes to someone from a plan', async ({ api, page, signIn }) => {
+  await joinPlan(api, await createApiUser(api, 'Priya'), await createPlan(api, await signIn()));
+  await page.goto('/');
+  await openTab(page, 'Messages');
+
+  await pressButtons(page, 'New message', 'Priya, In Play date');
+
+  await expect(page.getByText('Only you and Priya are in this conversation.')).toBeVisible();
 });

@@ -1,12 +1,14 @@
+import { createApiUser } from './support/apiUsers';
+import { pressButtons } from './support/buttons';
 import { expect, test } from './support/fixtures';
-import { createCaller, createPlan, joinPlan, openPlan, pressButtons } from './support/plans';
+import { createPlan, joinPlan, openPlan } from './support/plans';
 
 const MEMBER_COMMENT = 'Morning suits us';
 const OWNER_COMMENT = 'I can drive';
 
 test.beforeEach(async ({ api, page, signIn }) => {
   const owner = await signIn();
-  const member = await createCaller(api, 'Dan');
+  const member = await createApiUser(api, 'Dan');
   const plan = await createPlan(api, owner);
   const commentsPath = `/plans/${plan.id}/comments`;
   await joinPlan(api, member, plan);
@@ -20,6 +22,16 @@ test('a member is reported from the members screen', async ({ page }) => {
   await pressButtons(page, 'Spam or scam', 'Send report');
 
   await expect(page.getByText('Our editors will take a look')).toBeVisible();
+});
+
+test('a report names the comment, not its author', async ({ page }) => {
+  const reportRequest = page.waitForRequest('**/reports');
+
+  await pressButtons(page, 'Options for Dan’s comment', 'Report this comment');
+  await pressButtons(page, 'Spam or scam', 'Send report');
+
+  await expect(page.getByText('Our editors will take a look')).toBeVisible();
+  expect((await reportRequest).postDataJSON()).toMatchObject({ targetType: 'planComment' });
 });
 
 test('blocking a commenter hides their comment', async ({ page }) => {

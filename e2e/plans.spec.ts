@@ -3,18 +3,12 @@ import { addMonths, format } from 'date-fns';
 
 import { openTab, signInByEmail } from './support/accounts';
 import { getButton } from './support/activityEditor';
+import { createApiUser } from './support/apiUsers';
 import { createBookableSession, holdSeat } from './support/bookings';
+import { pressButtons } from './support/buttons';
 import { createActivity } from './support/device';
 import { expect, test } from './support/fixtures';
-import {
-  addProposal,
-  createCaller,
-  createPlan,
-  getHeading,
-  joinPlan,
-  openPlan,
-  pressButtons,
-} from './support/plans';
+import { addProposal, createPlan, getHeading, joinPlan, openPlan } from './support/plans';
 
 async function pickDate(page: Page, isoDate: string) {
   await page.locator('input[type="date"]').fill(isoDate);
@@ -87,7 +81,7 @@ test('a deleted plan leaves the list', async ({ api, page, signIn }) => {
 test('a guest signs in and adds a session to a new plan', async ({ api, page }) => {
   await api.post('/dev/users', { data: { email: 'nora@example.com', displayName: 'Nora' } });
   await page.goto(`/links/activities/${(await createBookableSession(api)).activityId}`);
-  await pressButtons(page, 'Add to Plan');
+  await pressButtons(page, 'Add to plan');
   await signInByEmail(api, page, 'nora@example.com');
 
   await page.getByLabel('Plan name').fill('Play date');
@@ -112,6 +106,25 @@ test('a saved activity is proposed from the plan', async ({ api, page, signIn })
   await pressButtons(page, 'Add an idea', /^Clay Club/, 'Add idea');
 
   await expect(getButton(page, 'Vote for Clay Club, 0 votes')).toBeVisible();
+});
+
+test('a note on an idea that the plan already has stays in the form', async ({
+  api,
+  page,
+  signIn,
+}) => {
+  const user = await signIn();
+  const activityId = await createActivity(api, 'Clay Club');
+  await addProposal(api, user, await createPlan(api, user), { activityId });
+  await page.goto(`/links/activities/${activityId}`);
+  await pressButtons(page, 'Add to plan');
+  const noteInput = page.getByRole('textbox', { name: 'Note' });
+
+  await noteInput.fill('Bring aprons');
+  await pressButtons(page, 'Add idea');
+
+  await expect(page.getByText('This idea is already in the plan.')).toBeVisible();
+  await expect(noteInput).toHaveValue('Bring aprons');
 });
 
 test('a removed proposal leaves the plan', async ({ api, page, signIn }) => {
@@ -158,7 +171,7 @@ test('a shared booking shows to another member', async ({
 });
 
 test('a reconnect shows missed comments and sends the typed one', async ({ api, page, signIn }) => {
-  const owner = await createCaller(api, 'Nora');
+  const owner = await createApiUser(api, 'Nora');
   const plan = await createPlan(api, owner);
   await joinPlan(api, await signIn(), plan);
   await openPlan(page, plan);

@@ -1,11 +1,11 @@
 import { openTab, signInByEmail } from './support/accounts';
+import { createApiUser } from './support/apiUsers';
 import { advanceClock, createBookableSession, holdSeat } from './support/bookings';
 import { pressButton } from './support/buttons';
 import { expect, test } from './support/fixtures';
 import { choosePhotos } from './support/photos';
 import {
   createActivity,
-  createApiUser,
   fillReview,
   getReviewInput,
   getReviews,

@@ -1,5 +1,7 @@
 import { openTab } from './support/accounts';
+import { createApiUser } from './support/apiUsers';
 import {
+  advanceClock,
   answerPayPal,
   bookSeat,
   declineNotifications,
@@ -8,8 +10,9 @@ import {
   openBookingScreen,
   openPayPal,
 } from './support/bookings';
+import { pressButtons } from './support/buttons';
 import { expect, test } from './support/fixtures';
-import { createMiddaySession, getMidday, occupySeat } from './support/waitlists';
+import { createMiddaySession, getMidday, joinWaitlist, occupySeat } from './support/waitlists';
 
 test('a waiting family pays for the offer of a freed seat', async ({ api, page, signIn }) => {
   await signIn();
@@ -33,7 +36,7 @@ test('a free offer stays open at launch until it is accepted', async ({ api, pag
   const user = await signIn();
   const { sessionId } = await createMiddaySession(api, { priceCents: 0 });
   const releaseSeat = await occupySeat(api, sessionId);
-  await api.post(`/sessions/${sessionId}/waitlist`, { headers: user.headers, data: { qty: 1 } });
+  await joinWaitlist(api, user, sessionId);
   await releaseSeat();
 
   await page.goto('/');
@@ -46,11 +49,27 @@ test('a free offer stays open at launch until it is accepted', async ({ api, pag
   await expect(page.getByText('You’re booked!')).toBeVisible();
 });
 
+test('a declined offer passes to the next family', async ({ api, page, signIn }) => {
+  const nextFamily = await createApiUser(api);
+  const { sessionId } = await createMiddaySession(api);
+  const releaseSeat = await occupySeat(api, sessionId);
+  await joinWaitlist(api, await signIn(), sessionId);
+  await joinWaitlist(api, nextFamily, sessionId);
+  await releaseSeat();
+  await page.goto('/');
+
+  await pressButtons(page, 'Decline', 'Yes, decline');
+  await page.getByText('You’ve declined the offer.').waitFor();
+  await advanceClock(api, 1);
+
+  expect(await getLatestBooking(api, nextFamily)).toMatchObject({ isOpenOffer: true });
+});
+
 test('a family leaves a waitlist from the Bookings tab', async ({ api, page, signIn }) => {
-  const { headers } = await signIn();
+  const user = await signIn();
   const { sessionId } = await createMiddaySession(api);
   await occupySeat(api, sessionId);
-  await api.post(`/sessions/${sessionId}/waitlist`, { headers, data: { qty: 1 } });
+  await joinWaitlist(api, user, sessionId);
   await page.goto('/');
   await openTab(page, 'Bookings');
 

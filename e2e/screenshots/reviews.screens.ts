@@ -24,7 +24,7 @@ async function scrollToHeading(page: Page, name: string) {
   });
 }
 
-test('reviews of an activity', async ({ api, capture, page, signIn }) => {
+test('reviews of an activity', async ({ api, capture, captureLargeText, page, signIn }) => {
   await signIn();
   await page.goto(`/links/activities/${await findActivityId(api)}`);
   await page.getByText(/Confirmed by/).waitFor();
@@ -34,6 +34,7 @@ test('reviews of an activity', async ({ api, capture, page, signIn }) => {
   await capture('section');
   await pressButton(page, 'See all reviews and tips');
   await capture('list');
+  await captureLargeText('list');
   await page
     .getByRole('button', { name: /^Photo 2 of \d by/ })
     .first()
@@ -53,7 +54,7 @@ test('reviews of an activity', async ({ api, capture, page, signIn }) => {
   await capture('report');
 });
 
-test('the composer', async ({ api, capture, page, signIn }) => {
+test('the composer', async ({ api, capture, captureLargeText, page, signIn }) => {
   const activityId = await findActivityId(api);
   const user = await signIn();
   await openReviewComposer(page, activityId);
@@ -63,6 +64,8 @@ test('the composer', async ({ api, capture, page, signIn }) => {
   await choosePhotos(page);
   await pressButton(page, 'Stroller access: Yes');
   await capture('composer');
+  await page.getByRole('button', { name: 'Baby changing: No' }).scrollIntoViewIfNeeded();
+  await captureLargeText('composer');
   await postReview(api, user, activityId);
   await pressButton(page, 'Post review');
   await page.getByText('Use what I just wrote').scrollIntoViewIfNeeded();
@@ -76,13 +79,12 @@ test('own posts', async ({ api, capture, page, signIn }) => {
   await reportFromNewAccounts(api, { targetType: 'review', targetId: review.id }, 3);
   await page.goto('/');
   await openTab(page, 'Profile');
-  await capture('profile');
   await page.getByRole('button', { name: /^Reviews: \d/ }).click();
   await page.getByText('Hidden for now').waitFor();
   await capture('own-reviews');
 });
 
-test('ideas', async ({ capture, page, signIn }) => {
+test('ideas', async ({ capture, captureLargeText, page, signIn }) => {
   await signIn(NORA);
   await page.goto('/');
   await page.getByRole('button', { name: 'See all ideas' }).waitFor();
@@ -90,6 +92,7 @@ test('ideas', async ({ capture, page, signIn }) => {
   await capture('ideas-rail');
   await pressButton(page, 'See all ideas');
   await capture('ideas');
+  await captureLargeText('ideas');
   await page
     .getByRole('button')
     .filter({ has: page.locator('img') })
@@ -99,6 +102,7 @@ test('ideas', async ({ capture, page, signIn }) => {
   await pressButton(page, 'Back');
   await pressButton(page, 'New idea');
   await capture('idea-composer');
+  await captureLargeText('idea-composer');
 });
 
 test('no posts', async ({ capture, page, signIn }) => {
@@ -117,4 +121,22 @@ test('reviews that fail to load', async ({ api, capture, page }) => {
   await scrollToHeading(page, 'Reviews and tips');
   await page.getByRole('alert').waitFor();
   await capture('section-error');
+});
+
+test('the states of own posts', async ({ captureStates, page, signIn }) => {
+  await signIn(NORA);
+  await page.goto('/');
+  await openTab(page, 'Profile');
+  await pressButton(page, 'My reviews, tips and ideas');
+  await captureStates('own-ideas', /\/me\/ideas/, () =>
+    page.getByRole('radio', { name: 'Ideas' }).click(),
+  );
+});
+
+test('the states of the list', async ({ api, captureStates, page }) => {
+  await page.goto(`/links/activities/${await findActivityId(api)}`);
+  await pressButton(page, 'See all reviews and tips');
+  await captureStates('tips', /\/reviews\?kind=tip/, () =>
+    page.getByRole('radio', { name: 'Tips' }).click(),
+  );
 });

@@ -1,9 +1,10 @@
 import { NORA, openTab } from '../support/accounts';
 import { bookSeat, declineNotifications, openBookingScreen } from '../support/bookings';
+import { pressButtons } from '../support/buttons';
 import { test } from '../support/screenshots';
 import { createMiddaySession, getMidday, occupySeat } from '../support/waitlists';
 
-test('a waitlist and its offer', async ({ api, capture, page, signIn }) => {
+test('a waitlist and its offer', async ({ api, capture, captureLargeText, page, signIn }) => {
   test.slow();
   await signIn(NORA);
   const { activityId, sessionId } = await createMiddaySession(api);
@@ -16,15 +17,23 @@ test('a waitlist and its offer', async ({ api, capture, page, signIn }) => {
   await declineNotifications(page);
   await page.getByText('You’re 1st in line').waitFor();
   await capture('position');
+  await page.getByText('You’re 1st in line').scrollIntoViewIfNeeded();
+  await captureLargeText('position');
 
   await releaseSeat();
   await page.goto('/');
   await page.getByRole('button', { name: 'See offer' }).click();
   await capture('offer');
+  await captureLargeText('offer');
+  await page.context().setOffline(true);
+  await capture('offer-offline');
+  await page.context().setOffline(false);
   await page.getByRole('button', { name: 'Back' }).click();
   await openTab(page, 'Bookings');
   await page.getByRole('button', { name: 'Leave waitlist' }).waitFor();
   await capture('list');
+  await pressButtons(page, 'Decline');
+  await capture('decline');
 });
 
 test('too few seats, and the age warning', async ({ api, capture, page, signIn }) => {
@@ -41,7 +50,13 @@ test('too few seats, and the age warning', async ({ api, capture, page, signIn }
   await capture('age-warning');
 });
 
-test('a move, then a cancellation by the provider', async ({ api, capture, page, signIn }) => {
+test('a move, then a cancellation by the provider', async ({
+  api,
+  capture,
+  captureLargeText,
+  page,
+  signIn,
+}) => {
   test.slow();
   const { activityId, sessionId, ownerHeaders } = await createMiddaySession(api);
   await createMiddaySession(api, { title: 'Paint Party', capacity: 8 });
@@ -51,6 +66,7 @@ test('a move, then a cancellation by the provider', async ({ api, capture, page,
   await page.getByRole('button', { name: 'Change session' }).click();
   await page.getByText(/^Moving to/).waitFor();
   await capture('move');
+  await captureLargeText('move');
 
   await api.post(`/sessions/${sessionId}/cancel`, {
     headers: ownerHeaders,
@@ -59,4 +75,10 @@ test('a move, then a cancellation by the provider', async ({ api, capture, page,
   await page.goto(`/links/bookings/${id}`);
   await page.getByText('Paint Party').last().waitFor();
   await capture('alternatives');
+});
+
+test('a move’s states, without another session', async ({ api, captureStates, page, signIn }) => {
+  const { id } = await bookSeat(api, await signIn(), (await createMiddaySession(api)).sessionId);
+  await page.goto(`/links/bookings/${id}`);
+  await captureStates('move-empty', /\/sessions(\?|$)/, () => pressButtons(page, 'Change session'));
 });

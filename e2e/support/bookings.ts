@@ -1,7 +1,7 @@
 import type { APIRequestContext, Page } from '@playwright/test';
 
 import type { BookingDetail, SessionSummary } from '../../src/api';
-import type { TestUser } from './accounts';
+import type { ApiUser } from './apiUsers';
 
 export const HOLD_EXPIRY_SECONDS = 15 * 60 + 1;
 
@@ -33,7 +33,7 @@ export async function getSessions(
 
 export async function getLatestBooking(
   api: APIRequestContext,
-  { headers }: TestUser,
+  { headers }: ApiUser,
 ): Promise<BookingDetail> {
   return (await (await api.get('/bookings', { headers })).json()).items[0];
 }
@@ -41,7 +41,7 @@ export async function getLatestBooking(
 /** Holds one seat; a free one is confirmed at once. */
 export async function holdSeat(
   api: APIRequestContext,
-  { headers }: Pick<TestUser, 'headers'>,
+  { headers }: ApiUser,
   sessionId: string,
 ): Promise<BookingDetail> {
   return (await api.post('/bookings', { headers, data: { sessionId, qty: 1 } })).json();
@@ -53,7 +53,7 @@ export async function approveOrder(api: APIRequestContext, booking: BookingDetai
 
 export async function bookSeat(
   api: APIRequestContext,
-  user: TestUser,
+  user: ApiUser,
   sessionId: string,
 ): Promise<BookingDetail> {
   const booking = await holdSeat(api, user, sessionId);

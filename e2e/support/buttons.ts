@@ -9,3 +9,9 @@ export async function confirmAction(page: Page, label: string): Promise<void> {
   await dialog.getByRole('button', { name: label, exact: true }).click();
   await dialog.waitFor({ state: 'hidden' });
 }
+
+export async function pressButtons(page: Page, ...names: (string | RegExp)[]): Promise<void> {
+  for (const name of names) {
+    await pressButton(page, name);
+  }
+}

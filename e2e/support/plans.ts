@@ -1,31 +1,23 @@
 import type { APIRequestContext, Page } from '@playwright/test';
 
 import type { NewPlan, NewPlanItem, PlanDetail } from '../../src/api';
-import type { TestUser } from './accounts';
-import { getButton } from './activityEditor';
-
-type Caller = Pick<TestUser, 'headers'>;
-
-export async function createCaller(api: APIRequestContext, displayName: string): Promise<Caller> {
-  const { accessToken } = await (await api.post('/dev/users', { data: { displayName } })).json();
-  return { headers: { Authorization: `Bearer ${accessToken}` } };
-}
+import type { ApiUser } from './apiUsers';
 
 export async function createPlan(
   api: APIRequestContext,
-  { headers }: Caller,
+  { headers }: ApiUser,
   data: NewPlan = { title: 'Play date' },
 ): Promise<PlanDetail> {
   return (await api.post('/plans', { headers, data })).json();
 }
 
-export async function joinPlan(api: APIRequestContext, { headers }: Caller, plan: PlanDetail) {
+export async function joinPlan(api: APIRequestContext, { headers }: ApiUser, plan: PlanDetail) {
   await api.post('/plans/join', { headers, data: { inviteCode: plan.inviteCode } });
 }
 
 export async function addProposal(
   api: APIRequestContext,
-  { headers }: Caller,
+  { headers }: ApiUser,
   plan: PlanDetail,
   data: NewPlanItem,
 ): Promise<void> {
@@ -34,12 +26,6 @@ export async function addProposal(
 
 export function getHeading(page: Page, name: string) {
   return page.getByRole('heading', { name, exact: true });
-}
-
-export async function pressButtons(page: Page, ...names: (string | RegExp)[]): Promise<void> {
-  for (const name of names) {
-    await getButton(page, name).click();
-  }
 }
 
 export async function openPlan(page: Page, plan: PlanDetail): Promise<void> {

@@ -1,18 +1,10 @@
 import type { APIRequestContext, Page } from '@playwright/test';
 
 import type { NewReview, ReviewDetail } from '../../src/api';
-import type { TestUser } from './accounts';
+import { type ApiUser, createApiUser } from './apiUsers';
 import { pressButton } from './buttons';
 
-export type ApiUser = Pick<TestUser, 'headers'>;
-
 export const REVIEW_TEXT = 'Kind guides and lots of room.';
-
-/** Creates an account that acts through the API only. */
-export async function createApiUser(api: APIRequestContext, displayName: string): Promise<ApiUser> {
-  const { accessToken } = await (await api.post('/dev/users', { data: { displayName } })).json();
-  return { headers: { Authorization: `Bearer ${accessToken}` } };
-}
 
 export async function createActivity(api: APIRequestContext): Promise<string> {
   const response = await api.post('/dev/activities', { data: [{ title: 'Story Time' }] });

@@ -2,10 +2,10 @@ import type { APIRequestContext } from '@playwright/test';
 import { addDays } from 'date-fns';
 
 import type { BookingDetail } from '../../src/api';
-import type { TestUser } from './accounts';
+import { type ApiUser, createApiUser } from './apiUsers';
 import { advanceClock, holdSeat, type TestSession } from './bookings';
 
-type Headers = TestUser['headers'];
+type Headers = ApiUser['headers'];
 
 interface SessionOptions {
   title?: string;
@@ -20,11 +20,6 @@ export function getMidday(dayOffset: number): string {
   return `${addDays(new Date(), dayOffset).toISOString().slice(0, 10)}T18:00:00Z`;
 }
 
-async function createHeaders(api: APIRequestContext, email?: string): Promise<Headers> {
-  const { accessToken } = await (await api.post('/dev/users', { data: { email } })).json();
-  return { Authorization: `Bearer ${accessToken}` };
-}
-
 /** Creates a provider's activity with one session, at midday in three days. */
 export async function createMiddaySession(
   api: APIRequestContext,
@@ -36,7 +31,8 @@ export async function createMiddaySession(
   const [{ id: activityId }] = await (await api.post('/dev/activities', { data })).json();
   const session = { activityId, capacity, startsAt: getMidday(3) };
   const { id: sessionId } = await (await api.post('/dev/sessions', { data: session })).json();
-  return { activityId, sessionId, ownerHeaders: await createHeaders(api, email) };
+  const owner = await createApiUser(api, undefined, email);
+  return { activityId, sessionId, ownerHeaders: owner.headers };
 }
 
 /** Takes a seat as another family. The returned function frees it and runs the offer job. */
@@ -44,10 +40,18 @@ export async function occupySeat(
   api: APIRequestContext,
   sessionId: string,
 ): Promise<() => Promise<void>> {
-  const headers = await createHeaders(api);
+  const { headers } = await createApiUser(api);
   const booking: BookingDetail = await holdSeat(api, { headers }, sessionId);
   return async () => {
     await api.post(`/bookings/${booking.id}/cancel`, { headers });
     await advanceClock(api, 1);
   };
+}
+
+export async function joinWaitlist(
+  api: APIRequestContext,
+  { headers }: ApiUser,
+  sessionId: string,
+): Promise<void> {
+  await api.post(`/sessions/${sessionId}/waitlist`, { headers, data: { qty: 1 } });
 }
