@@ -77,8 +77,15 @@ test('a move, then a cancellation by the provider', async ({
   await capture('alternatives');
 });
 
-test('a move’s states, without another session', async ({ api, captureStates, page, signIn }) => {
+test('a move’s states, without another session', async ({
+  api,
+  capture,
+  captureStates,
+  page,
+  signIn,
+}) => {
   const { id } = await bookSeat(api, await signIn(), (await createMiddaySession(api)).sessionId);
   await page.goto(`/links/bookings/${id}`);
-  await captureStates('move-empty', /\/sessions(\?|$)/, () => pressButtons(page, 'Change session'));
+  await captureStates('move', /\/sessions(\?|$)/, () => pressButtons(page, 'Change session'));
+  await capture('move-empty');
 });

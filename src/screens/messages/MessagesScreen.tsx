@@ -62,7 +62,7 @@ function ConversationList() {
       renderItem={(conversation) => <ConversationRow conversation={conversation} />}
       ItemSeparatorComponent={RowGap}
       emptyState={<NoConversations />}
-      offlineMessage="New messages will arrive when you’re connected again."
+      offlineMessage="Connect to get new messages."
       onRefresh={() => refreshInbox(queryClient)}
     />
   );

@@ -1,8 +1,8 @@
 import { SubmitButton } from '../../../components/form/SubmitButton';
-import { Text } from '../../../components/Text';
 import { formatCount } from '../../../utils/text';
 import type { BookingFormState } from '../useBookingForm';
 import { DetailsError } from './DetailsFields';
+import { FooterHint } from './FooterHint';
 
 interface CheckoutFooterProps {
   state: BookingFormState;
@@ -19,9 +19,9 @@ export function CheckoutFooter({ state, listedPriceCents }: CheckoutFooterProps)
     <>
       <DetailsError form={form} submitError={submitError} />
       {quote && !isFree && (
-        <Text variant="caption" color="textSecondary" align="center">
+        <FooterHint>
           We hold your seats for {formatCount(quote.holdMinutes, 'minute')} while you pay.
-        </Text>
+        </FooterHint>
       )}
       <SubmitButton
         label={isFree ? 'Confirm free booking' : 'Pay with PayPal'}

@@ -52,7 +52,7 @@ export function PaymentResult({ bookingId }: PaymentResultProps) {
   const { title, message } = describeOutcome(booking);
   return (
     <Screen
-      title=""
+      title="Your booking"
       backButton="close"
       scrollable
       footer={<PaymentResultActions booking={booking} />}

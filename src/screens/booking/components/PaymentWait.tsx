@@ -15,7 +15,7 @@ export function PaymentWait({ title, message, children }: PaymentWaitProps) {
   const { colors } = useTheme();
 
   return (
-    <Screen title="" backButton="close" scrollable>
+    <Screen title="Payment" backButton="close" scrollable>
       <View aria-live="polite" style={styles.status}>
         <View style={styles.circle}>
           <ActivityIndicator size="large" aria-label={title} color={colors.primary} />

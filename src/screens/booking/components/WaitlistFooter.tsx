@@ -1,7 +1,7 @@
 import { FormError } from '../../../components/form/FormError';
 import { SubmitButton } from '../../../components/form/SubmitButton';
-import { Text } from '../../../components/Text';
 import { useJoinWaitlist } from '../../../hooks/useWaitlist';
+import { FooterHint } from './FooterHint';
 
 interface WaitlistFooterProps {
   sessionId: string;
@@ -15,9 +15,7 @@ export function WaitlistFooter({ sessionId, qty, disabled }: WaitlistFooterProps
   return (
     <>
       <FormError error={joinMutation.error} />
-      <Text variant="caption" color="textSecondary" align="center">
-        Joining is free, and you can leave any time.
-      </Text>
+      <FooterHint>Joining is free, and you can leave any time.</FooterHint>
       <SubmitButton
         label="Join the waitlist"
         icon="account-clock-outline"

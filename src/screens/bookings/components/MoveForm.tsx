@@ -7,7 +7,6 @@ import { SubmitButton } from '../../../components/form/SubmitButton';
 import { Notice } from '../../../components/Notice';
 import type { PagedQuery } from '../../../components/PagedList';
 import { Screen } from '../../../components/Screen';
-import { Text } from '../../../components/Text';
 import { useMoveBooking } from '../../../hooks/useBookings';
 import { useCloseScreen } from '../../../hooks/useCloseScreen';
 import type { Booking } from '../../../services/bookingCache';
@@ -15,6 +14,7 @@ import { getPagedItems } from '../../../utils/paging';
 import { formatCount } from '../../../utils/text';
 import { formatVenueDateTime } from '../../../utils/venueTime';
 import { AgeWarning } from '../../booking/components/AgeWarning';
+import { FooterHint } from '../../booking/components/FooterHint';
 import { SessionPicker } from '../../booking/components/SessionPicker';
 import { preventLineBreaks } from '../describeBooking';
 import { BookingSummary } from './BookingSummary';
@@ -50,9 +50,7 @@ export function MoveForm({ booking, sessionsQuery, initialSessionId }: MoveFormP
       footer={
         <>
           <FormError error={moveMutation.variables === sessionId ? moveMutation.error : null} />
-          <Text variant="caption" color="textSecondary" align="center">
-            Your tickets move at no extra cost.
-          </Text>
+          <FooterHint>Your tickets move at no extra cost.</FooterHint>
           <SubmitButton
             label="Move booking"
             icon="calendar-arrow-right"

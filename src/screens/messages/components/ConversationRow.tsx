@@ -9,6 +9,7 @@ import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import { useDrafts } from '../../../contexts/messaging/DraftsContext';
 import { useOutbox } from '../../../contexts/messaging/OutboxContext';
+import { useIsNarrowForText } from '../../../hooks/useIsNarrowForText';
 import { spacing } from '../../../theme';
 import { formatPreview, formatTimeOrDay, getOtherUserName } from '../messageTexts';
 
@@ -37,6 +38,7 @@ export function ConversationRow({ conversation }: ConversationRowProps) {
   const { id, otherUser, providerName, lastMessageAt, unreadCount } = conversation;
   const name = getOtherUserName(conversation);
   const navigation = useNavigation();
+  const isNarrow = useIsNarrowForText();
   const preview = usePreview(conversation);
   const time = lastMessageAt && formatTimeOrDay(lastMessageAt);
   const isUnread = unreadCount > 0;
@@ -50,10 +52,10 @@ export function ConversationRow({ conversation }: ConversationRowProps) {
         onPress={() => navigation.navigate('Conversation', { conversationId: id })}
         style={styles.row}
       >
-        <Avatar name={name} photoUrl={otherUser?.avatarUrl} size={52} />
+        {!isNarrow && <Avatar name={name} photoUrl={otherUser?.avatarUrl} size={52} />}
         <View style={styles.texts}>
-          <View style={styles.line}>
-            <Text weight="semibold" numberOfLines={1} style={styles.fill}>
+          <View style={!isNarrow && styles.line}>
+            <Text weight="semibold" numberOfLines={1} style={!isNarrow && styles.fill}>
               {name}
             </Text>
             <Text variant="caption" color={isUnread ? 'primary' : 'textMuted'}>

@@ -6,6 +6,7 @@ import { BackButton } from '../../../components/BackButton';
 import { Text } from '../../../components/Text';
 import { useSocketStatus } from '../../../contexts/SocketContext';
 import { useDebouncedValue } from '../../../hooks/useDebouncedValue';
+import { useIsNarrowForText } from '../../../hooks/useIsNarrowForText';
 import { spacing } from '../../../theme';
 import { describeRelation, getOtherUserName } from '../messageTexts';
 import { ThreadMenu } from './ThreadMenu';
@@ -20,6 +21,7 @@ const STATUS_DELAY_MS = 2000;
 export function ThreadHeader({ conversation }: ThreadHeaderProps) {
   const { otherUser, isBlocked } = conversation;
   const displayName = getOtherUserName(conversation);
+  const isNarrow = useIsNarrowForText();
   const isConnecting = useSocketStatus() === 'connecting';
   const wasConnecting = useDebouncedValue(isConnecting, STATUS_DELAY_MS);
   const subtitle = isConnecting && wasConnecting ? 'Connecting…' : describeRelation(conversation);
@@ -27,7 +29,7 @@ export function ThreadHeader({ conversation }: ThreadHeaderProps) {
   return (
     <View style={styles.header}>
       <BackButton />
-      <Avatar name={displayName} photoUrl={otherUser?.avatarUrl} />
+      {!isNarrow && <Avatar name={displayName} photoUrl={otherUser?.avatarUrl} />}
       <View style={styles.titles}>
         <Text role="heading" variant="subheading" numberOfLines={1} maxFontSizeMultiplier={1.5}>
           {displayName}

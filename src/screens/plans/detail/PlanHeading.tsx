@@ -5,6 +5,7 @@ import type { PlanDetail } from '../../../api';
 import { LargeTitle } from '../../../components/LargeTitle';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
+import { useIsNarrowForText } from '../../../hooks/useIsNarrowForText';
 import { sizes, spacing } from '../../../theme';
 import { formatCount } from '../../../utils/text';
 import { AvatarStack } from '../AvatarStack';
@@ -17,16 +18,17 @@ interface PlanHeadingProps {
 
 export function PlanHeading({ plan }: PlanHeadingProps) {
   const navigation = useNavigation();
+  const isStacked = useIsNarrowForText();
   const memberCount = formatCount(plan.members.length, 'member');
 
   return (
     <View style={styles.heading}>
       <LargeTitle overline={formatPlanDate(plan.date)} title={plan.title} />
-      <View style={styles.row}>
+      <View style={isStacked ? styles.column : styles.row}>
         <Touchable
           aria-label={memberCount}
           onPress={() => navigation.navigate('PlanMembers', { planId: plan.id })}
-          style={styles.members}
+          style={[styles.members, !isStacked && styles.fill]}
         >
           <AvatarStack users={plan.members} size={32} surfaceColor="background" />
           <Text variant="label" color="textSecondary">
@@ -42,9 +44,10 @@ export function PlanHeading({ plan }: PlanHeadingProps) {
 const styles = StyleSheet.create({
   heading: { gap: spacing.xs },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  column: { gap: spacing.sm },
+  fill: { flex: 1 },
   members: {
     minHeight: sizes.touchTarget,
-    flex: 1,
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',

@@ -21,7 +21,13 @@ export function InviteCodeCard({ planId, inviteCode }: InviteCodeCardProps) {
       <Text variant="caption" weight="medium" color="textSecondary">
         Invite code
       </Text>
-      <Text weight="semibold" align="center" selectable style={styles.code}>
+      <Text
+        weight="semibold"
+        align="center"
+        selectable
+        maxFontSizeMultiplier={1.5}
+        style={styles.code}
+      >
         {inviteCode}
       </Text>
       <ConfirmButton

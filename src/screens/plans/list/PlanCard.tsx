@@ -8,6 +8,7 @@ import { Photo } from '../../../components/Photo';
 import { Skeleton, SkeletonGroup } from '../../../components/Skeleton';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
+import { useIsNarrowForText } from '../../../hooks/useIsNarrowForText';
 import { createStyles, radii, spacing } from '../../../theme';
 import { toIsoDate } from '../../../utils/dates';
 import { formatCount, joinDetails } from '../../../utils/text';
@@ -23,6 +24,7 @@ const COVER_SIZE = 96;
 export function PlanCard({ plan }: PlanCardProps) {
   const styles = useStyles();
   const navigation = useNavigation();
+  const isNarrow = useIsNarrowForText();
   const isUpcoming = plan.date !== null && plan.date >= toIsoDate(new Date());
   const date = formatPlanDate(plan.date);
   const ideaCount = formatCount(plan.itemCount, 'idea');
@@ -34,13 +36,7 @@ export function PlanCard({ plan }: PlanCardProps) {
       onPress={() => navigation.navigate('Plan', { planId: plan.id })}
     >
       <Card padding={spacing.md} style={styles.card}>
-        {plan.coverPhotoUrl ? (
-          <Photo url={plan.coverPhotoUrl} style={styles.cover} />
-        ) : (
-          <View style={[styles.cover, styles.placeholder]}>
-            <Icon name="calendar-heart" size={36} color="onPrimaryTint" />
-          </View>
-        )}
+        {!isNarrow && <PlanCover photoUrl={plan.coverPhotoUrl} />}
         <View style={styles.texts}>
           <Text variant="caption" weight="semibold" color={isUpcoming ? 'primary' : 'textMuted'}>
             {date}
@@ -57,6 +53,18 @@ export function PlanCard({ plan }: PlanCardProps) {
         </View>
       </Card>
     </Touchable>
+  );
+}
+
+function PlanCover({ photoUrl }: { photoUrl: string | null }) {
+  const styles = useStyles();
+
+  return photoUrl ? (
+    <Photo url={photoUrl} style={styles.cover} />
+  ) : (
+    <View style={[styles.cover, styles.placeholder]}>
+      <Icon name="calendar-heart" size={36} color="onPrimaryTint" />
+    </View>
   );
 }
 

@@ -8,6 +8,7 @@ import { IconButton } from '../../../components/IconButton';
 import { ListRow } from '../../../components/ListRow';
 import { ReportSheet } from '../../../components/report/ReportSheet';
 import { useAuth } from '../../../contexts/AuthContext';
+import { useIsNarrowForText } from '../../../hooks/useIsNarrowForText';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { useOpenConversation } from '../../../hooks/useOpenConversation';
 import { useRemovePlanMember } from '../../../hooks/usePlans';
@@ -22,13 +23,16 @@ interface MemberRowProps {
 export function MemberRow({ plan, member }: MemberRowProps) {
   const { userId } = useAuth();
   const openConversation = useOpenConversation();
+  const isNarrow = useIsNarrowForText();
   const isUser = member.id === userId;
 
   return (
     <ListRow
       title={member.displayName}
       subtitle={joinDetails(member.role === 'owner' && 'Organizer', isUser && 'You')}
-      leading={<Avatar name={member.displayName} photoUrl={member.avatarUrl} size={40} />}
+      leading={
+        !isNarrow && <Avatar name={member.displayName} photoUrl={member.avatarUrl} size={40} />
+      }
       trailing={
         !isUser && (
           <View style={styles.actions}>
