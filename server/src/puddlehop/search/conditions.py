@@ -93,12 +93,11 @@ def select_entries(names: ParameterNames) -> Select[*tuple[Any, ...]]:
     ).where(*(condition for name, condition in conditions.items() if name in names))
 
 
-def build_entry_source(names: ParameterNames, boxes: FromClause) -> FromClause:
+def build_entry_source(names: ParameterNames, boxes: FromClause, materialize: bool) -> FromClause:
     """Build the entries that pass the filters, read from the word, category or position index."""
     query = select_entries(names)
     if uses_word_index(names):
-        # MATERIALIZED reads the word index once for all boxes.
-        return query.cte().prefix_with("MATERIALIZED")
+        return query.cte().prefix_with("MATERIALIZED") if materialize else query.subquery()
     if "categories" in names:
         band = build_category_band(entry.lat)
         is_in_bands = build_band_condition(band, CATEGORY_BANDS_PER_DEGREE, boxes)
@@ -107,9 +106,14 @@ def build_entry_source(names: ParameterNames, boxes: FromClause) -> FromClause:
     return query.where(is_in_bands).correlate(boxes).lateral()
 
 
-def select_candidates(names: ParameterNames, boxes: FromClause) -> Select[*tuple[Any, ...]]:
-    """Select the entries in one row of `boxes` that pass all but the lookup conditions."""
-    source = build_entry_source(names, boxes)
+def select_candidates(
+    names: ParameterNames, boxes: FromClause, *, materialize: bool = False
+) -> Select[*tuple[Any, ...]]:
+    """Select the entries in one row of `boxes` that pass all but the lookup conditions.
+
+    With `materialize`, the word index is read once instead of once for each box.
+    """
+    source = build_entry_source(names, boxes, materialize)
     # OFFSET 0 stops the planner from copying the distance expression into each of its uses.
     candidates = (
         select(source, build_center_distance_km(source.c.lat, source.c.lng).label("distance_km"))

@@ -112,7 +112,7 @@ def build_ring_parameters(filters: SearchFilters, start_step: int) -> dict[str, 
 def build_ranking_query(names: ParameterNames) -> Select[*tuple[Any, ...]]:
     rings = build_box_table("first_step", "last_step")
     limit = bindparam("limit", type_=Integer)
-    candidates = select_candidates(names, rings)
+    candidates = select_candidates(names, rings, materialize=True)
     candidate = candidates.selected_columns
     step = cast(func.floor(candidate.distance_km * STEPS_PER_KM), Integer)
     tie_break = func.uuid_hash_extended(candidate.id, bindparam("seed", type_=BigInteger))
