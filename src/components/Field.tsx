@@ -1,6 +1,7 @@
 import type { PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useVoiceOverAnnouncement } from '../hooks/useVoiceOverAnnouncement';
 import { spacing } from '../theme';
 import { Text } from './Text';
 
@@ -12,6 +13,8 @@ interface FieldProps extends PropsWithChildren {
 
 /** Places a label above any input, and its error or hint below. */
 export function Field({ label, hint, error, children }: FieldProps) {
+  useVoiceOverAnnouncement(error);
+
   return (
     <View style={styles.field}>
       {label ? (

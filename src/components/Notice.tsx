@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 
 import { useIsNarrowForText } from '../hooks/useIsNarrowForText';
+import { useVoiceOverAnnouncement } from '../hooks/useVoiceOverAnnouncement';
 import { createStyles, radii, sizes, spacing, type Tone, toneColors, useTheme } from '../theme';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
@@ -37,6 +38,7 @@ export function Notice({
   const { foreground, background } = toneColors[tone];
   const isActionBelow =
     useIsNarrowForText() || (action?.label.length ?? 0) > MAX_INLINE_ACTION_LENGTH;
+  useVoiceOverAnnouncement(tone === 'error' ? message : undefined);
 
   return (
     <View

@@ -26,9 +26,12 @@ export function Text({
   ...textProps
 }: TextProps) {
   const { colors } = useTheme();
+  // Unlike View, the native Text does not convert `aria-live`.
+  const liveRegion = textProps['aria-live'] === 'off' ? 'none' : textProps['aria-live'];
 
   return (
     <NativeText
+      accessibilityLiveRegion={liveRegion}
       maxFontSizeMultiplier={2}
       style={[
         typography[variant],

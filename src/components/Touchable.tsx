@@ -1,5 +1,6 @@
 import * as Haptics from 'expo-haptics';
 import {
+  Platform,
   Pressable,
   type PressableProps,
   type StyleProp,
@@ -12,10 +13,17 @@ export interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress'
   style?: StyleProp<ViewStyle>;
 }
 
+function playHaptic(): Promise<void> {
+  // On Android, selectionAsync runs the vibration motor even when touch feedback is switched off.
+  return Platform.OS === 'android'
+    ? Haptics.performAndroidHapticsAsync(Haptics.AndroidHaptics.Context_Click)
+    : Haptics.selectionAsync();
+}
+
 /** The base of every control: a button role, pressed and disabled looks, and a light haptic. */
 export function Touchable({ onPress, style, disabled, ...pressableProps }: TouchableProps) {
   function handlePress() {
-    void Haptics.selectionAsync();
+    void playHaptic();
     onPress();
   }
 
