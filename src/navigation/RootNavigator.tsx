@@ -25,11 +25,13 @@ import { planScreens } from './planScreens';
 import { SignInNavigation } from './SignInNavigation';
 import { Stack } from './Stack';
 import { TabNavigator } from './TabNavigator';
+import { useTransitionOptions } from './transitions';
 import { useNavigationTheme } from './useNavigationTheme';
 
 export function RootNavigator() {
   const { scheme, isPreferenceLoaded } = useTheme();
   const navigationTheme = useNavigationTheme();
+  const transitionOptions = useTransitionOptions();
   const { location, isLoaded } = useOptionalSearchLocation();
   const { isSignedIn } = useAuth();
   const isEditor = useIsEditor();
@@ -50,7 +52,7 @@ export function RootNavigator() {
       <BottomSheetModalProvider>
         <Stack.Navigator
           initialRouteName={location || isSignedIn ? 'Tabs' : 'Welcome'}
-          screenOptions={{ headerShown: false, cardStyle: { flex: 1 } }}
+          screenOptions={{ headerShown: false, cardStyle: { flex: 1 }, ...transitionOptions }}
         >
           <Stack.Screen name="Tabs" component={TabNavigator} />
           {location ? locationPickerScreen : locationEntryScreen}
