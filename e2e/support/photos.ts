@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 import path from 'node:path';
 
 /** A PNG, so that every upload exercises the JPEG conversion. */
-export const SAMPLE_PHOTO_PATH = path.join(__dirname, '../../assets/brand/icon.png');
+const SAMPLE_PHOTO_PATH = path.join(__dirname, '../../assets/brand/icon.png');
 
 /** Opens a photo field's source sheet with the button `openerName`, and picks `filePaths`. */
 export async function choosePhotos(

@@ -61,7 +61,7 @@ export type ActivityValues = z.infer<typeof activityValuesSchema>;
 export type ActivityForm = Form<ActivityValues>;
 export type FieldName = keyof ActivityValues;
 
-export function createDefaultSchedule(): ScheduleValues {
+function createDefaultSchedule(): ScheduleValues {
   const today = new Date();
 
   return {
