@@ -1,5 +1,8 @@
 import type { Page } from '@playwright/test';
 
+import { pressButton } from '../support/buttons';
+import { CHICAGO } from '../support/locations';
+import { getChicagoDate } from '../support/matching';
 import { test } from '../support/screenshots';
 
 const DETAIL_REQUEST = /\/activities\/[\da-f-]{36}\?/;
@@ -13,34 +16,56 @@ async function openActivity(page: Page, cardName: RegExp) {
   await page.getByRole('button', { name: cardName }).first().click();
 }
 
-async function scrollToEnd(page: Page) {
+async function scrollToHeading(page: Page, name: string) {
   await page
-    .getByRole('button', { name: 'Directions' })
-    .evaluate((button) => button.scrollIntoView({ block: 'start' }));
+    .getByRole('heading', { name, exact: true })
+    .evaluate((heading) => heading.scrollIntoView({ block: 'center' }));
 }
 
-test('an activity with sessions', async ({ capture, page }) => {
-  await openActivity(page, /Little Dino Diggers/);
-  await page
-    .getByText(/seats left/)
-    .first()
-    .waitFor();
+test('an activity with sessions', async ({ capture, captureLargeText, captureStates, page }) => {
+  await captureStates('detail', DETAIL_REQUEST, () => openActivity(page, /Little Dino Diggers/));
   await capture('detail');
+  await captureLargeText('detail');
 
-  await scrollToEnd(page);
+  await scrollToHeading(page, 'Sessions');
   await capture('sessions');
+  await captureLargeText('sessions');
 
-  await page.getByRole('button', { name: /Verified provider|See all their/ }).click();
-  await page.getByRole('heading', { name: 'Activities', exact: true }).waitFor();
+  await scrollToHeading(page, 'Where it is');
+  await capture('address');
+});
+
+test('the photo viewer', async ({ capture, page }) => {
+  await openActivity(page, /Little Dino Diggers/);
+  await pressButton(page, 'Photo 1 of 3');
+  await capture('photo-viewer');
+});
+
+test('a provider’s page', async ({ capture, captureLargeText, captureStates, page }) => {
+  await openActivity(page, /Little Dino Diggers/);
+  await captureStates('provider', /\/providers\/[\da-f-]{36}$/, () =>
+    pressButton(page, /Verified provider$/),
+  );
   await capture('provider');
+  await captureLargeText('provider');
+});
+
+test.describe('during a trip', () => {
+  const tripDates = { fromDate: getChicagoDate(9), toDate: getChicagoDate(16) };
+  test.use({ searchLocation: { ...CHICAGO, tripDates } });
+
+  test('an activity', async ({ capture, page }) => {
+    await openActivity(page, /Little Dino Diggers/);
+    await page
+      .getByRole('button', { name: 'All dates' })
+      .evaluate((button) => button.scrollIntoView({ block: 'center' }));
+    await capture('trip-sessions');
+  });
 });
 
 test('a drop-in activity', async ({ capture, page }) => {
   await openActivity(page, /Playground/);
-  await page.getByText('Opening hours').waitFor();
-  await capture('drop-in');
-
-  await scrollToEnd(page);
+  await scrollToHeading(page, 'Opening hours');
   await capture('opening-hours');
 });
 
@@ -62,24 +87,8 @@ test('a long listing without dates', async ({ capture, page }) => {
   await page.getByText('View listing').waitFor();
   await capture('long-listing');
 
-  await scrollToEnd(page);
+  await scrollToHeading(page, 'Sessions');
   await capture('no-dates');
-});
-
-test('loading', async ({ capture, page }) => {
-  await page.route(DETAIL_REQUEST, () => {});
-  await openActivity(page, /Little Dino Diggers/);
-  await capture('loading');
-});
-
-test('an unreachable server, then no connection', async ({ capture, page }) => {
-  await page.route(DETAIL_REQUEST, (route) => route.abort());
-  await openActivity(page, /Little Dino Diggers/);
-  await page.getByRole('alert').waitFor();
-  await capture('error');
-
-  await page.context().setOffline(true);
-  await capture('offline');
 });
 
 test('a removed activity', async ({ capture, page }) => {

@@ -7,7 +7,7 @@ test('first launch', async ({ capture, page }) => {
   await page.goto('/');
   await browseAsGuest(page);
   await page.getByText('Find fun close to home').waitFor();
-  await capture('welcome');
+  await capture('first-launch');
 
   await page.getByRole('button', { name: 'Use my location' }).click();
   await page.getByText('Location is off').waitFor();

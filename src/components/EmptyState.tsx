@@ -1,6 +1,6 @@
 import { Image } from 'expo-image';
 import type { PropsWithChildren } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { spacing } from '../theme';
 import { Text } from './Text';
@@ -14,18 +14,23 @@ interface EmptyStateProps extends PropsWithChildren {
   compact?: boolean;
 }
 
+/** On a shorter screen, the large picture would push the actions out of view. */
+const MIN_HEIGHT_FOR_LARGE_IMAGE = 740;
+
 /** A picture and a sentence; the children are the next actions. */
 export function EmptyState({ image, title, message, compact, children }: EmptyStateProps) {
+  const isShortScreen = useWindowDimensions().height < MIN_HEIGHT_FOR_LARGE_IMAGE;
+
   return (
     <View style={[styles.container, compact && styles.compactContainer]}>
       <Image
         source={image}
         accessibilityLabel=""
         contentFit="contain"
-        style={[styles.image, compact && styles.compactImage]}
+        style={[styles.image, (compact || isShortScreen) && styles.compactImage]}
       />
       <View style={styles.texts}>
-        <Text role="heading" variant="heading" align="center">
+        <Text role="heading" variant="heading" align="center" maxFontSizeMultiplier={1.5}>
           {title}
         </Text>
         {message ? (

@@ -16,7 +16,7 @@ export function LargeTitle({ title, overline, actions }: LargeTitleProps) {
     <View style={styles.row}>
       <View style={styles.titles}>
         {overline ? (
-          <Text variant="label" color="textSecondary">
+          <Text variant="label" color="textSecondary" maxFontSizeMultiplier={1.5}>
             {overline}
           </Text>
         ) : null}

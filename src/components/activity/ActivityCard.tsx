@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { ActivityCard as Activity } from '../../api';
+import { useIsNarrowForText } from '../../hooks/useIsNarrowForText';
 import { useOpenActivity } from '../../hooks/useOpenActivity';
 import { radii, sizes, spacing } from '../../theme';
 import { joinDetails } from '../../utils/text';
@@ -25,19 +26,21 @@ interface ActivityCardProps {
 }
 
 const PHOTO_HEIGHT = 168;
+const NO_BREAK_SPACE = '\u00A0';
 
 export function ActivityCard({ activity, badge, action }: ActivityCardProps) {
   const openActivity = useOpenActivity();
   const { availability, distance, ages, setting, price, accessibilityLabel } =
     describeActivity(activity);
+  const isStacked = useIsNarrowForText();
 
   return (
     <Card padding={spacing.sm}>
       <Touchable aria-label={accessibilityLabel} onPress={() => openActivity(activity)}>
         <Photo url={activity.photoUrl} style={styles.photo} />
         <View style={styles.details}>
-          <View style={styles.row}>
-            <Text variant="subheading" numberOfLines={2} style={styles.title}>
+          <View style={!isStacked && styles.row}>
+            <Text variant="subheading" numberOfLines={2} style={!isStacked && styles.title}>
               {activity.title}
             </Text>
             <Rating average={activity.ratingAvg} count={activity.ratingCount} />
@@ -46,7 +49,7 @@ export function ActivityCard({ activity, badge, action }: ActivityCardProps) {
             <Text variant="label" weight="medium">
               {availability}
             </Text>
-            {distance && ` · ${distance}`}
+            {distance && ` · ${distance.replace(' ', NO_BREAK_SPACE)}`}
           </Text>
           <View style={styles.row}>
             <View style={styles.facts}>

@@ -1,6 +1,7 @@
 import { FlatList, StyleSheet, View } from 'react-native';
 
 import type { ActivityCard } from '../../api';
+import { useIsNarrowForText } from '../../hooks/useIsNarrowForText';
 import { useOpenActivity } from '../../hooks/useOpenActivity';
 import { radii, spacing } from '../../theme';
 import { joinDetails } from '../../utils/text';
@@ -34,9 +35,10 @@ export function ActivityRail({ activities }: { activities: ActivityCard[] }) {
 function ActivityRailCard({ activity }: { activity: ActivityCard }) {
   const openActivity = useOpenActivity();
   const { price, distance, accessibilityLabel } = describeActivity(activity);
+  const isWide = useIsNarrowForText();
 
   return (
-    <View style={styles.card}>
+    <View style={isWide ? styles.wideCard : styles.card}>
       <Touchable aria-label={accessibilityLabel} onPress={() => openActivity(activity)}>
         <View style={styles.photoFrame}>
           <Photo url={activity.photoUrl} style={styles.photo} />
@@ -79,6 +81,7 @@ const styles = StyleSheet.create({
   rail: { flexGrow: 0, marginHorizontal: -spacing.gutter },
   railContent: { gap: spacing.md, paddingHorizontal: spacing.gutter },
   card: { width: CARD_WIDTH },
+  wideCard: { width: 1.6 * CARD_WIDTH },
   photoFrame: { marginBottom: spacing.sm },
   photo: { height: PHOTO_HEIGHT },
   fit: { position: 'absolute', left: 6, right: 6, bottom: 6 },

@@ -9,6 +9,7 @@ import { useSearchLocation } from '../../contexts/SearchLocationContext';
 import { useHighlights } from '../../hooks/useCuration';
 import { useFollowDevice } from '../../hooks/useDeviceLocation';
 import { useIdeas } from '../../hooks/useIdeas';
+import { useIsOnline } from '../../hooks/useIsOnline';
 import { useNearbyActivities } from '../../hooks/useNearbyActivities';
 import { createStyles, spacing } from '../../theme';
 import { NextBooking } from '../bookings/components/NextBooking';
@@ -38,6 +39,7 @@ export function HomeScreen() {
 
 function HomeFeed() {
   const styles = useStyles();
+  const isOnline = useIsOnline();
   const activitiesQuery = useNearbyActivities();
   const highlightsQuery = useHighlights();
   // Ideas wait for the other two, which keeps Home within three parallel requests.
@@ -76,8 +78,8 @@ function HomeFeed() {
             </View>
             <StaleDataNotice query={activitiesQuery} />
             <OfflineShortcut />
-            {showsShortcuts && <QuickFilters />}
-            {showsShortcuts && <TodayShortcut />}
+            {showsShortcuts && isOnline && <QuickFilters />}
+            {showsShortcuts && isOnline && <TodayShortcut />}
             <NextBooking />
             <Highlights query={highlightsQuery} showsCategories={showsShortcuts} />
             {showsShortcuts && <IdeasRail query={ideasQuery} />}

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
+import { ActivityCardsSkeleton } from '../../components/activity/ActivityCard';
 import { ActivityList } from '../../components/activity/ActivityList';
 import { EmptyState } from '../../components/EmptyState';
 import { QueryFallback } from '../../components/QueryView';
@@ -7,11 +8,11 @@ import { RemovedState } from '../../components/RemovedState';
 import { ReportButton } from '../../components/report/ReportButton';
 import { Screen } from '../../components/Screen';
 import { SectionHeader } from '../../components/SectionHeader';
-import { ListSkeleton } from '../../components/Skeleton';
+import { Skeleton, SkeletonGroup } from '../../components/Skeleton';
 import { useAuth } from '../../contexts/AuthContext';
 import { useProvider, useProviderActivities } from '../../hooks/useProvider';
 import type { RootScreenProps } from '../../navigation/types';
-import { spacing, stateImages } from '../../theme';
+import { radii, spacing, stateImages } from '../../theme';
 import { isNotFoundError } from '../../utils/errorMessages';
 import { TripNotice } from '../location/components/TripNotice';
 import { ProviderSummary } from './components/ProviderSummary';
@@ -31,7 +32,7 @@ export function ProviderScreen({ route }: RootScreenProps<'Provider'>) {
   if (!providerQuery.data) {
     return (
       <Screen title="Provider" scrollable>
-        <QueryFallback query={providerQuery} skeleton={<ListSkeleton />} />
+        <QueryFallback query={providerQuery} skeleton={<ProviderSkeleton />} />
       </Screen>
     );
   }
@@ -71,6 +72,18 @@ export function ProviderScreen({ route }: RootScreenProps<'Provider'>) {
         }
       />
     </Screen>
+  );
+}
+
+function ProviderSkeleton() {
+  return (
+    <>
+      <SkeletonGroup>
+        <Skeleton height={240} radius={radii.card} />
+        <Skeleton width="35%" height={28} />
+      </SkeletonGroup>
+      <ActivityCardsSkeleton cardCount={1} />
+    </>
   );
 }
 

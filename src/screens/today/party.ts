@@ -18,6 +18,10 @@ export interface Party {
   adultCount: number;
 }
 
+export function countChildren({ children, ages }: Party): number {
+  return children.length + ages.length;
+}
+
 /** "Mia, Leo and 1 adult", "2 children and 2 adults". */
 export function formatParty({ children, ages, adultCount }: Party): string {
   return formatList([

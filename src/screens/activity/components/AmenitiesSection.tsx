@@ -4,6 +4,7 @@ import type { Amenity, AmenityConfirmation, ReviewSummary } from '../../../api';
 import { Icon } from '../../../components/Icon';
 import { StatusPill } from '../../../components/StatusPill';
 import { Text } from '../../../components/Text';
+import { useIsNarrowForText } from '../../../hooks/useIsNarrowForText';
 import { spacing } from '../../../theme';
 import { amenityDetails } from '../../../utils/activityLabels';
 import { formatCount } from '../../../utils/text';
@@ -67,9 +68,10 @@ export function AmenitiesSection({ amenities, summary }: AmenitiesSectionProps) 
 function AmenityItem({ amenity, isListed, confirmation }: AmenityItemProps) {
   const { icon, label } = amenityDetails[amenity];
   const { foundCount = 0, notFoundCount = 0 } = confirmation ?? {};
+  const isFullWidth = useIsNarrowForText();
 
   return (
-    <View style={styles.amenity}>
+    <View style={[styles.amenity, isFullWidth && styles.fullWidth]}>
       <Icon name={icon} size={22} color="textSecondary" />
       <View style={styles.labels}>
         <Text variant="label">{label}</Text>
@@ -86,6 +88,7 @@ function AmenityItem({ amenity, isListed, confirmation }: AmenityItemProps) {
 const styles = StyleSheet.create({
   confirmed: { flexShrink: 1 },
   grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.md },
-  amenity: { width: '50%', flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  amenity: { width: '50%', flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  fullWidth: { width: '100%' },
   labels: { flex: 1 },
 });

@@ -58,7 +58,7 @@ export function PhotoPager({ photoUrls, width, height }: PhotoPagerProps) {
       />
       {photoUrls.length > 1 && (
         <View aria-hidden style={styles.counter}>
-          <Text variant="caption" weight="semibold" color="onPhoto">
+          <Text variant="caption" weight="semibold" color="onPhoto" maxFontSizeMultiplier={1.3}>
             {pageIndex + 1} / {photoUrls.length}
           </Text>
         </View>

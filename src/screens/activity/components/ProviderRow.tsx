@@ -29,15 +29,15 @@ export function ProviderRow({ provider, isLoading }: ProviderRowProps) {
     >
       <Avatar name={provider.name} size={48} />
       <View style={styles.texts}>
-        <View style={styles.nameRow}>
-          <Text weight="semibold" numberOfLines={2} style={styles.name}>
-            {provider.name}
-          </Text>
-          {provider.verified && <Icon name="check-decagram" size={18} color="primary" />}
-        </View>
-        <Text variant="caption" color="textMuted">
-          {subtitle}
+        <Text weight="semibold" numberOfLines={3}>
+          {provider.name}
         </Text>
+        <View style={styles.subtitleRow}>
+          {provider.verified && <Icon name="check-decagram" size={16} color="primary" />}
+          <Text variant="caption" color="textMuted" style={styles.subtitle}>
+            {subtitle}
+          </Text>
+        </View>
       </View>
       <Icon name="chevron-right" size={20} color="textSecondary" />
     </Touchable>
@@ -47,6 +47,6 @@ export function ProviderRow({ provider, isLoading }: ProviderRowProps) {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   texts: { flex: 1 },
-  nameRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
-  name: { flexShrink: 1 },
+  subtitleRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  subtitle: { flexShrink: 1 },
 });

@@ -30,7 +30,7 @@ function LegalLink({ document, label }: { document: LegalDocumentName; label: st
     <Touchable
       role="link"
       aria-label={label}
-      hitSlop={{ left: spacing.xs, right: spacing.xs }}
+      hitSlop={{ left: spacing.sm, right: spacing.sm }}
       onPress={() => navigation.navigate('Legal', { document })}
       style={styles.link}
     >

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useWindowDimensions, View } from 'react-native';
+import { View, type ViewStyle } from 'react-native';
 
 import { Icon } from '../../../components/Icon';
 import { LargeTitle } from '../../../components/LargeTitle';
@@ -7,35 +7,41 @@ import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import { useSearchLocation } from '../../../contexts/SearchLocationContext';
 import { useGreeting } from '../../../hooks/useGreeting';
+import { MIN_WIDTH_FOR_TITLE_ROW, useIsNarrowForText } from '../../../hooks/useIsNarrowForText';
 import { createStyles, radii, sizes, spacing } from '../../../theme';
 import { formatTripDates, getPlaceName } from '../../../utils/trips';
 
 const TITLE = 'Let’s go play';
-/** In points at the default text size. Below it, the title would wrap beside the chip. */
-const MIN_SINGLE_ROW_WIDTH = 360;
 
 export function Greeting() {
   const styles = useStyles();
   const greeting = useGreeting();
-  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = useIsNarrowForText(MIN_WIDTH_FOR_TITLE_ROW);
 
-  if (width / fontScale >= MIN_SINGLE_ROW_WIDTH) {
-    return <LargeTitle overline={greeting} title={TITLE} actions={<LocationChip />} />;
+  if (!isNarrow) {
+    return (
+      <LargeTitle overline={greeting} title={TITLE} actions={<LocationChip maxWidth="42%" />} />
+    );
   }
   return (
     <View>
       <View style={styles.overline}>
-        <Text variant="label" color="textSecondary" style={styles.greeting}>
+        <Text
+          variant="label"
+          color="textSecondary"
+          maxFontSizeMultiplier={1.5}
+          style={styles.greeting}
+        >
           {greeting}
         </Text>
-        <LocationChip />
+        <LocationChip maxWidth="56%" />
       </View>
       <LargeTitle title={TITLE} />
     </View>
   );
 }
 
-function LocationChip() {
+function LocationChip({ maxWidth }: Pick<ViewStyle, 'maxWidth'>) {
   const styles = useStyles();
   const navigation = useNavigation();
   const { location, trip } = useSearchLocation();
@@ -46,7 +52,7 @@ function LocationChip() {
       aria-label={['Change location', location.label, dates].filter(Boolean).join(', ')}
       hitSlop={spacing.xs}
       onPress={() => navigation.navigate('LocationPicker')}
-      style={styles.chip}
+      style={[styles.chip, { maxWidth }]}
     >
       <Icon name="map-marker-outline" size={18} color="primary" />
       <View style={styles.label}>
@@ -74,7 +80,6 @@ const useStyles = createStyles(({ colors }) => ({
   greeting: { flex: 1 },
   chip: {
     minHeight: sizes.chip,
-    maxWidth: '42%',
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.xs,

@@ -21,7 +21,7 @@ export function HomeSearchBar() {
         style={styles.field}
       >
         <Icon name="magnify" />
-        <Text color="textMuted" numberOfLines={1} style={styles.label}>
+        <Text color="textMuted" numberOfLines={1} maxFontSizeMultiplier={1.3} style={styles.label}>
           {LABEL}
         </Text>
       </Touchable>

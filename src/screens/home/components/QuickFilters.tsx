@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import type { UserProfile } from '../../../api';
 import { Chip, ChipRow } from '../../../components/Chip';
+import { useSearchLocation } from '../../../contexts/SearchLocationContext';
 import { useCurrentDate } from '../../../hooks/useCurrentDate';
 import { useCurrentUser } from '../../../hooks/useCurrentUser';
 import { formatList } from '../../../utils/text';
@@ -15,9 +16,11 @@ interface QuickFilter {
 
 const MAX_NAME_COUNT = 2;
 
-const commonFilters: QuickFilter[] = [
+const dateFilters: QuickFilter[] = [
   { label: 'Today', filters: { when: 'today' } },
   { label: 'This weekend', filters: { when: 'weekend' } },
+];
+const otherFilters: QuickFilter[] = [
   { label: 'Rainy day', filters: { setting: 'indoor' } },
   { label: 'Free', filters: { maxPriceCents: 0 } },
 ];
@@ -41,7 +44,13 @@ export function QuickFilters() {
   const navigation = useNavigation();
   const user = useCurrentUser().data;
   const currentDate = useCurrentDate();
-  const quickFilters = [...(user ? listFamilyFilters(user, currentDate) : []), ...commonFilters];
+  const { trip } = useSearchLocation();
+  const isBeforeTrip = trip && trip.fromDate > currentDate;
+  const quickFilters = [
+    ...(user ? listFamilyFilters(user, currentDate) : []),
+    ...(isBeforeTrip ? [] : dateFilters),
+    ...otherFilters,
+  ];
 
   return (
     <ChipRow>

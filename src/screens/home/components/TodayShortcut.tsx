@@ -5,8 +5,9 @@ import { Icon } from '../../../components/Icon';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import { useSearchLocation } from '../../../contexts/SearchLocationContext';
-import { useCurrentDate } from '../../../hooks/useCurrentDate';
 import { useChildren } from '../../../hooks/useChildren';
+import { useCurrentDate } from '../../../hooks/useCurrentDate';
+import { MIN_WIDTH_FOR_TITLE_ROW, useIsNarrowForText } from '../../../hooks/useIsNarrowForText';
 import { createStyles, radii, sizes, spacing } from '../../../theme';
 import { formatList } from '../../../utils/text';
 
@@ -16,6 +17,7 @@ export function TodayShortcut() {
   const styles = useStyles();
   const navigation = useNavigation();
   const { trip } = useSearchLocation();
+  const isNarrow = useIsNarrowForText(MIN_WIDTH_FOR_TITLE_ROW);
   const currentDate = useCurrentDate();
   const names = formatList(useChildren().map(({ nickname }) => nickname));
 
@@ -24,12 +26,14 @@ export function TodayShortcut() {
   }
   return (
     <Touchable aria-label={TITLE} onPress={() => navigation.navigate('Today')} style={styles.card}>
-      <View style={styles.icon}>
-        <Icon name="weather-sunny" color="onPrimary" />
-      </View>
-      <View style={styles.texts}>
+      {!isNarrow && (
+        <View style={styles.icon}>
+          <Icon name="weather-sunny" color="onPrimary" />
+        </View>
+      )}
+      <View style={[styles.texts, isNarrow && styles.leadingTexts]}>
         <Text variant="subheading">{TITLE}</Text>
-        <Text variant="caption" color="textSecondary" numberOfLines={1}>
+        <Text variant="caption" color="textSecondary" numberOfLines={2}>
           {names ? `Starting soon for ${names}` : 'Starting soon or open now'}
         </Text>
       </View>
@@ -56,4 +60,5 @@ const useStyles = createStyles(({ colors }) => ({
     backgroundColor: colors.primary,
   },
   texts: { flex: 1 },
+  leadingTexts: { paddingLeft: spacing.sm },
 }));

@@ -81,7 +81,7 @@ function FamilyTile({ title, subtitle, onPress, children }: FamilyTileProps) {
     >
       {children}
       <View style={styles.texts}>
-        <Text variant="label" weight="semibold" align="center" numberOfLines={2}>
+        <Text variant="label" weight="semibold" align="center" numberOfLines={1}>
           {title}
         </Text>
         <Text variant="caption" color="textMuted" align="center">

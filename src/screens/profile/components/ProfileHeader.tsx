@@ -8,6 +8,7 @@ import { IconCircle } from '../../../components/IconCircle';
 import { Skeleton, SkeletonGroup } from '../../../components/Skeleton';
 import { Text } from '../../../components/Text';
 import { useOptionalSearchLocation } from '../../../contexts/SearchLocationContext';
+import { MIN_WIDTH_FOR_TITLE_ROW, useIsNarrowForText } from '../../../hooks/useIsNarrowForText';
 import { radii, spacing } from '../../../theme';
 
 interface ProfileHeaderProps {
@@ -15,37 +16,51 @@ interface ProfileHeaderProps {
 }
 
 const AVATAR_SIZE = 64;
-const MAX_LARGE_NAME_LENGTH = 16;
+const MAX_LARGE_NAME_LENGTH = 14;
+const MAX_INLINE_NAME_LENGTH = 20;
 
 export function ProfileHeader({ user: { displayName, avatarUrl } }: ProfileHeaderProps) {
   const navigation = useNavigation();
-  const { location } = useOptionalSearchLocation();
+  const isStacked = useIsNarrowForText() || displayName.length > MAX_INLINE_NAME_LENGTH;
 
   return (
-    <View style={styles.row}>
-      {displayName || avatarUrl ? (
-        <Avatar name={displayName} photoUrl={avatarUrl} size={AVATAR_SIZE} />
-      ) : (
-        <IconCircle icon="account-outline" tone="info" size={AVATAR_SIZE} />
-      )}
-      <View style={styles.titles}>
-        <Text variant="label" color="textSecondary" numberOfLines={1}>
-          {location?.label}
-        </Text>
-        <Text
-          role="heading"
-          variant={displayName.length > MAX_LARGE_NAME_LENGTH ? 'heading' : 'title'}
-          numberOfLines={3}
-          maxFontSizeMultiplier={1.5}
-        >
-          {displayName || 'Your profile'}
-        </Text>
+    <View style={styles.header}>
+      <View style={styles.row}>
+        {displayName || avatarUrl ? (
+          <Avatar name={displayName} photoUrl={avatarUrl} size={AVATAR_SIZE} />
+        ) : (
+          <IconCircle icon="account-outline" tone="info" size={AVATAR_SIZE} />
+        )}
+        <View style={styles.titles}>{!isStacked && <Titles name={displayName} />}</View>
+        <IconButton
+          icon="pencil-outline"
+          label="Edit profile"
+          onPress={() => navigation.navigate('ProfileEditor')}
+        />
       </View>
-      <IconButton
-        icon="pencil-outline"
-        label="Edit profile"
-        onPress={() => navigation.navigate('ProfileEditor')}
-      />
+      {isStacked && <Titles name={displayName} />}
+    </View>
+  );
+}
+
+function Titles({ name }: { name: string }) {
+  const { location, homeLocation } = useOptionalSearchLocation();
+  const isSmall =
+    useIsNarrowForText(MIN_WIDTH_FOR_TITLE_ROW) || name.length > MAX_LARGE_NAME_LENGTH;
+
+  return (
+    <View>
+      <Text variant="label" color="textSecondary" numberOfLines={1} maxFontSizeMultiplier={1.5}>
+        {(homeLocation ?? location)?.label}
+      </Text>
+      <Text
+        role="heading"
+        variant={isSmall ? 'heading' : 'title'}
+        numberOfLines={3}
+        maxFontSizeMultiplier={1.5}
+      >
+        {name || 'Your profile'}
+      </Text>
     </View>
   );
 }
@@ -65,6 +80,7 @@ export function ProfileSkeleton() {
 }
 
 const styles = StyleSheet.create({
+  header: { gap: spacing.xs },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg, marginBottom: spacing.xs },
   titles: { flex: 1 },
 });

@@ -7,6 +7,7 @@ import { Card } from '../../../components/Card';
 import { StatusPill } from '../../../components/StatusPill';
 import { Text } from '../../../components/Text';
 import { useAuth } from '../../../contexts/AuthContext';
+import { useIsNarrowForText } from '../../../hooks/useIsNarrowForText';
 import { useOpenConversation } from '../../../hooks/useOpenConversation';
 import { useOpenUrl } from '../../../hooks/useOpenUrl';
 import { spacing } from '../../../theme';
@@ -19,11 +20,12 @@ interface ProviderSummaryProps {
 
 export function ProviderSummary({ provider }: ProviderSummaryProps) {
   const { name, verified, description } = provider;
+  const isStacked = useIsNarrowForText();
 
   return (
     <Card style={styles.card}>
       <View style={styles.identity}>
-        <Avatar name={name} size={64} />
+        {!isStacked && <Avatar name={name} size={64} />}
         <View style={styles.titles}>
           <Text role="heading" variant="heading" maxFontSizeMultiplier={1.5}>
             {name}

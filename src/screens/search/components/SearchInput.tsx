@@ -1,10 +1,10 @@
-import { useRef } from 'react';
-import { Pressable, TextInput, View } from 'react-native';
+import { TextInput, useWindowDimensions, View } from 'react-native';
 
 import { Icon } from '../../../components/Icon';
 import { IconButton } from '../../../components/IconButton';
 import { Text } from '../../../components/Text';
-import { createStyles, fontFamilies, spacing, typography, useTheme } from '../../../theme';
+import { MIN_WIDTH_FOR_TITLE_ROW, useIsNarrowForText } from '../../../hooks/useIsNarrowForText';
+import { createStyles, fontFamilies, sizes, spacing, typography, useTheme } from '../../../theme';
 
 interface SearchInputProps {
   text: string;
@@ -13,43 +13,46 @@ interface SearchInputProps {
   onChange: (text: string) => void;
 }
 
+const MAX_FONT_SCALE = 1.5;
+
 export function SearchInput({ text, caption, autoFocus, onChange }: SearchInputProps) {
   const styles = useStyles();
   const { colors, scheme } = useTheme();
-  const inputRef = useRef<TextInput>(null);
+  const isNarrow = useIsNarrowForText(MIN_WIDTH_FOR_TITLE_ROW);
+  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
+  const captionHeight = typography.caption.lineHeight * fontScale;
 
   return (
     <>
-      {/* Extends the input's touch area to the icon and the caption. */}
-      <Pressable
-        accessible={false}
-        tabIndex={-1}
-        onPress={() => inputRef.current?.focus()}
-        style={styles.field}
-      >
-        <Icon name="magnify" />
-        <View style={styles.texts}>
-          <TextInput
-            ref={inputRef}
-            role="searchbox"
-            aria-label="Search activities"
-            placeholder="Search activities"
-            placeholderTextColor={colors.textSecondary}
-            value={text}
-            onChangeText={onChange}
-            autoFocus={autoFocus}
-            autoCapitalize="none"
-            autoCorrect={false}
-            returnKeyType="search"
-            keyboardAppearance={scheme}
-            maxFontSizeMultiplier={1.5}
-            style={styles.input}
-          />
-          <Text variant="caption" color="textMuted" numberOfLines={1} maxFontSizeMultiplier={1.5}>
+      {!isNarrow && <Icon name="magnify" />}
+      <View style={styles.texts}>
+        <TextInput
+          role="searchbox"
+          aria-label="Search activities"
+          placeholder={isNarrow ? 'Search' : 'Search activities'}
+          placeholderTextColor={colors.textSecondary}
+          value={text}
+          onChangeText={onChange}
+          autoFocus={autoFocus}
+          autoCapitalize="none"
+          autoCorrect={false}
+          returnKeyType="search"
+          keyboardAppearance={scheme}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          // The input extends under the caption, so that a tap on either line focuses it.
+          style={[styles.input, { paddingBottom: spacing.sm + captionHeight }]}
+        />
+        <View style={styles.caption}>
+          <Text
+            variant="caption"
+            color="textMuted"
+            numberOfLines={1}
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
+          >
             {caption}
           </Text>
         </View>
-      </Pressable>
+      </View>
       {text !== '' && (
         <IconButton
           icon="close-circle"
@@ -64,17 +67,12 @@ export function SearchInput({ text, caption, autoFocus, onChange }: SearchInputP
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  field: {
-    flex: 1,
-    alignSelf: 'stretch',
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.sm,
-  },
   texts: { flex: 1 },
+  caption: { position: 'absolute', left: 0, right: 0, bottom: spacing.sm, pointerEvents: 'none' },
   input: {
-    minHeight: typography.label.lineHeight,
-    padding: 0,
+    minHeight: sizes.control - spacing.xs,
+    paddingTop: spacing.sm,
+    paddingHorizontal: 0,
     fontFamily: fontFamilies.semibold,
     fontSize: typography.label.fontSize,
     color: colors.text,

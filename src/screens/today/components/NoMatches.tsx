@@ -5,7 +5,7 @@ import { Button } from '../../../components/Button';
 import { EmptyState } from '../../../components/EmptyState';
 import { stateImages } from '../../../theme';
 import { toIsoDate } from '../../../utils/dates';
-import { buildChildFilters } from '../party';
+import { buildChildFilters, countChildren } from '../party';
 import { SOON_HOUR_COUNT, type TodayState } from '../useTodayState';
 
 interface NoMatchesProps {
@@ -34,7 +34,7 @@ export function NoMatches({ state }: NoMatchesProps) {
   }
 
   return (
-    <EmptyState compact image={stateImages.noBookings} {...describeState(isEvening, isRestOfDay)}>
+    <EmptyState compact image={stateImages.noBookings} {...describeState(state, isEvening)}>
       {canLookLater && <Button label="Look later today" onPress={() => setIsRestOfDay(true)} />}
       <Button
         label="See what’s on tomorrow"
@@ -45,12 +45,15 @@ export function NoMatches({ state }: NoMatchesProps) {
   );
 }
 
-function describeState(isEvening: boolean, isRestOfDay: boolean) {
+function describeState({ party, isRestOfDay }: TodayState, isEvening: boolean) {
   if (isEvening) {
     return { title: 'That’s it for today', message: 'Get a head start on tomorrow instead.' };
   }
   return {
     title: isRestOfDay ? 'Nothing else today' : `Nothing in the next ${SOON_HOUR_COUNT} hours`,
-    message: 'Nothing nearby suits everyone and has room.',
+    message:
+      countChildren(party) > 1
+        ? 'Nothing nearby suits every age. You may find more for one child at a time.'
+        : 'Nothing suitable nearby has room.',
   };
 }

@@ -4,7 +4,7 @@ import { SwitchRow } from '../../../components/form/SwitchRow';
 import { ListGroup } from '../../../components/ListGroup';
 import { ListRow } from '../../../components/ListRow';
 import { formatTimeOfDay } from '../../../utils/dates';
-import { formatParty } from '../party';
+import { countChildren, formatParty } from '../party';
 import type { TodayState } from '../useTodayState';
 import { NapSheet } from './NapSheet';
 import { PartySheet } from './PartySheet';
@@ -16,7 +16,7 @@ interface TodayOptionsProps {
 export function TodayOptions({ state }: TodayOptionsProps) {
   const { party, setParty, nap, setNap, isRainyDay, setIsRainyDay } = state;
   const [openSheet, setOpenSheet] = useState<'party' | 'nap'>();
-  const hasChildren = party.children.length + party.ages.length > 0;
+  const hasChildren = countChildren(party) > 0;
   const closeSheet = () => setOpenSheet(undefined);
 
   return (
