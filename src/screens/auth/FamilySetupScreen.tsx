@@ -72,7 +72,7 @@ function ChildrenStep({ progress, onNext }: StepProps) {
       progress={progress}
       image={categoryDetails.playgroups.image}
       title="Who’s coming along?"
-      message="Add the children you care for. Other families never see their details."
+      message="Add any children you care for. Other families never see their details."
       footer={<Button label="Continue" onPress={onNext} />}
     >
       {children.length > 0 && (

@@ -44,13 +44,9 @@ function ProviderModeButton() {
   const { setMode } = useAppMode();
   const provider = useOwnProvider().data;
 
-  return (
-    <Button
-      label={provider ? 'Back to provider view' : 'List your activities instead'}
-      variant="link"
-      onPress={() => setMode('provider')}
-    />
-  );
+  return provider ? (
+    <Button label="Back to provider view" variant="link" onPress={() => setMode('provider')} />
+  ) : null;
 }
 
 const styles = StyleSheet.create({

@@ -2,9 +2,9 @@ import { differenceInMinutes } from 'date-fns';
 
 import type { ActivityCard, Availability } from '../../../api';
 import { StatTiles } from '../../../components/StatTiles';
+import { participantLabels, settingDetails } from '../../../utils/activityLabels';
 import { formatAgeRange } from '../../../utils/ages';
 import { formatDuration } from '../../../utils/dates';
-import { settingDetails } from '../../../utils/activityLabels';
 
 interface ActivityStatsProps {
   activity: ActivityCard;
@@ -12,11 +12,15 @@ interface ActivityStatsProps {
 
 export function ActivityStats({ activity }: ActivityStatsProps) {
   const setting = settingDetails[activity.setting];
+  const ages = formatAgeRange(activity);
+  const isForPregnancy = ages === participantLabels.pregnancy;
 
   return (
     <StatTiles
       stats={[
-        { icon: 'human-child', label: 'Ages', value: formatAgeRange(activity) },
+        isForPregnancy
+          ? { icon: 'human-pregnant', label: 'For', value: ages }
+          : { icon: 'human-child', label: 'Ages', value: ages },
         { icon: 'clock-outline', label: 'Length', value: formatLength(activity.availability) },
         { icon: setting.icon, label: 'Setting', value: setting.label },
       ]}

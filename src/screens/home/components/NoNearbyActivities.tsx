@@ -12,7 +12,7 @@ import { useNearestPlaces } from '../../../hooks/useNearbyActivities';
 import { stateImages } from '../../../theme';
 import { formatDistance } from '../../../utils/distance';
 import { formatCount, formatNumber, joinDetails } from '../../../utils/text';
-import { formatTripDates, type TripDates } from '../../../utils/trips';
+import { formatTripDates, getPlaceName, type TripDates } from '../../../utils/trips';
 
 export function NoNearbyActivities() {
   const { trip } = useSearchLocation();
@@ -52,7 +52,7 @@ function NoListedActivities() {
       compact
       image={stateImages.noActivities}
       title="No activities here yet"
-      message={`Nothing is listed within ${formatDistance(radiusKm)} of ${location.label}.`}
+      message={`Nothing is listed within ${formatDistance(radiusKm)} of ${getPlaceName(location)}.`}
     >
       {placesQuery.isLoading && <ListSkeleton rowCount={2} />}
       {places.length > 0 && (

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { Sheet } from '../../../components/Sheet';
 import { useDebouncedValue } from '../../../hooks/useDebouncedValue';
+import { useIsNarrowForText } from '../../../hooks/useIsNarrowForText';
 import { useResultCount } from '../../../hooks/useSearch';
 import { spacing } from '../../../theme';
 import { formatDistance } from '../../../utils/distance';
@@ -23,6 +24,7 @@ interface FilterSheetProps {
 /** Edits a draft of the filters, which only the Show button applies. */
 export function FilterSheet({ search, onClose }: FilterSheetProps) {
   const [draft, setDraft] = useState(search.filters);
+  const isStacked = useIsNarrowForText();
   const debouncedDraft = useDebouncedValue(draft);
   const countQuery = useResultCount(buildSearchCriteria(search.text, debouncedDraft, search.area));
   const fieldProps = {
@@ -41,12 +43,13 @@ export function FilterSheet({ search, onClose }: FilterSheetProps) {
   }
 
   const footer = (
-    <View style={styles.footer}>
-      <Button label="Clear all" variant="link" onPress={() => setDraft({})} style={styles.clear} />
+    <View style={isStacked ? styles.stackedFooter : styles.footer}>
+      <Button label="Clear all" variant="link" onPress={() => setDraft({})} />
       <Button
         label={`Show ${countQuery.data ? formatResultCount(countQuery.data) : 'activities'}`}
+        compact={isStacked}
         onPress={applyDraft}
-        style={styles.apply}
+        style={!isStacked && styles.apply}
       />
     </View>
   );
@@ -71,7 +74,7 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     gap: spacing.md,
   },
-  clear: { paddingHorizontal: 0 },
+  stackedFooter: { flexDirection: 'column-reverse' },
   // A fixed share of the row, so that the button keeps its width while the count changes.
   apply: { flexBasis: '70%', flexShrink: 1, paddingHorizontal: spacing.md },
 });

@@ -34,7 +34,7 @@ export function NoResults({ search, compact }: NoResultsProps) {
     <EmptyState
       image={stateImages.noResults}
       title="No activities match; widen radius or clear filters"
-      message={compact ? undefined : getHint(suggestion, canClear)}
+      message={compact ? undefined : getHint(suggestion, search)}
       compact={compact}
     >
       {suggestionQuery.isLoading && (
@@ -59,9 +59,14 @@ export function NoResults({ search, compact }: NoResultsProps) {
   );
 }
 
-function getHint(suggestion: SearchSuggestion | null | undefined, canClear: boolean): string {
+function getHint(suggestion: SearchSuggestion | null | undefined, search: SearchState): string {
+  if (suggestion?.droppedFilter === 'ages' && (search.filters.childId?.length ?? 0) > 1) {
+    return 'Nothing suits every child at once. Remove a name above to look for one of them.';
+  }
   if (suggestion !== null) {
     return 'A small change could do it.';
   }
-  return canClear ? 'It will take more than one change.' : 'That’s as far as we can look.';
+  return search.canClear
+    ? 'It will take more than one change.'
+    : 'Nothing is listed around here yet.';
 }
