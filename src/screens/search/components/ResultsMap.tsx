@@ -1,16 +1,13 @@
 import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
-import { IconButton } from '../../../components/IconButton';
 import { QueryNotice } from '../../../components/QueryNotice';
 import { useServices } from '../../../contexts/ServicesContext';
-import { createStyles, radii, spacing } from '../../../theme';
-import { joinDetails } from '../../../utils/text';
-import { formatCappedNumber } from '../filterLabels';
+import { spacing } from '../../../theme';
 import { useResultsMap } from '../useResultsMap';
 import type { SearchState } from '../useSearchState';
+import { MapControls } from './MapControls';
 import { buildCenterMarker, buildClusterMarker } from './mapMarkers';
 import { NoResults } from './NoResults';
 import { SelectedActivities } from './SelectedActivities';
@@ -25,7 +22,6 @@ interface ResultsMapProps {
 
 /** Fills the screen, behind the search header. */
 export function ResultsMap({ search, onShowList }: ResultsMapProps) {
-  const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { MapView } = useServices();
   const { mapRef, clustersQuery, selectedActivityIds, ...map } = useResultsMap(search);
@@ -53,17 +49,12 @@ export function ResultsMap({ search, onShowList }: ResultsMapProps) {
           query={clustersQuery}
           offlineMessage="The map will update when you’re connected again."
         />
-        <View style={styles.controls}>
-          <Button
-            compact
-            variant="secondary"
-            icon="format-list-bulleted"
-            label={joinDetails('List', resultCount && formatCappedNumber(resultCount))}
-            onPress={onShowList}
-            style={styles.listButton}
-          />
-          <IconButton icon="crosshairs-gps" label="Recenter map" onPress={map.recenterMap} />
-        </View>
+        <MapControls
+          resultCount={resultCount}
+          isLoading={clustersQuery.isFetching && !clustersQuery.data}
+          onShowList={onShowList}
+          onRecenter={map.recenterMap}
+        />
         {selectedActivityIds.length > 0 && (
           <SelectedActivities
             key={selectedActivityIds.join()}
@@ -83,7 +74,7 @@ export function ResultsMap({ search, onShowList }: ResultsMapProps) {
   );
 }
 
-const useStyles = createStyles(({ shadow }) => ({
+const styles = StyleSheet.create({
   overlay: {
     flex: 1,
     justifyContent: 'flex-end',
@@ -91,12 +82,5 @@ const useStyles = createStyles(({ shadow }) => ({
     paddingHorizontal: spacing.gutter,
     pointerEvents: 'box-none',
   },
-  controls: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    pointerEvents: 'box-none',
-  },
   emptyCard: { flexShrink: 1 },
-  listButton: { borderWidth: 0, borderRadius: radii.pill, boxShadow: shadow },
-}));
+});
