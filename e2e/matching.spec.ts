@@ -161,6 +161,8 @@ test.describe('trips', () => {
     await pressButton(page, 'Add trip dates');
     await fillTripDates(page, 9, 13);
     await pressButton(page, 'Save dates');
+    // A click that the closing sheet intercepts is retried with a scroll, which pins the search bar.
+    await page.getByLabel('Bottom sheet backdrop').waitFor({ state: 'detached' });
   }
 
   test('Home and Search list only what is on during the trip', async ({ api, page }) => {
