@@ -152,7 +152,7 @@ test('a pregnancy drop-in is published with opening hours and no ages', async ({
 
   await openActivity(page, 'Published', TITLE);
   await openStep(page, 'Preview');
-  await expect(page.getByRole('img', { name: /Drop in, Pregnancy/ })).toBeVisible();
+  await expect(page.getByRole('region', { name: /Drop in, Pregnancy/ })).toBeVisible();
   await expect(page.getByText('9:00 AM–12:00 PM')).toBeVisible();
 });
 
