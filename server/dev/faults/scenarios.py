@@ -10,7 +10,7 @@ from time import monotonic
 
 from dev.faults.ledger import Action, Attempt, Ledger
 from dev.faults.outside_services import OutsideServices
-from dev.faults.server import WORKER_COUNT, ServerLog, wait_until
+from dev.faults.server import ServerLog, wait_until
 
 # Longer than each timeout of the server, of which a job's 60 seconds is the longest.
 HANG_SECONDS = 65
@@ -46,7 +46,7 @@ class Scenarios:
         worker_ids = self.log.list_worker_ids()
 
         async def send_signal() -> None:
-            os.kill(worker_ids[-WORKER_COUNT], signal_number)
+            os.kill(self.log.find_busiest_worker_id(), signal_number)
 
         async def measure_replacement() -> float:
             started_at = monotonic()

@@ -9,6 +9,7 @@ from collections.abc import AsyncIterator, Callable
 from contextlib import asynccontextmanager
 from dataclasses import dataclass
 from pathlib import Path
+from statistics import mode
 from typing import Any
 
 from pydantic import PostgresDsn
@@ -18,6 +19,7 @@ from dev.faults.app import SERVICES_URL_VARIABLE
 from dev.faults.outside_services import HOST
 
 WORKER_COUNT = 2
+RECENT_REQUEST_COUNT = 50
 JWT_SECRET = secrets.token_hex(32)
 POLL_INTERVAL_SECONDS = 0.1
 WAIT_TIMEOUT_SECONDS = 300
@@ -66,6 +68,11 @@ class ServerLog:
     def list_worker_ids(self) -> list[int]:
         """Return the process id of each worker that has started, oldest first."""
         return [entry["pid"] for entry in self.read_entries("Application startup complete")]
+
+    def find_busiest_worker_id(self) -> int:
+        """Clients keep their connections, so a worker can be idle, and ending it proves nothing."""
+        recent_entries = self.read_entries('"route"')[-RECENT_REQUEST_COUNT:]
+        return int(mode(entry["pid"] for entry in recent_entries))
 
 
 @asynccontextmanager
