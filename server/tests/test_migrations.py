@@ -12,10 +12,11 @@ from dev.databases import (
     get_database_name,
     replace_database_name,
 )
+from puddlehop.alembic_config import build_alembic_config
 from puddlehop.command_database import has_pending_migrations
 from puddlehop.database import open_database
 from puddlehop.jobs.definitions import JOB_DEFINITIONS
-from puddlehop.migrations import build_alembic_config, migrate_database
+from puddlehop.migrations import migrate_database
 
 RELEASED_REVISION = "0014"
 RELEASED_ROWS = (Path(__file__).parent / "data" / "rows_at_0014.sql").read_text()

@@ -31,6 +31,7 @@ from puddlehop.reviews.router import router as reviews_router
 from puddlehop.roster.router import router as roster_router
 from puddlehop.saved.router import router as saved_router
 from puddlehop.search.router import router as search_router
+from puddlehop.waitlists.router import router as waitlists_router
 from puddlehop.workflows.account_router import router as account_deletion_router
 from puddlehop.workflows.deletion_pages import router as deletion_pages_router
 from puddlehop.workflows.upload_photo import router as upload_router
@@ -51,6 +52,7 @@ ROUTERS = [
     activities_router,
     publishing_router,
     bookings_router,
+    waitlists_router,
     roster_router,
     earnings_router,
     curation_router,

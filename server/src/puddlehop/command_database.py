@@ -9,8 +9,8 @@ from sqlalchemy.exc import DBAPIError
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import Session
 
+from puddlehop.alembic_config import build_alembic_config
 from puddlehop.database import open_database
-from puddlehop.migrations import build_alembic_config
 from puddlehop.settings import DatabaseSettings, load_settings
 
 

@@ -17,17 +17,20 @@ from pydantic import (
     PositiveFloat,
     PostgresDsn,
     SecretStr,
+    StringConstraints,
     ValidationError,
 )
 from pydantic_settings import BaseSettings, NoDecode
-
-from puddlehop.links.settings import LinkSettings, split_commas
 
 SettingsT = TypeVar("SettingsT", bound=BaseSettings)
 
 
 MIN_SECRET_LENGTH = 32
 MIN_SECRET_DISTINCT_CHARACTERS = 10
+
+
+def split_commas(value: object) -> object:
+    return value.replace(",", " ").upper().split() if isinstance(value, str) else value
 
 
 def check_secret_strength(secret: SecretStr) -> SecretStr:
@@ -55,6 +58,7 @@ def check_es256_key(key: SecretStr) -> SecretStr:
 
 # smtplib encodes credentials as ASCII.
 AsciiSecret = Annotated[SecretStr, AfterValidator(check_ascii)]
+Sha256Fingerprint = Annotated[str, StringConstraints(pattern=r"^([0-9A-F]{2}:){31}[0-9A-F]{2}$")]
 
 
 class DatabaseSettings(BaseSettings):
@@ -99,6 +103,19 @@ class AppleSettings(BaseSettings):
     apple_team_id: str
     apple_key_id: str
     apple_private_key: Annotated[SecretStr, AfterValidator(check_es256_key)]
+
+
+class LinkSettings(BaseSettings):
+    """What the web pages and the association files say about the operator and the app."""
+
+    contact_email: EmailStr
+    app_store_url: HttpUrl | None = None
+    play_store_url: HttpUrl | None = None
+    application_id: str = "com.puddlehop.app"
+    apple_team_id: str | None = None
+    android_certificate_fingerprints: Annotated[
+        list[Sha256Fingerprint], NoDecode, BeforeValidator(split_commas)
+    ] = []
 
 
 class Settings(PoolSettings, LinkSettings):

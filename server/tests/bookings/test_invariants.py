@@ -13,8 +13,7 @@ from sqlalchemy import select
 from dev.fakes.paypal.api import Fault, Operation
 from puddlehop.activities.models import ActivitySession
 from puddlehop.bookings.enums import ACTIVE_STATUSES, BookingStatus
-from puddlehop.bookings.models import Booking
-from puddlehop.waitlists.models import WaitlistEntry
+from puddlehop.bookings.models import Booking, WaitlistEntry
 from tests.bookings.simulation import Simulation, load_bookings
 
 FAMILY_COUNT = 4

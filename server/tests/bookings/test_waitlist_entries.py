@@ -5,8 +5,8 @@ from uuid import uuid4
 import pytest
 from sqlalchemy import select
 
+from puddlehop.bookings.models import WaitlistEntry
 from puddlehop.waitlists.entries import MAX_ENTRY_COUNT
-from puddlehop.waitlists.models import WaitlistEntry
 from tests.bookings.steps import (
     cancel_booking,
     get_error,

@@ -1,7 +1,6 @@
 import pytest
 
-from puddlehop.links.settings import LinkSettings
-from puddlehop.settings import load_settings
+from puddlehop.settings import LinkSettings, load_settings
 
 FINGERPRINT = ":".join(["AB"] * 32)
 

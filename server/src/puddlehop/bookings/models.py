@@ -3,7 +3,16 @@ from decimal import Decimal
 from typing import Any
 from uuid import UUID, uuid4
 
-from sqlalchemy import CheckConstraint, ForeignKey, Index, UniqueConstraint, false, text
+from sqlalchemy import (
+    BigInteger,
+    CheckConstraint,
+    ForeignKey,
+    Identity,
+    Index,
+    UniqueConstraint,
+    false,
+    text,
+)
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
@@ -151,6 +160,24 @@ class Booking(Base):
 
     def is_movable(self, now: datetime) -> bool:
         return self.status is BookingStatus.CONFIRMED and now < self.session.starts_at
+
+
+class WaitlistEntry(Base):
+    """A request that waits for seats. The row is deleted when it becomes an offer."""
+
+    __tablename__ = "waitlist_entries"
+    __table_args__ = (
+        UniqueConstraint("user_id", "session_id"),
+        Index(None, "session_id", "sequence_number"),
+        CheckConstraint(f"qty BETWEEN 1 AND {MAX_QTY}", name="qty_within_limit"),
+    )
+
+    id: Mapped[PrimaryKey]
+    user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id", ondelete="CASCADE"))
+    session_id: Mapped[UUID] = mapped_column(ForeignKey("activity_sessions.id", ondelete="CASCADE"))
+    sequence_number: Mapped[int] = mapped_column(BigInteger, Identity())
+    qty: Mapped[int]
+    created_at: Mapped[datetime]
 
 
 # For the statements of a checkout: on a table, they skip the ORM's work for each execution.

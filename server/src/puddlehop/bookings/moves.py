@@ -7,13 +7,13 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from puddlehop.bookings.errors import BookingNotMovableError
 from puddlehop.bookings.follow_ups import schedule_follow_ups
+from puddlehop.bookings.listeners import announce_booking_change
 from puddlehop.bookings.loading import get_booking, lock_booking, lock_user
 from puddlehop.bookings.models import Booking
 from puddlehop.bookings.notices import format_start, notify_move
 from puddlehop.bookings.seats import lock_sessions, release_seats, reserve_seats
 from puddlehop.bookings.terms import lock_bookable_session
 from puddlehop.errors import InvalidFieldError
-from puddlehop.plans.booking_shares import announce_booking_change
 
 
 async def move_booking(

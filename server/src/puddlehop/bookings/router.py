@@ -1,10 +1,8 @@
 from fastapi import APIRouter
 
 from puddlehop.bookings import family_router, return_page, webhooks
-from puddlehop.waitlists.router import router as waitlists_router
 
 router = APIRouter()
 router.include_router(family_router.router)
 router.include_router(return_page.router)
 router.include_router(webhooks.router)
-router.include_router(waitlists_router)

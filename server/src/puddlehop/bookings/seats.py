@@ -9,9 +9,9 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from puddlehop.activities.models import ActivitySession
 from puddlehop.bookings.errors import SessionFullError
+from puddlehop.bookings.models import WaitlistEntry
+from puddlehop.bookings.offer_scheduling import schedule_offers
 from puddlehop.database import Base
-from puddlehop.waitlists.models import WaitlistEntry
-from puddlehop.waitlists.scheduling import schedule_offers
 
 # On a table, a statement skips the ORM's work for each execution.
 SESSIONS = Base.metadata.tables[ActivitySession.__tablename__]

@@ -18,13 +18,13 @@ from puddlehop.bookings.enums import (
 )
 from puddlehop.bookings.errors import CancellationClosedError
 from puddlehop.bookings.follow_ups import ERASED_DETAILS, schedule_follow_ups
+from puddlehop.bookings.listeners import announce_booking_change
 from puddlehop.bookings.loading import lock_booking, lock_bookings
 from puddlehop.bookings.models import Booking
 from puddlehop.bookings.payloads import BookingPayload
 from puddlehop.bookings.refunds import start_refund
 from puddlehop.bookings.seats import release_seats
 from puddlehop.bookings.statuses import change_status
-from puddlehop.plans.booking_shares import announce_booking_change
 
 
 async def confirm_booking(database: AsyncSession, booking: Booking, now: datetime) -> None:

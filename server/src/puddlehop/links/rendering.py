@@ -11,7 +11,7 @@ from jinja2 import Environment, PackageLoader, StrictUndefined
 from puddlehop.dependencies import PublicUrl
 from puddlehop.links import labels
 from puddlehop.links.paths import LinkKind, build_link_path, build_scheme_url
-from puddlehop.links.settings import LinkSettings
+from puddlehop.settings import LinkSettings
 
 PAGE_HEADERS = {
     "Content-Security-Policy": (

@@ -1,16 +1,10 @@
 from alembic import command
-from alembic.config import Config
 from pydantic import PostgresDsn
 from sqlalchemy import func, select
 from sqlalchemy.orm import Session
 
+from puddlehop.alembic_config import build_alembic_config
 from puddlehop.database import open_database
-
-
-def build_alembic_config(database: Session) -> Config:
-    config = Config(attributes={"connection": database.connection()})
-    config.set_main_option("script_location", "puddlehop:migrations")
-    return config
 
 
 def apply_migrations(database: Session) -> None:

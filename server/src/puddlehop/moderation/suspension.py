@@ -14,11 +14,10 @@ from puddlehop.audit.service import EditorContext
 from puddlehop.blocks.service import UserNotFoundError
 from puddlehop.bookings.deletion import select_customer_booking_ids, select_owned_activity_ids
 from puddlehop.bookings.enums import CancellationReason
-from puddlehop.bookings.models import Booking
+from puddlehop.bookings.models import Booking, WaitlistEntry
 from puddlehop.bookings.transitions import cancel_bookings
 from puddlehop.errors import ConflictError
 from puddlehop.moderation.models import SuspendedActivity
-from puddlehop.waitlists.models import WaitlistEntry
 
 # Families read this.
 SUSPENDED_ACTIVITY_NOTICE = "This activity isn’t available on Puddlehop right now."

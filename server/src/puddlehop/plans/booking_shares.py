@@ -1,5 +1,6 @@
 """Who has booked a proposal. Only consent is stored; each read looks the bookings up."""
 
+from collections.abc import Sequence
 from dataclasses import dataclass, field
 from uuid import UUID
 
@@ -10,6 +11,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from puddlehop.activities.models import ActivitySession
 from puddlehop.blocks.conditions import UserId, build_block_condition
 from puddlehop.bookings.enums import BookingStatus
+from puddlehop.bookings.listeners import register_booking_listener
 from puddlehop.bookings.models import Booking
 from puddlehop.events import PlanChanged, publish_event
 from puddlehop.plans.access import get_plan_item, lock_plan
@@ -74,7 +76,8 @@ async def load_booking_states(
     return states
 
 
-async def announce_booking_change(database: AsyncSession, *bookings: Booking) -> None:
+@register_booking_listener
+async def publish_plan_changes(database: AsyncSession, bookings: Sequence[Booking]) -> None:
     """Update the plans in which a booking's user shares a proposal of its activity."""
     parameters = {"booking_ids": [booking.id for booking in bookings]}
     for plan_id in await database.scalars(SHARING_PLAN_IDS, parameters):

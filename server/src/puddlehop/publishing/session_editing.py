@@ -9,6 +9,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from puddlehop.activities.models import Activity, ActivitySession
 from puddlehop.activities.recurrence import Occurrence, build_occurrence
 from puddlehop.bookings.follow_ups import reschedule_follow_ups
+from puddlehop.bookings.offer_scheduling import schedule_offers
 from puddlehop.errors import InvalidFieldError
 from puddlehop.publishing.access import select_future_sessions
 from puddlehop.publishing.change_notices import notify_time_changes
@@ -18,7 +19,6 @@ from puddlehop.publishing.errors import (
     SessionStartedError,
 )
 from puddlehop.publishing.session_schemas import SessionChanges, SessionScope
-from puddlehop.waitlists.scheduling import schedule_offers
 
 
 async def lock_sessions_in_scope(

@@ -7,13 +7,13 @@ from sqlalchemy import delete
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from puddlehop.activities.models import Activity, ActivitySession
+from puddlehop.bookings.models import WaitlistEntry
 from puddlehop.bookings.notices import format_session_start
+from puddlehop.bookings.offer_scheduling import WaitlistPayload
 from puddlehop.jobs.definitions import JobContext, define_job
 from puddlehop.links.paths import LinkKind, build_link_path
 from puddlehop.notifications.models import NotificationKind
 from puddlehop.notifications.service import notify_user
-from puddlehop.waitlists.models import WaitlistEntry
-from puddlehop.waitlists.scheduling import WaitlistPayload
 
 
 async def close_waitlist(database: AsyncSession, session_id: UUID, now: datetime) -> None:

@@ -9,7 +9,8 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from puddlehop.activities.models import Activity, ActivitySession
 from puddlehop.bookings.enums import BookingStatus
 from puddlehop.bookings.loading import lock_user
-from puddlehop.bookings.models import Booking
+from puddlehop.bookings.models import Booking, WaitlistEntry
+from puddlehop.bookings.offer_scheduling import WaitlistPayload, schedule_offers
 from puddlehop.bookings.seats import count_available_seats, lock_sessions
 from puddlehop.bookings.terms import lock_bookable_session
 from puddlehop.waitlists.closure import closure_job
@@ -18,8 +19,6 @@ from puddlehop.waitlists.errors import (
     SeatsAvailableError,
     WaitlistLimitError,
 )
-from puddlehop.waitlists.models import WaitlistEntry
-from puddlehop.waitlists.scheduling import WaitlistPayload, schedule_offers
 from puddlehop.waitlists.views import select_open_entries
 
 MAX_ENTRY_COUNT = 10

@@ -14,15 +14,15 @@ from puddlehop.activities.service import ActivityNotBookableError
 from puddlehop.bookings.errors import SessionNotBookableError
 from puddlehop.bookings.holds import build_hold
 from puddlehop.bookings.loading import LOCKED_USER_ID
+from puddlehop.bookings.models import WaitlistEntry
 from puddlehop.bookings.notices import notify_offer
+from puddlehop.bookings.offer_scheduling import OFFER_JOB_NAME, WaitlistPayload
 from puddlehop.bookings.reconciliation import schedule_hold_expiry
 from puddlehop.bookings.seats import lock_sessions, reserve_offered_seats
 from puddlehop.bookings.terms import lock_bookable_session
 from puddlehop.bookings.writing import insert_booking
 from puddlehop.jobs.definitions import JobContext, define_job
 from puddlehop.waitlists.closure import close_waitlist
-from puddlehop.waitlists.models import WaitlistEntry
-from puddlehop.waitlists.scheduling import OFFER_JOB_NAME, WaitlistPayload
 
 OFFER_DURATION = timedelta(hours=2)
 

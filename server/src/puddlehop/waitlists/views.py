@@ -11,9 +11,9 @@ from sqlalchemy.orm import aliased
 from puddlehop.activities.enums import ActivityStatus
 from puddlehop.activities.models import Activity, ActivitySession
 from puddlehop.activities.tickets import compute_total_cents
+from puddlehop.bookings.models import WaitlistEntry
 from puddlehop.bookings.views import build_booked_activity
 from puddlehop.waitlists.errors import WaitlistEntryNotFoundError
-from puddlehop.waitlists.models import WaitlistEntry
 from puddlehop.waitlists.schemas import WaitlistEntryDetail
 
 OtherEntry = aliased(WaitlistEntry)

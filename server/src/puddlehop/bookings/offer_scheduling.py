@@ -1,6 +1,6 @@
-"""Enqueueing the job that makes offers.
+"""Enqueueing the job that offers free seats to the waitlist.
 
-It is enqueued by name, because its handler imports the booking code that imports this module.
+It is enqueued by name, because its handler is in `waitlists`, which imports this package.
 """
 
 from collections.abc import Collection
@@ -10,8 +10,8 @@ from pydantic import BaseModel
 from sqlalchemy import bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from puddlehop.bookings.models import WaitlistEntry
 from puddlehop.jobs.definitions import enqueue_job
-from puddlehop.waitlists.models import WaitlistEntry
 
 OFFER_JOB_NAME = "offer_waitlist_seats"
 
