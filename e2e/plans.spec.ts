@@ -93,7 +93,7 @@ test('a guest signs in and adds a session to a new plan', async ({ api, page }) 
   await pressButtons(page, 'Add idea', 'Not now');
 
   await expect(getHeading(page, 'Play date')).toBeVisible();
-  await expect(getButton(page, /^Clay Club.*[AP]M \$12$/)).toBeVisible();
+  await expect(getButton(page, /^Clay Club.*[AP]M · \$12$/)).toBeVisible();
 });
 
 test('a saved activity is proposed from the plan', async ({ api, page, signIn }) => {
