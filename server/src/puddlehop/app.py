@@ -8,6 +8,7 @@ from fastapi import FastAPI
 from puddlehop.adapters import Adapters
 from puddlehop.api import create_api
 from puddlehop.database import create_session_factory
+from puddlehop.jobs.queue import JobQueue
 from puddlehop.jobs.runner import HANDLER_TIMEOUT_SECONDS, JOB_POOL_SIZE, JobRunner
 from puddlehop.notifications.devices import DatabaseDeviceRegistry
 from puddlehop.realtime.hub import Hub
@@ -24,6 +25,7 @@ JOB_DRAIN_TIMEOUT_SECONDS = 12
 async def close_connections(app: FastAPI) -> None:
     await app.state.engine.dispose()
     await app.state.job_engine.dispose()
+    await app.state.queue_engine.dispose()
 
 
 def create_app(settings: Settings, adapters: Adapters) -> FastAPI:
@@ -34,9 +36,13 @@ def create_app(settings: Settings, adapters: Adapters) -> FastAPI:
     session_factory = create_session_factory(engine)
     job_engine = create_serving_engine(settings, JOB_POOL_SIZE, HANDLER_TIMEOUT_SECONDS)
     job_session_factory = create_session_factory(job_engine)
+    queue_engine = create_serving_engine(settings, 1, settings.database_timeout_seconds)
+    queue = JobQueue(create_session_factory(queue_engine))
     device_registry = DatabaseDeviceRegistry(job_session_factory, adapters.clock)
     push_sender = adapters.create_push_sender(device_registry)
-    job_runner = JobRunner(job_session_factory, adapters, push_sender, settings.public_origin)
+    job_runner = JobRunner(
+        queue, job_session_factory, adapters, push_sender, settings.public_origin
+    )
     hub = Hub(engine, adapters.clock)
 
     @asynccontextmanager
@@ -64,6 +70,7 @@ def create_app(settings: Settings, adapters: Adapters) -> FastAPI:
     app.state.adapters = adapters
     app.state.engine = engine
     app.state.job_engine = job_engine
+    app.state.queue_engine = queue_engine
     app.state.session_factory = session_factory
     app.state.job_runner = job_runner
     app.state.hub = hub

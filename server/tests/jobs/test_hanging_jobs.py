@@ -1,4 +1,5 @@
 import asyncio
+from contextlib import AsyncExitStack
 from datetime import timedelta
 
 import pytest
@@ -8,7 +9,7 @@ from sqlalchemy import select
 from puddlehop.jobs.definitions import JOB_DEFINITIONS, define_job
 from puddlehop.jobs.models import Job
 from puddlehop.jobs.queue import LEASE_DURATION
-from puddlehop.jobs.runner import MAX_RUNNING_COUNT_PER_NAME
+from puddlehop.jobs.runner import JOB_POOL_SIZE, MAX_RUNNING_COUNT_PER_NAME
 
 
 class EmptyPayload(BaseModel):
@@ -80,3 +81,17 @@ async def test_running_job_has_its_lease_renewed(start_hanging_jobs, database, c
     clock.advance(timedelta(seconds=20))
 
     await wait_for_values(database, Job.run_at, [clock.now() + LEASE_DURATION])
+
+
+async def test_lease_is_renewed_while_handlers_hold_all_their_connections(
+    start_hanging_jobs, database, job_runner, clock
+):
+    await start_hanging_jobs(1)
+
+    async with AsyncExitStack() as stack:
+        for _ in range(JOB_POOL_SIZE):
+            handler_database = await stack.enter_async_context(job_runner.session_factory())
+            await handler_database.connection()
+        clock.advance(timedelta(seconds=20))
+
+        await wait_for_values(database, Job.run_at, [clock.now() + LEASE_DURATION])

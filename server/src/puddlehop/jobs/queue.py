@@ -43,6 +43,8 @@ class ClaimedJob(NamedTuple):
 
 @dataclass(frozen=True)
 class JobQueue:
+    """Needs a connection that no handler can hold, or a lease ends while its renewal waits."""
+
     session_factory: SessionFactory
 
     async def claim_jobs(self, names: Sequence[str], now: datetime) -> list[ClaimedJob]:

@@ -39,6 +39,7 @@ def choose_retry_delay(job: ClaimedJob, min_delay: timedelta) -> timedelta | Non
 
 @dataclass
 class JobRunner:
+    queue: JobQueue
     session_factory: SessionFactory
     adapters: Adapters
     push_sender: PushSender
@@ -47,10 +48,6 @@ class JobRunner:
     is_serving_requests: bool = field(default=False, init=False)
     is_stopping: bool = field(default=False, init=False)
     running_counts: Counter[str] = field(default_factory=Counter, init=False)
-
-    @property
-    def queue(self) -> JobQueue:
-        return JobQueue(self.session_factory)
 
     async def poll_until_stopped(self) -> None:
         """Return once `is_stopping` is set and the jobs that are running have finished."""
