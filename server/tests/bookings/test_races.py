@@ -16,16 +16,7 @@ from tests.bookings.steps import (
     get_transaction_counts,
     request_booking,
 )
-
-
-async def wait_until_blocked(database):
-    """Return once another connection waits for a lock that `database` holds."""
-    query = text(
-        "SELECT true FROM pg_locks"
-        " WHERE NOT granted AND pg_backend_pid() = ANY(pg_blocking_pids(pid))"
-    )
-    while not await database.scalar(query):
-        pass
+from tests.locks import wait_until_blocked
 
 
 @pytest.mark.parametrize("price_cents", [0, 1200])
@@ -148,7 +139,7 @@ async def test_booking_that_waits_for_a_withdrawal_is_refused(
 ):
     await database.execute(text(statement))
     request = asyncio.create_task(request_booking(family, session))
-    await wait_until_blocked(database)
+    await wait_until_blocked(database, request)
 
     await database.commit()
 

@@ -2,16 +2,18 @@ import asyncio
 from datetime import timedelta
 
 import pytest
-from sqlalchemy import func, select, text
+from sqlalchemy import func, select
 
 from puddlehop.database import Base
 from puddlehop.jobs.models import Job
 from puddlehop.media.attachments import resolve_photo_urls
-from puddlehop.media.cleanup import expire_user_photos, list_photo_columns, photo_cleanup_job
-
-BLOCKED_SESSION_COUNT = text(
-    "SELECT count(*) FROM pg_locks WHERE pg_backend_pid() = ANY(pg_blocking_pids(pid))"
+from puddlehop.media.cleanup import (
+    CleanupPayload,
+    expire_user_photos,
+    list_photo_columns,
+    photo_cleanup_job,
 )
+from tests.locks import wait_until_blocked
 
 
 @pytest.fixture
@@ -93,12 +95,23 @@ async def test_photo_attached_during_the_cleanup_is_kept(
     photo_ids = await resolve_photo_urls(database, family.user_id, [photo_url])
 
     cleanup = asyncio.create_task(advance_time(timedelta(days=8)))
-    while not cleanup.done() and not await database.scalar(BLOCKED_SESSION_COUNT):
-        pass
+    await wait_until_blocked(database, cleanup)
     await factory.create_activity(photo_ids=photo_ids)
     await cleanup
 
     assert (await client.get(photo_url)).status_code == 200
+
+
+async def test_cleanup_does_not_hold_a_connection_to_wait_for_another(database, job_runner):
+    photo_cleanup_job.enqueue(database, CleanupPayload())
+    await database.commit()
+    await database.execute(select(func.pg_advisory_xact_lock(func.hashtext("photos"))))
+
+    cleanup = asyncio.create_task(job_runner.run_due_jobs())
+    await wait_until_blocked(database, cleanup)
+
+    assert cleanup.done()
+    assert await database.scalar(select(Job.attempt_count)) == 1
 
 
 async def test_expiring_a_users_photos_spares_those_in_use(

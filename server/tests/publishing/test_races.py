@@ -3,24 +3,17 @@
 import asyncio
 
 import pytest
-from sqlalchemy import text
 
 from puddlehop.activities.enums import ActivityStatus
 from puddlehop.activities.service import ActivityNotBookableError
 from puddlehop.bookings.terms import lock_bookable_session
-
-IS_BLOCKING_ANOTHER_CONNECTION = text("""
-    SELECT EXISTS (
-        SELECT FROM pg_locks WHERE NOT granted AND pg_backend_pid() = ANY(pg_blocking_pids(pid))
-    )
-""")
+from tests.locks import wait_until_blocked
 
 
 async def commit_once_blocking(database, request):
     """Start `request`, commit when it waits for this transaction's locks, and return its result."""
     task = asyncio.create_task(request)
-    while not task.done() and not await database.scalar(IS_BLOCKING_ANOTHER_CONNECTION):
-        pass
+    await wait_until_blocked(database, task)
     await database.commit()
     return await task
 

@@ -9,7 +9,7 @@ from sqlalchemy import Column, Exists, delete, exists, func, select, union_all, 
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from puddlehop.database import Base
-from puddlehop.jobs.definitions import IMMEDIATELY, JobContext, define_job
+from puddlehop.jobs.definitions import IMMEDIATELY, JobContext, RetryLaterError, define_job
 from puddlehop.jobs.models import Job
 from puddlehop.media.images import PhotoSize
 from puddlehop.media.models import Photo
@@ -70,8 +70,10 @@ async def expire_user_photos(database: AsyncSession, user_id: UUID) -> None:
 @define_job("delete_unused_photos", CleanupPayload)
 async def photo_cleanup_job(context: JobContext, _payload: CleanupPayload) -> None:
     database, now = context.database, context.adapters.clock.now()
-    # Concurrent runs take turns, so that only the first one schedules a successor.
-    await database.execute(select(func.pg_advisory_xact_lock(func.hashtext(Photo.__tablename__))))
+    # One run at a time, so that only one schedules a successor. Waiting would hold a connection.
+    try_lock = select(func.pg_try_advisory_xact_lock(func.hashtext(Photo.__tablename__)))
+    if not await database.scalar(try_lock):
+        raise RetryLaterError("another photo cleanup is running")
 
     is_used = build_is_used_condition()
     is_marked = Photo.unused_since.is_not(None)
