@@ -105,7 +105,8 @@ def build_content(case: ModerationCase, rows: CaseRows, public_url: str) -> Repo
     photo_ids: list[UUID] = []
     versions = rows.versions_by_case_id[case.id]
     if case.plan_comment_id:
-        content.text = versions[0].text
+        # There is none if the case was decided or deleted after the page was read.
+        content.text = versions[0].text if versions else ""
     elif activity:
         author_id, photo_ids = rows.providers[activity.provider_id].owner_id, activity.photo_ids
         content.text = activity.description

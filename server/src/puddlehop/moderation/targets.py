@@ -4,6 +4,7 @@ from uuid import UUID
 
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import InstrumentedAttribute
 
 from puddlehop.accounts.models import User
 from puddlehop.activities.enums import ActivityStatus
@@ -39,6 +40,20 @@ CASE_COLUMNS = {
     PlanComment: ModerationCase.plan_comment_id,
     User: ModerationCase.user_id,
 }
+AUTHOR_COLUMNS: dict[type[Target], InstrumentedAttribute[UUID | None]] = {
+    Review: Review.user_id,
+    Idea: Idea.user_id,
+    PlanComment: PlanComment.author_id,
+}
+
+
+async def lock_author(database: AsyncSession, model: type[Target], target_id: UUID) -> None:
+    """Keep the author's account from deletion, which locks the user before their content."""
+    await database.execute(
+        select(User.id)
+        .where(User.id == AUTHOR_COLUMNS[model], model.id == target_id)
+        .with_for_update(read=True, key_share=True, of=User)
+    )
 
 
 async def lock_target(
@@ -46,6 +61,8 @@ async def lock_target(
 ) -> Target | None:
     """Lock a post against any change, and another target against deletion."""
     model = TARGET_MODELS[target_type]
+    if model in AUTHOR_COLUMNS:
+        await lock_author(database, model, target_id)
     if model is Review:
         return await lock_review(database, target_id)
     if model is Idea:

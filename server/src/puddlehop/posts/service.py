@@ -1,7 +1,8 @@
 """The rules that reviews, tips and ideas share.
 
-A write takes its locks in this order: the acting user, the activity of a review, the post, the
-moderation case. Account deletion starts with the user too, so none of them can deadlock.
+A write takes its locks in this order: the acting user, the post's author, the activity of a
+review, the post, the moderation case. Account deletion starts with the user too, so none of them
+can deadlock.
 """
 
 import hashlib
