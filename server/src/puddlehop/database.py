@@ -8,7 +8,7 @@ from typing import Annotated, Any, ClassVar
 from uuid import UUID, uuid4
 
 from pydantic import PostgresDsn
-from sqlalchemy import URL, DateTime, Enum, MetaData, Text, make_url
+from sqlalchemy import URL, DateTime, Enum, MetaData, Table, Text, make_url
 from sqlalchemy.ext.asyncio import (
     AsyncEngine,
     AsyncSession,
@@ -46,6 +46,11 @@ class Base(DeclarativeBase):
         datetime: DateTime(timezone=True),
         StrEnum: build_enum_type(StrEnum),
     }
+
+
+def get_table(model: type[Base]) -> Table:
+    """A statement on the table, unlike one on `model`, skips the ORM's work for each execution."""
+    return Base.metadata.tables[model.__tablename__]
 
 
 def build_driver_url(database_url: PostgresDsn) -> URL:

@@ -3,17 +3,12 @@ from contextlib import AsyncExitStack
 from datetime import timedelta
 
 import pytest
-from pydantic import BaseModel
 from sqlalchemy import select
 
-from puddlehop.jobs.definitions import JOB_DEFINITIONS, define_job
+from puddlehop.jobs.definitions import JOB_DEFINITIONS, EmptyPayload, define_job
 from puddlehop.jobs.models import Job
 from puddlehop.jobs.queue import LEASE_DURATION
 from puddlehop.jobs.runner import JOB_POOL_SIZE, MAX_RUNNING_COUNT_PER_NAME
-
-
-class EmptyPayload(BaseModel):
-    pass
 
 
 @pytest.fixture

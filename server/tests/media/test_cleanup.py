@@ -5,10 +5,10 @@ import pytest
 from sqlalchemy import func, select
 
 from puddlehop.database import Base
+from puddlehop.jobs.definitions import EmptyPayload
 from puddlehop.jobs.models import Job
 from puddlehop.media.attachments import resolve_photo_urls
 from puddlehop.media.cleanup import (
-    CleanupPayload,
     expire_user_photos,
     list_photo_columns,
     photo_cleanup_job,
@@ -103,7 +103,7 @@ async def test_photo_attached_during_the_cleanup_is_kept(
 
 
 async def test_cleanup_does_not_hold_a_connection_to_wait_for_another(database, job_runner):
-    photo_cleanup_job.enqueue(database, CleanupPayload())
+    photo_cleanup_job.enqueue(database, EmptyPayload())
     await database.commit()
     await database.execute(select(func.pg_advisory_xact_lock(func.hashtext("photos"))))
 

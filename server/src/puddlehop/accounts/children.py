@@ -5,7 +5,8 @@ from sqlalchemy import delete, func, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from puddlehop.accounts.errors import ChildLimitError
-from puddlehop.accounts.models import Child, User
+from puddlehop.accounts.locking import lock_user
+from puddlehop.accounts.models import Child
 from puddlehop.accounts.schemas import ChildInput
 from puddlehop.errors import InvalidFieldError, NotFoundError
 
@@ -32,9 +33,7 @@ async def add_child(
 ) -> Child:
     check_birth_date(child_input, now)
     # Locking the user keeps concurrent requests within the limit.
-    await database.execute(
-        select(User.id).where(User.id == user_id).with_for_update(key_share=True)
-    )
+    await lock_user(database, user_id)
     child_count = await database.scalars(select(func.count()).where(Child.user_id == user_id))
     if child_count.one() >= MAX_CHILD_COUNT:
         raise ChildLimitError(f"an account has at most {MAX_CHILD_COUNT} children")

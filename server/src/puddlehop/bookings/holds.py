@@ -7,6 +7,7 @@ from uuid import UUID, uuid4
 from sqlalchemy import bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from puddlehop.accounts.locking import lock_user
 from puddlehop.accounts.models import Child
 from puddlehop.activities.models import Activity, ActivitySession
 from puddlehop.activities.tickets import compute_total_cents
@@ -17,7 +18,7 @@ from puddlehop.bookings.errors import (
     PaymentInProgressError,
     PriceChangedError,
 )
-from puddlehop.bookings.loading import lock_booking, lock_bookings, lock_user
+from puddlehop.bookings.loading import lock_booking, lock_bookings
 from puddlehop.bookings.models import BOOKING_TABLE, Booking, Payment
 from puddlehop.bookings.reconciliation import schedule_hold_expiry
 from puddlehop.bookings.schemas import AttendeeDetails, BookedChild, NewBooking

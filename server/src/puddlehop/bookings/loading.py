@@ -11,12 +11,9 @@ from sqlalchemy import ColumnElement, bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import contains_eager, joinedload
 
-from puddlehop.accounts.models import User
 from puddlehop.activities.models import Activity, ActivitySession
 from puddlehop.bookings.errors import BookingNotFoundError
 from puddlehop.bookings.models import BOOKING_TABLE, Booking
-from puddlehop.database import Base
-from puddlehop.errors import UnauthorizedError
 
 BOOKINGS = (
     select(Booking)
@@ -40,18 +37,6 @@ LOCKED_ID_BY_ID = (
     .where(BOOKING_TABLE.c.id == bindparam("id"))
     .with_for_update(key_share=True)
 )
-USER_TABLE = Base.metadata.tables[User.__tablename__]
-LOCKED_USER_ID = (
-    select(USER_TABLE.c.id)
-    .where(USER_TABLE.c.id == bindparam("user_id"))
-    .with_for_update(key_share=True)
-)
-
-
-async def lock_user(database: AsyncSession, user_id: UUID) -> None:
-    """Serialise one user's requests, which keeps repeats, replacements and limits exact."""
-    if await database.scalar(LOCKED_USER_ID, {"user_id": user_id}) is None:
-        raise UnauthorizedError(f"user_id={user_id} has been deleted")
 
 
 async def get_booking(

@@ -26,7 +26,7 @@ from puddlehop.bookings.enums import (
     PaymentStatus,
     RefundStatus,
 )
-from puddlehop.database import Base, PrimaryKey
+from puddlehop.database import Base, PrimaryKey, get_table
 
 MAX_QTY = 10
 
@@ -180,6 +180,5 @@ class WaitlistEntry(Base):
     created_at: Mapped[datetime]
 
 
-# For the statements of a checkout: on a table, they skip the ORM's work for each execution.
-BOOKING_TABLE = Base.metadata.tables[Booking.__tablename__]
-PAYMENT_TABLE = Base.metadata.tables[Payment.__tablename__]
+BOOKING_TABLE = get_table(Booking)
+PAYMENT_TABLE = get_table(Payment)

@@ -5,10 +5,11 @@ from uuid import UUID
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from puddlehop.accounts.locking import lock_user
 from puddlehop.bookings.errors import BookingNotMovableError
 from puddlehop.bookings.follow_ups import schedule_follow_ups
 from puddlehop.bookings.listeners import announce_booking_change
-from puddlehop.bookings.loading import get_booking, lock_booking, lock_user
+from puddlehop.bookings.loading import get_booking, lock_booking
 from puddlehop.bookings.models import Booking
 from puddlehop.bookings.notices import format_start, notify_move
 from puddlehop.bookings.seats import lock_sessions, release_seats, reserve_seats

@@ -11,29 +11,28 @@ from puddlehop.activities.models import ActivitySession
 from puddlehop.bookings.errors import SessionFullError
 from puddlehop.bookings.models import WaitlistEntry
 from puddlehop.bookings.offer_scheduling import schedule_offers
-from puddlehop.database import Base
+from puddlehop.database import get_table
 
-# On a table, a statement skips the ORM's work for each execution.
-SESSIONS = Base.metadata.tables[ActivitySession.__tablename__]
-ENTRIES = Base.metadata.tables[WaitlistEntry.__tablename__]
+SESSION_TABLE = get_table(ActivitySession)
+WAITLIST_TABLE = get_table(WaitlistEntry)
 
-FREE_SEAT_COUNT = SESSIONS.c.capacity - SESSIONS.c.booked
-MIN_WAITING_QTY = select(func.min(ENTRIES.c.qty)).where(
-    ENTRIES.c.session_id == bindparam("session_id")
+FREE_SEAT_COUNT = SESSION_TABLE.c.capacity - SESSION_TABLE.c.booked
+MIN_WAITING_QTY = select(func.min(WAITLIST_TABLE.c.qty)).where(
+    WAITLIST_TABLE.c.session_id == bindparam("session_id")
 )
 ADD_SEATS = (
-    update(SESSIONS)
-    .where(SESSIONS.c.id == bindparam("session_id"))
-    .values(booked=SESSIONS.c.booked + bindparam("seat_count"))
+    update(SESSION_TABLE)
+    .where(SESSION_TABLE.c.id == bindparam("session_id"))
+    .values(booked=SESSION_TABLE.c.booked + bindparam("seat_count"))
 )
 # One conditional UPDATE, so concurrent requests cannot oversell. Its view of the waitlist is
 # complete: joining needs the activity's exclusive lock, and the caller holds the shared one.
 RESERVE_SEATS = ADD_SEATS.where(
     bindparam("seat_count") <= FREE_SEAT_COUNT,
     (MIN_WAITING_QTY.scalar_subquery() <= FREE_SEAT_COUNT).is_not(True),
-    SESSIONS.c.cancelled_at.is_(None),
-    SESSIONS.c.starts_at > bindparam("now"),
-).returning(SESSIONS.c.id)
+    SESSION_TABLE.c.cancelled_at.is_(None),
+    SESSION_TABLE.c.starts_at > bindparam("now"),
+).returning(SESSION_TABLE.c.id)
 LOCKED_SESSIONS = (
     select(ActivitySession)
     .where(ActivitySession.id.in_(bindparam("ids")))

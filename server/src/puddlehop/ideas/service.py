@@ -5,6 +5,7 @@ from uuid import UUID, uuid4
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from puddlehop.accounts.locking import lock_user
 from puddlehop.accounts.models import User
 from puddlehop.activities.service import get_published_activity
 from puddlehop.errors import InvalidFieldError
@@ -16,7 +17,7 @@ from puddlehop.posts import service as posts
 
 
 async def lock_own_idea(database: AsyncSession, user: User, idea_id: UUID) -> Idea:
-    await posts.lock_user(database, user.id)
+    await lock_user(database, user.id)
     idea = await posts.lock_post(database, Idea, Idea.id == idea_id)
     return posts.check_author(idea, idea_id, user.id)
 
@@ -39,7 +40,7 @@ async def set_activity(database: AsyncSession, idea: Idea, activity_id: UUID | N
 
 
 async def create_idea(database: AsyncSession, user: User, request: NewIdea, now: datetime) -> Idea:
-    await posts.lock_user(database, user.id)
+    await lock_user(database, user.id)
     if retried_idea := await posts.find_retried_post(database, Idea, user.id, request):
         return retried_idea
     deleted_predecessor = await posts.lock_post(

@@ -29,6 +29,10 @@ DEFAULT_MAX_ATTEMPTS = 20
 HAS_DUE_JOB = "has_due_job"
 
 
+class EmptyPayload(BaseModel):
+    pass
+
+
 class RetryLaterError(Exception):
     """Raised by a handler that waits for something; it is retried like a failure, without a log."""
 

@@ -5,7 +5,7 @@ from sqlalchemy import BigInteger, Identity, event, insert
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, Session, mapped_column
 
-from puddlehop.database import Base
+from puddlehop.database import Base, get_table
 
 
 class Job(Base):
@@ -20,7 +20,7 @@ class Job(Base):
     attempt_count: Mapped[int] = mapped_column(default=0)
 
 
-INSERT_JOBS = insert(Base.metadata.tables[Job.__tablename__])
+INSERT_JOBS = insert(get_table(Job))
 
 
 @event.listens_for(Session, "before_flush")

@@ -9,7 +9,13 @@ from sqlalchemy import Column, Exists, delete, exists, func, select, union_all, 
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from puddlehop.database import Base
-from puddlehop.jobs.definitions import IMMEDIATELY, JobContext, RetryLaterError, define_job
+from puddlehop.jobs.definitions import (
+    IMMEDIATELY,
+    EmptyPayload,
+    JobContext,
+    RetryLaterError,
+    define_job,
+)
 from puddlehop.jobs.models import Job
 from puddlehop.media.images import PhotoSize
 from puddlehop.media.models import Photo
@@ -17,10 +23,6 @@ from puddlehop.media.service import build_file_name
 
 UNUSED_PHOTO_RETENTION = timedelta(days=7)
 PHOTOS_PER_FILE_JOB = 500
-
-
-class CleanupPayload(BaseModel):
-    pass
 
 
 class PhotoFilesPayload(BaseModel):
@@ -52,7 +54,7 @@ async def schedule_photo_cleanup(database: AsyncSession, now: datetime) -> None:
     run_at = datetime.combine(now.astimezone(UTC).date() + timedelta(days=1), time.min, UTC)
     is_enqueued = exists().where(Job.name == photo_cleanup_job.name, Job.run_at == run_at)
     if not await database.scalar(select(is_enqueued)):
-        photo_cleanup_job.enqueue(database, CleanupPayload(), run_at)
+        photo_cleanup_job.enqueue(database, EmptyPayload(), run_at)
 
 
 async def expire_user_photos(database: AsyncSession, user_id: UUID) -> None:
@@ -64,11 +66,11 @@ async def expire_user_photos(database: AsyncSession, user_id: UUID) -> None:
         .returning(Photo.id)
     )
     if expired_ids.all():
-        photo_cleanup_job.enqueue(database, CleanupPayload())
+        photo_cleanup_job.enqueue(database, EmptyPayload())
 
 
-@define_job("delete_unused_photos", CleanupPayload)
-async def photo_cleanup_job(context: JobContext, _payload: CleanupPayload) -> None:
+@define_job("delete_unused_photos", EmptyPayload)
+async def photo_cleanup_job(context: JobContext, _payload: EmptyPayload) -> None:
     database, now = context.database, context.adapters.clock.now()
     # One run at a time, so that only one schedules a successor. Waiting would hold a connection.
     try_lock = select(func.pg_try_advisory_xact_lock(func.hashtext(Photo.__tablename__)))

@@ -7,6 +7,7 @@ from sqlalchemy import and_, exists, func, or_, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from puddlehop.accounts.locking import lock_user
 from puddlehop.accounts.models import User
 from puddlehop.errors import ForbiddenError, NotFoundError
 from puddlehop.ideas.models import Idea
@@ -21,7 +22,6 @@ from puddlehop.moderation.models import (
 from puddlehop.moderation.schemas import NewReport
 from puddlehop.plans.models import PlanComment
 from puddlehop.posts.models import Post, Visibility
-from puddlehop.posts.service import lock_user
 from puddlehop.rate_limits.service import RateLimit
 from puddlehop.reviews.models import Review
 

@@ -15,8 +15,6 @@ from uuid import UUID
 from sqlalchemy import ColumnElement, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from puddlehop.accounts.models import User
-from puddlehop.errors import UnauthorizedError
 from puddlehop.media.attachments import resolve_photo_urls
 from puddlehop.posts.errors import PostHiddenError, PostNotFoundError, PostRemovedError
 from puddlehop.posts.models import Post, Visibility
@@ -29,13 +27,6 @@ def compute_text_hash(text: str) -> str:
     """Hash `text` without its case, spacing and punctuation."""
     word_characters = re.sub(r"\W", "", unicodedata.normalize("NFKC", text).casefold())
     return hashlib.sha256((word_characters or text).encode()).hexdigest()
-
-
-async def lock_user(database: AsyncSession, user_id: UUID) -> None:
-    """Serialize the posts and reports of one user with each other and with account deletion."""
-    query = select(User.id).where(User.id == user_id).with_for_update(key_share=True)
-    if await database.scalar(query) is None:
-        raise UnauthorizedError(f"user_id={user_id} has been deleted")
 
 
 async def lock_post(

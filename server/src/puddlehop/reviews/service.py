@@ -6,6 +6,7 @@ from uuid import UUID, uuid4
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from puddlehop.accounts.locking import lock_user
 from puddlehop.accounts.models import User
 from puddlehop.activities.service import get_published_activity
 from puddlehop.errors import ConflictError, ForbiddenError, InvalidFieldError
@@ -34,7 +35,7 @@ async def lock_review(database: AsyncSession, review_id: UUID) -> Review | None:
 
 
 async def lock_own_review(database: AsyncSession, user: User, review_id: UUID) -> Review:
-    await posts.lock_user(database, user.id)
+    await lock_user(database, user.id)
     return posts.check_author(await lock_review(database, review_id), review_id, user.id)
 
 
@@ -72,7 +73,7 @@ async def create_review(
 ) -> Review:
     if request.kind is ReviewKind.REVIEW and request.rating is None:
         raise InvalidFieldError("rating", "is required when kind is review")
-    await posts.lock_user(database, user.id)
+    await lock_user(database, user.id)
     if retried_review := await posts.find_retried_post(database, Review, user.id, request):
         return retried_review
     activity = await get_published_activity(database, activity_id)

@@ -6,9 +6,9 @@ from uuid import UUID
 from sqlalchemy import delete, exists, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from puddlehop.accounts.locking import lock_user
 from puddlehop.activities.models import Activity, ActivitySession
 from puddlehop.bookings.enums import BookingStatus
-from puddlehop.bookings.loading import lock_user
 from puddlehop.bookings.models import Booking, WaitlistEntry
 from puddlehop.bookings.offer_scheduling import WaitlistPayload, schedule_offers
 from puddlehop.bookings.seats import count_available_seats, lock_sessions

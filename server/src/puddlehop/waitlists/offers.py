@@ -9,11 +9,11 @@ from uuid import UUID
 from sqlalchemy import bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from puddlehop.accounts.locking import LOCKED_USER_ID
 from puddlehop.activities.models import ActivitySession
 from puddlehop.activities.service import ActivityNotBookableError
 from puddlehop.bookings.errors import SessionNotBookableError
 from puddlehop.bookings.holds import build_hold
-from puddlehop.bookings.loading import LOCKED_USER_ID
 from puddlehop.bookings.models import WaitlistEntry
 from puddlehop.bookings.notices import notify_offer
 from puddlehop.bookings.offer_scheduling import OFFER_JOB_NAME, WaitlistPayload

@@ -3,12 +3,11 @@
 import asyncio
 import logging
 
-from pydantic import BaseModel
 from sqlalchemy import delete
 
 from puddlehop.accounts.models import AppleNonce, AuthSession, EmailCode
 from puddlehop.database import SessionFactory
-from puddlehop.jobs.definitions import JobContext, define_job
+from puddlehop.jobs.definitions import EmptyPayload, JobContext, define_job
 from puddlehop.rate_limits.models import RateLimitCounter
 from puddlehop.reviews.models import ReviewTally
 
@@ -16,10 +15,6 @@ DELETION_INTERVAL_SECONDS = 3600
 EXPIRING_MODELS = (EmailCode, AppleNonce, AuthSession, RateLimitCounter)
 
 logger = logging.getLogger(__name__)
-
-
-class EmptyPayload(BaseModel):
-    pass
 
 
 @define_job("delete_expired_sign_in_rows", EmptyPayload)
