@@ -1,4 +1,4 @@
-"""A family that messages over the socket, and reconnects by the steps of docs/realtime.md."""
+"""A family that messages over the socket, and reconnects as docs/product/realtime.md says."""
 
 import asyncio
 import json

@@ -1,4 +1,4 @@
-"""Two server processes on one database, with clients that follow docs/realtime.md."""
+"""Two server processes on one database, with clients that follow docs/product/realtime.md."""
 
 import asyncio
 import os

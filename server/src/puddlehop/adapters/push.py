@@ -1,4 +1,4 @@
-"""Push delivery. The real sender is supplied at deployment; see docs/notifications.md."""
+"""Push delivery. The real sender is supplied at deployment; see docs/product/notifications.md."""
 
 import logging
 from collections.abc import Callable, Mapping, Sequence
