@@ -95,7 +95,7 @@ const config: ExpoConfig = {
   name: 'Puddlehop',
   slug: 'puddlehop',
   scheme: 'puddlehop',
-  version: '1.0.0',
+  version: '1.1.0',
   platforms: ['ios', 'android'],
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',

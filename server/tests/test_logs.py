@@ -8,7 +8,7 @@ from sqlalchemy import text
 
 from puddlehop.app import close_connections, create_app
 from puddlehop.dependencies import Database
-from puddlehop.logs import JsonFormatter, should_log_uvicorn_record
+from puddlehop.logs import JsonFormatter, describe_exception, should_log_uvicorn_record
 from tests.realtime.sockets import connect_socket
 from tests.servers import serve_app
 
@@ -96,3 +96,11 @@ async def test_exception_has_its_sqlstate_and_no_value(failure_response, read_lo
 
     assert exception["cause"]["sqlstate"] == "22P02"
     assert "private-text" not in json.dumps(read_log())
+
+
+def test_exception_group_lists_its_members():
+    group = ExceptionGroup("two tasks failed", [KeyError("id"), TimeoutError()])
+
+    description = describe_exception(group)
+
+    assert [member["type"] for member in description["members"]] == ["KeyError", "TimeoutError"]

@@ -74,7 +74,7 @@ def create_api() -> FastAPI:
     """Build the routes without connecting them to anything; `create_app` does that."""
     api = FastAPI(
         title="Puddlehop API",
-        version="1.0.0",
+        version="1.1.0",
         responses={"4XX": {"model": ErrorResponse}},
         exception_handlers=ERROR_HANDLERS,
         webhooks=frame_documentation,

@@ -34,6 +34,8 @@ def describe_exception(error: BaseException) -> dict[str, Any]:
     for name in ("errno", "sqlstate", "constraint_name"):
         if value := getattr(error, name, None):
             description[name] = value
+    if isinstance(error, BaseExceptionGroup):
+        description["members"] = [describe_exception(member) for member in error.exceptions]
     if cause := error.__cause__:
         description["cause"] = describe_exception(cause)
     return description
