@@ -3,6 +3,7 @@ const expoConfig = require('eslint-config-expo/flat');
 
 const sourceFiles = ['**/*.ts', '**/*.tsx'];
 const testFiles = ['**/*.test.ts', '**/*.test.tsx', 'src/testing/**', 'e2e/**'];
+const nonTextElement = ":matches(JSXFragment, JSXElement[openingElement.name.name!='Text'])";
 
 module.exports = defineConfig([
   globalIgnores([
@@ -26,9 +27,8 @@ module.exports = defineConfig([
       'no-restricted-syntax': [
         'error',
         {
-          // Prettier writes {' '} for a space between tags, and the preview renders it without error.
-          selector:
-            ":matches(JSXFragment, JSXElement[openingElement.name.name!='Text']) > JSXExpressionContainer > Literal[value=' ']",
+          // A space between tags, bare or as {' '}, is a string. The preview renders it without error.
+          selector: `${nonTextElement} > JSXText[value=/^ +$/], ${nonTextElement} > JSXExpressionContainer > Literal[value=' ']`,
           message: 'React Native rejects a string outside a Text component.',
         },
       ],

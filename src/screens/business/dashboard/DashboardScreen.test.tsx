@@ -122,7 +122,7 @@ test('choosing a period requests its days', async () => {
 
   await waitFor(() => expect(getRequests('/me/earnings')).toHaveLength(2));
   expect(
-    getRequests('/me/earnings').map((each) => getQueryParameters(each).get('dayCount')),
+    getRequests('/me/earnings').map((request) => getQueryParameters(request).get('dayCount')),
   ).toEqual(['7', '30']);
 });
 

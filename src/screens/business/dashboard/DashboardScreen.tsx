@@ -91,8 +91,10 @@ function DashboardSkeleton() {
           <Skeleton key={tileIndex} height={96} radius={radii.tile} style={styles.tile} />
         ))}
       </View>
-      <Skeleton width="45%" height={24} /> <Skeleton height={156} radius={radii.card} />
-      <Skeleton width="30%" height={24} /> <Skeleton height={240} radius={radii.card} />
+      <Skeleton width="45%" height={24} />
+      <Skeleton height={156} radius={radii.card} />
+      <Skeleton width="30%" height={24} />
+      <Skeleton height={240} radius={radii.card} />
     </SkeletonGroup>
   );
 }
