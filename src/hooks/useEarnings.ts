@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 
 import { listSessionEarnings, type SessionPeriod } from '../api';
@@ -7,15 +6,14 @@ import {
   listSessionEarningsInfiniteQueryKey,
 } from '../api/@tanstack/react-query.gen';
 import { usePagedQuery } from './usePagedQuery';
+import { useRefetchOnFocusOptions } from './useRefetchOnFocusOptions';
 
 export const DEFAULT_DAY_COUNT = 7;
 
-/** Refetches whenever its screen is shown, like `useProviderDashboard`. */
 export function useEarnings(dayCount = DEFAULT_DAY_COUNT) {
   return useQuery({
     ...getEarningsOptions({ query: { dayCount } }),
-    subscribed: useIsFocused(),
-    staleTime: 0,
+    ...useRefetchOnFocusOptions(),
   });
 }
 

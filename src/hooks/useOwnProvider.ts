@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import { queryOptions, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 
 import {
@@ -17,6 +16,7 @@ import { useAppMode } from '../contexts/AppModeContext';
 import type { SignInFlow } from '../contexts/SignInFlowContext';
 import { ApiError } from '../services/httpClient';
 import { useInvalidateListings } from './useActivityEditing';
+import { useRefetchOnFocusOptions } from './useRefetchOnFocusOptions';
 
 async function fetchOwnProvider(signal: AbortSignal): Promise<ProviderProfile | null> {
   try {
@@ -39,9 +39,8 @@ export function useOwnProvider({ enabled = true } = {}) {
   return useQuery({ ...ownProviderOptions, enabled });
 }
 
-/** Families book at any time, so it refetches whenever its screen is shown. */
 export function useProviderDashboard() {
-  return useQuery({ ...getProviderDashboardOptions(), subscribed: useIsFocused(), staleTime: 0 });
+  return useQuery({ ...getProviderDashboardOptions(), ...useRefetchOnFocusOptions() });
 }
 
 function useProviderMutation<Body>(send: (body: Body) => Promise<{ data: ProviderProfile }>) {

@@ -5,7 +5,8 @@ import { addPlanComment, deletePlanComment, listPlanComments } from '../api';
 import { listPlanCommentsInfiniteQueryKey } from '../api/@tanstack/react-query.gen';
 import { refetchQuery } from '../services/refetchQuery';
 import { usePagedQuery } from './usePagedQuery';
-import { useRefetchOnFocusOptions, useRefetchPlan } from './usePlans';
+import { useRefetchPlan } from './usePlans';
+import { useRefetchOnFocusOptions } from './useRefetchOnFocusOptions';
 import { useRequestId } from './useRequestId';
 
 export function usePlanComments(planId: string) {

@@ -1,4 +1,3 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 
 import {
@@ -19,14 +18,10 @@ import {
 import { refetchQuery } from '../services/refetchQuery';
 import { toIsoDate } from '../utils/dates';
 import { usePagedQuery } from './usePagedQuery';
+import { useRefetchOnFocusOptions } from './useRefetchOnFocusOptions';
 
 export function getPlanKey(planId: string) {
   return getPlanQueryKey({ path: { plan_id: planId } });
-}
-
-/** Other members change a plan at any time, so its queries refetch whenever their screen is shown. */
-export function useRefetchOnFocusOptions() {
-  return { subscribed: useIsFocused(), staleTime: 0 };
 }
 
 export function usePlans() {

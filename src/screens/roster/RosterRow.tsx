@@ -1,4 +1,4 @@
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import type { RosterEntry } from '../../api';
 import { Avatar } from '../../components/Avatar';
@@ -31,8 +31,7 @@ const MIN_WIDTH_FOR_AVATAR = 340;
 export function RosterRow({ entry, isFirst, isLast, onPress, onCheckInChange }: RosterRowProps) {
   const styles = useStyles();
   const isStacked = useIsNarrowForText();
-  const { width, fontScale } = useWindowDimensions();
-  const showsAvatar = width / fontScale >= MIN_WIDTH_FOR_AVATAR;
+  const showsAvatar = !useIsNarrowForText(MIN_WIDTH_FOR_AVATAR);
   const name = getFamilyName(entry);
   const party = describeParty(entry);
 

@@ -1,8 +1,9 @@
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Icon } from '../../../components/Icon';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
+import { useIsNarrowForText } from '../../../hooks/useIsNarrowForText';
 import { useEditableSessions } from '../../../hooks/useSessionEditing';
 import { createStyles, radii, sizes, spacing } from '../../../theme';
 import { getPagedItems } from '../../../utils/paging';
@@ -15,8 +16,7 @@ const MIN_WIDTH_FOR_CHECK_ICONS = 360;
 
 export function StepLinks({ editor }: EditorProps) {
   const styles = useStyles();
-  const { width, fontScale } = useWindowDimensions();
-  const showsCheckIcons = width / fontScale >= MIN_WIDTH_FOR_CHECK_ICONS;
+  const showsCheckIcons = !useIsNarrowForText(MIN_WIDTH_FOR_CHECK_ICONS);
   const { activity, isDraft, view } = editor;
   const missingFields = describeMissingFields(activity?.missingFields ?? []);
   const incompleteSteps = locateErrors(missingFields).map(({ step }) => step);

@@ -41,7 +41,6 @@ export function TrendingChoices({ area, addedIds, onChoose }: TrendingChoicesPro
                   formatCount(bookingCount, 'booking'),
                   formatCount(saveCount, 'save'),
                 )}
-
                 caption={joinDetails(
                   formatAgeLabel(activity),
                   formatPrice(activity.priceCents, activity.currency),
