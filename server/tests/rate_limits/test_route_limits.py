@@ -4,10 +4,11 @@ from dataclasses import replace
 from uuid import uuid4
 
 import pytest
-from httpx import MockTransport
+from httpx import ASGITransport, AsyncClient, MockTransport
 from sqlalchemy import update
 
 from puddlehop.adapters.apple import AppleClient
+from puddlehop.app import close_connections, create_app
 from puddlehop.rate_limits.models import RateLimitCounter
 from tests import social
 from tests.accounts.fake_apple import BUNDLE_ID, SETTINGS, FakeApple
@@ -65,16 +66,18 @@ async def test_provider_messages_sessions_100_times_an_hour(
     assert outcomes == (True, (429, "too_many_session_messages"))
 
 
-async def test_client_address_gets_100_apple_nonces_an_hour(
-    app, client, clock, monkeypatch, send_until_refused
-):
-    apple_client = AppleClient(
-        SETTINGS, BUNDLE_ID, clock, MockTransport(FakeApple(clock).handle_request)
-    )
-    monkeypatch.setattr(
-        app.state, "adapters", replace(app.state.adapters, apple_client=apple_client)
-    )
+@pytest.fixture
+async def apple_sign_in_client(app, settings, clock):
+    transport = MockTransport(FakeApple(clock).handle_request)
+    apple_client = AppleClient(SETTINGS, BUNDLE_ID, clock, transport)
+    apple_app = create_app(settings, replace(app.state.adapters, apple_client=apple_client))
+    yield AsyncClient(transport=ASGITransport(apple_app), base_url="http://api.test")
+    await close_connections(apple_app)
 
-    outcomes = await send_until_refused(lambda: client.post("/auth/apple/nonce"), 100)
+
+async def test_client_address_gets_100_apple_nonces_an_hour(
+    apple_sign_in_client, send_until_refused
+):
+    outcomes = await send_until_refused(lambda: apple_sign_in_client.post("/auth/apple/nonce"), 100)
 
     assert outcomes == (True, (429, "too_many_sign_in_attempts"))
