@@ -41,6 +41,7 @@ export function ActivityDetailScreen({ route }: RootScreenProps<'ActivityDetail'
     <PhotoLayout
       title={card.title}
       photoUrls={activity?.photoUrls ?? [card.photoUrl]}
+      thumbnailUrl={card.photoUrl}
       actions={<HeaderActions activity={card} />}
       footer={
         <PriceBar

@@ -10,6 +10,7 @@ import { PhotoPager } from './PhotoPager';
 interface PhotoLayoutProps extends PropsWithChildren {
   title: string;
   photoUrls: string[];
+  thumbnailUrl?: string;
   aspectRatio?: number;
   /** Round buttons at the right of the header. */
   actions: ReactNode;
@@ -24,6 +25,7 @@ const MAX_PHOTO_HEIGHT = 420;
 export function PhotoLayout({
   title,
   photoUrls,
+  thumbnailUrl,
   aspectRatio = PHOTO_ASPECT_RATIO,
   actions,
   footer,
@@ -48,7 +50,12 @@ export function PhotoLayout({
           setIsHeaderOpaque(nativeEvent.contentOffset.y > opaqueHeaderOffset)
         }
       >
-        <PhotoPager photoUrls={photoUrls} width={width} height={photoHeight} />
+        <PhotoPager
+          photoUrls={photoUrls}
+          thumbnailUrl={thumbnailUrl}
+          width={width}
+          height={photoHeight}
+        />
         <View style={styles.panel}>{children}</View>
       </ScrollView>
       {footer}

@@ -12,11 +12,13 @@ import { createStyles, radii, spacing, useTheme } from '../../../theme';
 
 interface PhotoPagerProps {
   photoUrls: string[];
+  /** The card-size copy of the first photo, which is usually cached already. */
+  thumbnailUrl?: string;
   width: number;
   height: number;
 }
 
-export function PhotoPager({ photoUrls, width, height }: PhotoPagerProps) {
+export function PhotoPager({ photoUrls, thumbnailUrl, width, height }: PhotoPagerProps) {
   const styles = useStyles();
   const navigation = useNavigation();
   const { colors } = useTheme();
@@ -48,7 +50,11 @@ export function PhotoPager({ photoUrls, width, height }: PhotoPagerProps) {
             aria-label={`Photo ${photoIndex + 1} of ${photoUrls.length}`}
             onPress={() => navigation.navigate('PhotoViewer', { photoUrls, photoIndex })}
           >
-            <Photo url={url} style={[styles.photo, { width, height }]} />
+            <Photo
+              url={url}
+              placeholderUrl={photoIndex === 0 ? thumbnailUrl : undefined}
+              style={[styles.photo, { width, height }]}
+            />
           </Touchable>
         ))}
       </ScrollView>
