@@ -6,10 +6,9 @@ import { type PhotoUploadStatus, usePhotoUploads } from '../../hooks/usePhotoUpl
 import { spacing } from '../../theme';
 import { Field } from '../Field';
 import { Text } from '../Text';
-import { Touchable } from '../Touchable';
-import { PhotoOrderSheet } from './PhotoOrderSheet';
 import { PhotoSourceSheet } from './PhotoSourceSheet';
-import { AddPhotoTile, CoverBadge, PhotoTile } from './PhotoTiles';
+import { AddPhotoTile, PhotoTile } from './PhotoTiles';
+import { UploadedPhotos } from './UploadedPhotos';
 import { UploadOverlay } from './UploadOverlay';
 
 interface PhotosFieldProps {
@@ -36,8 +35,6 @@ export function PhotosField({
   onStatusChange,
 }: PhotosFieldProps) {
   const isOnline = useIsOnline();
-  const [isChoosingSource, setIsChoosingSource] = useState(false);
-  const [selectedIndex, setSelectedIndex] = useState<number | null>(null);
   // A finished upload keeps showing its local file, instead of downloading it again.
   const [localUris, setLocalUris] = useState<Record<string, string>>({});
   const { uploads, addUploads, retryUpload, removeUpload } = usePhotoUploads({
@@ -48,13 +45,6 @@ export function PhotosField({
     },
   });
   const photoCount = value.length + uploads.length;
-
-  function movePhoto(sourceIndex: number, targetIndex: number) {
-    const urls = [...value];
-    urls.splice(targetIndex, 0, ...urls.splice(sourceIndex, 1));
-    onChange(urls);
-    setSelectedIndex(null);
-  }
 
   return (
     <Field
@@ -70,23 +60,12 @@ export function PhotosField({
         </Text>
       </View>
       <View style={styles.tiles}>
-        {value.map((url, photoIndex) => (
-          <PhotoTile
-            key={url}
-            uri={localUris[url] ?? url}
-            name={`photo ${photoIndex + 1}`}
-            onRemove={() => onChange(value.filter((otherUrl) => otherUrl !== url))}
-          >
-            {hasCover && photoIndex === 0 && <CoverBadge />}
-            {value.length > 1 && (
-              <Touchable
-                aria-label={`Move photo ${photoIndex + 1}`}
-                onPress={() => setSelectedIndex(photoIndex)}
-                style={StyleSheet.absoluteFill}
-              />
-            )}
-          </PhotoTile>
-        ))}
+        <UploadedPhotos
+          urls={value}
+          localUris={localUris}
+          hasCover={hasCover}
+          onChange={onChange}
+        />
         {uploads.map((upload, uploadIndex) => {
           const name = `photo ${value.length + uploadIndex + 1}`;
           return (
@@ -101,27 +80,34 @@ export function PhotosField({
           );
         })}
         {photoCount < maxCount && (
-          <AddPhotoTile disabled={!isOnline} onPress={() => setIsChoosingSource(true)} />
+          <AddPhotos maxCount={maxCount - photoCount} onPick={addUploads} />
         )}
       </View>
+    </Field>
+  );
+}
+
+interface AddPhotosProps {
+  maxCount: number;
+  onPick: (localUris: string[]) => void;
+}
+
+function AddPhotos({ maxCount, onPick }: AddPhotosProps) {
+  const isOnline = useIsOnline();
+  const [isChoosingSource, setIsChoosingSource] = useState(false);
+
+  return (
+    <>
+      <AddPhotoTile disabled={!isOnline} onPress={() => setIsChoosingSource(true)} />
       {isChoosingSource && (
         <PhotoSourceSheet
           title="Add photos"
-          maxCount={maxCount - photoCount}
-          onPick={addUploads}
+          maxCount={maxCount}
+          onPick={onPick}
           onClose={() => setIsChoosingSource(false)}
         />
       )}
-      {selectedIndex !== null && (
-        <PhotoOrderSheet
-          photoIndex={selectedIndex}
-          photoCount={value.length}
-          hasCover={hasCover}
-          onMove={(targetIndex) => movePhoto(selectedIndex, targetIndex)}
-          onClose={() => setSelectedIndex(null)}
-        />
-      )}
-    </Field>
+    </>
   );
 }
 
