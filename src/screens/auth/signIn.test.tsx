@@ -24,6 +24,10 @@ function storeFlow({ ageSeconds = 0, ...flow } = {}) {
   return AsyncStorage.setItem('signInFlow', JSON.stringify({ codeRequest, ...flow }));
 }
 
+beforeEach(() => {
+  mockApi.onGet(matchPath('/me/provider')).reply(403, { code: 'provider_required', message: '' });
+});
+
 test('an email address is trimmed and lowercased', async () => {
   mockApi.onPost(matchPath('/auth/email/request')).reply(204);
   await launchApp();
@@ -103,7 +107,6 @@ test.each([
   ['family', 'What should we call you?'],
   ['provider', 'Introduce yourself'],
 ])('a new %s account continues with "%s"', async (role, expectedTitle) => {
-  mockApi.onGet(matchPath('/me/provider')).reply(403, { code: 'provider_required', message: '' });
   onVerify().reply(200, buildSignInResponse({ user: buildUser({ displayName: '' }) }));
   await storeFlow({ role });
   await launchApp();
