@@ -44,7 +44,7 @@ test('filters and suggestion', async ({ capture, page, signIn }) => {
   await signIn(NORA);
   await page.goto('/');
   await pressButton(page, 'Filters');
-  await pressButton(page, 'This weekend');
+  await pressButton(page, 'Up to $30');
   await pressButton(page, /^Mia, /);
   await pressButton(page, /^Leo, /);
   await capture('filters');

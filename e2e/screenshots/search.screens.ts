@@ -23,7 +23,7 @@ test('results', async ({ capture, page }) => {
 test('filters', async ({ capture, captureLargeText, page }) => {
   await openSearch(page, 'Filters');
   const sheet = page.getByRole('dialog');
-  for (const name of ['This weekend', 'Up to $30', 'Add an age']) {
+  for (const name of ['Up to $30', 'Add an age']) {
     await sheet.getByRole('button', { name }).click();
   }
   await sheet.getByText('Filters').scrollIntoViewIfNeeded();
