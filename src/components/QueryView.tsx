@@ -5,6 +5,7 @@ import { useIsOnline } from '../hooks/useIsOnline';
 import { refreshNetworkState } from '../services/connectivity';
 import { stateImages } from '../theme';
 import { getErrorMessage, isNotFoundError } from '../utils/errorMessages';
+import { preventBreaksInTimes } from '../utils/text';
 import { formatUpdateTime } from '../utils/updateTime';
 import { Button } from './Button';
 import { EmptyState } from './EmptyState';
@@ -88,7 +89,7 @@ export function StaleDataNotice({
   if (query.data === undefined) {
     return null;
   }
-  const updateTime = formatUpdateTime(query.dataUpdatedAt);
+  const updateTime = preventBreaksInTimes(formatUpdateTime(query.dataUpdatedAt));
   if (isOnline && query.isRefetchError) {
     return (
       <Notice

@@ -7,9 +7,13 @@ interface AgeRange {
 const OLDEST_AGE = 17;
 const MAX_AGE_SHOWN_IN_MONTHS = 24;
 
+export function isPregnancyOnly({ participants }: Pick<AgeRange, 'participants'>): boolean {
+  return participants.length === 1 && participants[0] === 'pregnancy';
+}
+
 /** "2–6 years", "6–18 months", "6 months–3 years", "8+ years", "All ages" or "Pregnancy". */
 export function formatAgeRange({ ageMinMonths, ageMaxMonths, participants }: AgeRange): string {
-  if (participants.length === 1 && participants[0] === 'pregnancy') {
+  if (isPregnancyOnly({ participants })) {
     return 'Pregnancy';
   }
   const ageMin = Math.floor(ageMinMonths / 12);

@@ -1,4 +1,4 @@
-import { formatCount, formatList, joinDetails } from './text';
+import { formatCount, formatList, joinDetails, preventBreaksInTimes } from './text';
 
 test.each([
   [0, '0 activities'],
@@ -18,4 +18,8 @@ test.each([
 
 test('missing details leave no stray separator', () => {
   expect(joinDetails('Free', null, false, '1 mi')).toBe('Free · 1 mi');
+});
+
+test('only the space inside a time becomes non-breaking', () => {
+  expect(preventBreaksInTimes('Next: Tomorrow 10:30 AM')).toBe('Next: Tomorrow 10:30\u00A0AM');
 });

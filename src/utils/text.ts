@@ -16,3 +16,13 @@ export function formatList(names: string[]): string {
 export function joinDetails(...parts: (string | null | undefined | false)[]): string {
   return parts.filter(Boolean).join(' · ');
 }
+
+/** Keeps a short value such as "10:30 AM" on one line. */
+export function preventLineBreaks(text: string): string {
+  return text.replaceAll(' ', '\u00A0');
+}
+
+/** Keeps each time in `text`, such as "10:30 AM", on one line. */
+export function preventBreaksInTimes(text: string): string {
+  return text.replace(/\d:\d\d [AP]M/g, preventLineBreaks);
+}

@@ -5,7 +5,7 @@ import type { ActivityCard as Activity } from '../../api';
 import { useIsNarrowForText } from '../../hooks/useIsNarrowForText';
 import { useOpenActivity } from '../../hooks/useOpenActivity';
 import { radii, sizes, spacing } from '../../theme';
-import { joinDetails } from '../../utils/text';
+import { joinDetails, preventLineBreaks } from '../../utils/text';
 import { Card } from '../Card';
 import { Photo } from '../Photo';
 import { Rating } from '../Rating';
@@ -26,7 +26,6 @@ interface ActivityCardProps {
 }
 
 const PHOTO_HEIGHT = 168;
-const NO_BREAK_SPACE = '\u00A0';
 
 export function ActivityCard({ activity, badge, action }: ActivityCardProps) {
   const openActivity = useOpenActivity();
@@ -49,7 +48,7 @@ export function ActivityCard({ activity, badge, action }: ActivityCardProps) {
             <Text variant="label" weight="medium">
               {availability}
             </Text>
-            {distance && ` · ${distance.replace(' ', NO_BREAK_SPACE)}`}
+            {distance && ` · ${preventLineBreaks(distance)}`}
           </Text>
           <View style={styles.row}>
             <View style={styles.facts}>

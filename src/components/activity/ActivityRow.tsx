@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useIsNarrowForText } from '../../hooks/useIsNarrowForText';
 import { radii, spacing } from '../../theme';
+import { preventBreaksInTimes } from '../../utils/text';
 import { Icon } from '../Icon';
 import { Photo } from '../Photo';
 import { Skeleton, SkeletonGroup } from '../Skeleton';
@@ -61,7 +62,7 @@ export function ActivityRow({
         </Text>
         {subtitle ? (
           <Text variant="label" color="textSecondary">
-            {subtitle}
+            {preventBreaksInTimes(subtitle)}
           </Text>
         ) : null}
         {caption ? (

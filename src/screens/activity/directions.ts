@@ -4,7 +4,7 @@ import { useOpenUrl } from '../../hooks/useOpenUrl';
 import type { Coordinate } from '../../services/map/types';
 
 /** A link that the phone's own maps app opens as a route to the coordinate. */
-export function buildDirectionsUrl({ lat, lng }: Coordinate): string {
+function buildDirectionsUrl({ lat, lng }: Coordinate): string {
   return Platform.OS === 'ios'
     ? `https://maps.apple.com/?daddr=${lat},${lng}`
     : `https://www.google.com/maps/dir/?api=1&destination=${lat},${lng}`;

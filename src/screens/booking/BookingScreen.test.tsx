@@ -83,6 +83,16 @@ test('the ticket count follows the selected children', async () => {
   });
 });
 
+test('a pregnancy-only class asks for no children', async () => {
+  mockApi
+    .onGet(matchPath('/activities/activity-1'))
+    .reply(200, buildActivityDetail({ isBookable: true, participants: ['pregnancy'] }));
+
+  await renderBooking();
+
+  expect(screen.queryByText('Who is coming?')).toBeNull();
+});
+
 test('the ticket count stops at the seats left', async () => {
   await renderBooking();
 

@@ -24,11 +24,6 @@ const pendingStatuses: Partial<Record<PaymentProgress, StatusDescription>> = {
   notCharged: EXPIRED_STATUS,
 };
 
-/** Keeps a short value such as "10:30 AM" on one line. */
-export function preventLineBreaks(text: string): string {
-  return text.replaceAll(' ', '\u00A0');
-}
-
 /** "$24.00" or "Free". */
 export function formatTotal({
   totalCents,

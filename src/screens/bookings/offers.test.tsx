@@ -2,6 +2,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import type { BookingDetail } from '../../api';
 import { buildUser } from '../../testing/accountBuilders';
+import { buildActivityDetail } from '../../testing/activityBuilders';
 import { buildHold, buildOffer } from '../../testing/bookingBuilders';
 import { matchPath, mockApi } from '../../testing/mockApi';
 import { renderScreen } from '../../testing/renderScreen';
@@ -21,6 +22,17 @@ test('opening an offer neither accepts nor captures it', async () => {
   await screen.findByText(/^Offer ends in [12]:\d\d:\d\d$/);
 
   expect(mockApi.history.post).toHaveLength(0);
+});
+
+test('an offer for a pregnancy-only class asks for no children', async () => {
+  mockApi
+    .onGet(matchPath('/activities/activity-1'))
+    .reply(200, buildActivityDetail({ participants: ['pregnancy'] }));
+
+  await renderBooking(buildOffer());
+
+  await screen.findByText('It’s your turn');
+  await waitFor(() => expect(screen.queryByText('Who is coming?')).toBeNull());
 });
 
 test('accepting a paid offer continues to PayPal', async () => {

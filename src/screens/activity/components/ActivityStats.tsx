@@ -2,8 +2,8 @@ import { differenceInMinutes } from 'date-fns';
 
 import type { ActivityCard, Availability } from '../../../api';
 import { StatTiles } from '../../../components/StatTiles';
-import { participantLabels, settingDetails } from '../../../utils/activityLabels';
-import { formatAgeRange } from '../../../utils/ages';
+import { settingDetails } from '../../../utils/activityLabels';
+import { formatAgeRange, isPregnancyOnly } from '../../../utils/ages';
 import { formatDuration } from '../../../utils/dates';
 
 interface ActivityStatsProps {
@@ -13,12 +13,11 @@ interface ActivityStatsProps {
 export function ActivityStats({ activity }: ActivityStatsProps) {
   const setting = settingDetails[activity.setting];
   const ages = formatAgeRange(activity);
-  const isForPregnancy = ages === participantLabels.pregnancy;
 
   return (
     <StatTiles
       stats={[
-        isForPregnancy
+        isPregnancyOnly(activity)
           ? { icon: 'human-pregnant', label: 'For', value: ages }
           : { icon: 'human-child', label: 'Ages', value: ages },
         { icon: 'clock-outline', label: 'Length', value: formatLength(activity.availability) },

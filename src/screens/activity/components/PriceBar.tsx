@@ -12,6 +12,7 @@ import { spacing } from '../../../theme';
 import { formatAvailability } from '../../../utils/availability';
 import { formatPrice } from '../../../utils/price';
 import { useOpenDirections } from '../directions';
+import { preventBreaksInTimes } from '../../../utils/text';
 
 interface PriceBarProps {
   activity: ActivityCard;
@@ -92,7 +93,7 @@ function PriceSummary({ activity, isNextDate, isFullWidth, children }: PriceSumm
         maxFontSizeMultiplier={1.5}
       >
         {isNextDate && availability.kind === 'session' && 'Next: '}
-        {formatAvailability(availability)}
+        {preventBreaksInTimes(formatAvailability(availability))}
       </Text>
       {children}
     </View>

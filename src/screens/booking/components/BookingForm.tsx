@@ -7,8 +7,7 @@ import { Screen } from '../../../components/Screen';
 import { useDiscardGuard } from '../../../hooks/useDiscardGuard';
 import { formatDuration } from '../../../utils/dates';
 import { getPagedItems } from '../../../utils/paging';
-import { joinDetails } from '../../../utils/text';
-import { preventLineBreaks } from '../../bookings/describeBooking';
+import { joinDetails, preventLineBreaks } from '../../../utils/text';
 import { type InitialParty, useBookingForm } from '../useBookingForm';
 import { useWaitlistRequest } from '../useWaitlistRequest';
 import { AgeWarning } from './AgeWarning';
@@ -62,7 +61,7 @@ export function BookingForm({
         subtitle={joinDetails(activity.provider.name, duration && preventLineBreaks(duration))}
       />
       <SessionPicker query={sessionsQuery} sessionId={sessionId} onChange={state.setSessionId} />
-      <ChildPicker childIds={state.childIds} onChange={state.setChildIds} />
+      <ChildPicker activity={activity} childIds={state.childIds} onChange={state.setChildIds} />
       <AgeWarning session={session} childIds={state.childIds} />
       {waitlist.isActive ? (
         <WaitlistSection

@@ -1,19 +1,26 @@
 import { useNavigation } from '@react-navigation/native';
 
+import type { ActivityDetail } from '../../../api';
 import { Chip, ChipGroup } from '../../../components/Chip';
 import { useCurrentUser } from '../../../hooks/useCurrentUser';
+import { isPregnancyOnly } from '../../../utils/ages';
 import { Section } from '../../activity/components/Section';
 import { formatChildLabel } from '../childAge';
 
 interface ChildPickerProps {
+  activity: ActivityDetail | undefined;
   childIds: string[];
   onChange: (childIds: string[]) => void;
 }
 
-export function ChildPicker({ childIds, onChange }: ChildPickerProps) {
+/** Renders nothing for a pregnancy-only activity, which no child attends. */
+export function ChildPicker({ activity, childIds, onChange }: ChildPickerProps) {
   const navigation = useNavigation();
   const children = useCurrentUser().data?.children ?? [];
 
+  if (activity && isPregnancyOnly(activity)) {
+    return null;
+  }
   return (
     <Section title="Who is coming?">
       <ChipGroup>

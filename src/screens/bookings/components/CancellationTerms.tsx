@@ -5,7 +5,7 @@ import { Text } from '../../../components/Text';
 import { spacing } from '../../../theme';
 import { formatDate } from '../../../utils/dates';
 import { formatVenueTime, getVenueDate } from '../../../utils/venueTime';
-import { preventLineBreaks } from '../describeBooking';
+import { preventLineBreaks } from '../../../utils/text';
 
 interface CancellationTermsProps {
   cancellableUntil: string;

@@ -11,12 +11,11 @@ import { useMoveBooking } from '../../../hooks/useBookings';
 import { useCloseScreen } from '../../../hooks/useCloseScreen';
 import type { Booking } from '../../../services/bookingCache';
 import { getPagedItems } from '../../../utils/paging';
-import { formatCount } from '../../../utils/text';
+import { formatCount, preventLineBreaks } from '../../../utils/text';
 import { formatVenueDateTime } from '../../../utils/venueTime';
 import { AgeWarning } from '../../booking/components/AgeWarning';
 import { FooterHint } from '../../booking/components/FooterHint';
 import { SessionPicker } from '../../booking/components/SessionPicker';
-import { preventLineBreaks } from '../describeBooking';
 import { BookingSummary } from './BookingSummary';
 
 interface MoveFormProps {

@@ -5,7 +5,7 @@ import { Card } from '../../../components/Card';
 import { Notice } from '../../../components/Notice';
 import { OfflineNotice } from '../../../components/OfflineNotice';
 import { Screen } from '../../../components/Screen';
-import { useActivitySessions } from '../../../hooks/useActivity';
+import { useActivity, useActivitySessions } from '../../../hooks/useActivity';
 import { useDiscardGuard } from '../../../hooks/useDiscardGuard';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { useAcceptOffer } from '../../../hooks/useWaitlist';
@@ -43,6 +43,7 @@ export function OfferForm({ booking }: OfferFormProps) {
   const [childIds, setChildIds] = useState<string[]>([]);
   const form = useOfferForm(booking.id, childIds);
   const discardDialog = useDiscardGuard(form.dirty && !form.isSubmitting);
+  const activity = useActivity(booking.activity.id).data;
   const sessions = getPagedItems(useActivitySessions(booking.activity.id).data);
   const isFree = booking.totalCents === 0;
 
@@ -78,7 +79,7 @@ export function OfferForm({ booking }: OfferFormProps) {
       {booking.cancellableUntil && (
         <CancellationTerms cancellableUntil={booking.cancellableUntil} isFree={isFree} />
       )}
-      <ChildPicker childIds={childIds} onChange={setChildIds} />
+      <ChildPicker activity={activity} childIds={childIds} onChange={setChildIds} />
       <AgeWarning
         session={sessions.find(({ id }) => id === booking.sessionId)}
         childIds={childIds}

@@ -2,10 +2,9 @@ import type { BookingDetail } from '../../../api';
 import { Button } from '../../../components/Button';
 import { useShowToast } from '../../../components/Toast';
 import { useServices } from '../../../contexts/ServicesContext';
-import { useOpenUrl } from '../../../hooks/useOpenUrl';
 import type { CalendarEvent } from '../../../services/calendar';
 import { formatCount } from '../../../utils/text';
-import { buildDirectionsUrl } from '../../activity/directions';
+import { useOpenDirections } from '../../activity/directions';
 import { ButtonRow } from './ButtonRow';
 
 interface VisitActionsProps {
@@ -32,7 +31,7 @@ function buildCalendarEvent({
 export function VisitActions({ booking }: VisitActionsProps) {
   const { lat, lng } = booking.activity;
   const { addCalendarEvent } = useServices();
-  const openUrl = useOpenUrl();
+  const openDirections = useOpenDirections();
   const showToast = useShowToast();
 
   function addToCalendar() {
@@ -56,9 +55,7 @@ export function VisitActions({ booking }: VisitActionsProps) {
           icon="directions"
           variant="tinted"
           compact
-          onPress={() =>
-            openUrl(buildDirectionsUrl({ lat, lng }), 'We couldn’t open your maps app.')
-          }
+          onPress={() => openDirections({ lat, lng })}
         />
       )}
     </ButtonRow>
