@@ -1,5 +1,6 @@
 import { ActivityIndicator, type StyleProp, type ViewStyle } from 'react-native';
 
+import { useIsNarrowForText } from '../hooks/useIsNarrowForText';
 import { type ColorName, createStyles, radii, sizes, spacing, useTheme } from '../theme';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
@@ -28,6 +29,9 @@ const labelColors: Record<ButtonVariant, ColorName> = {
   link: 'primary',
 };
 
+/** Caps a full-size label near a compact one at 200%, so that pinned buttons leave room to read. */
+const MAX_FONT_SCALE = 1.7;
+
 export function Button({
   label,
   onPress,
@@ -42,6 +46,8 @@ export function Button({
   const styles = useStyles();
   const { colors } = useTheme();
   const labelColor = labelColors[variant];
+  const isNarrow = useIsNarrowForText();
+  const showsIcon = !loading && (compact || !isNarrow);
 
   return (
     <Touchable
@@ -58,12 +64,13 @@ export function Button({
       ]}
     >
       {loading && <ActivityIndicator color={colors[labelColor]} />}
-      {icon && !loading && <Icon name={icon} size={compact ? 18 : 22} color={labelColor} />}
+      {icon && showsIcon && <Icon name={icon} size={compact ? 18 : 22} color={labelColor} />}
       <Text
         variant={compact ? 'label' : 'body'}
         weight="semibold"
         color={labelColor}
         align="center"
+        maxFontSizeMultiplier={compact ? 2 : MAX_FONT_SCALE}
         style={styles.label}
       >
         {label}

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 
-import { useIsNarrowForText } from '../hooks/useIsNarrowForText';
+import { MIN_WIDTH_FOR_TITLE_ROW, useIsNarrowForText } from '../hooks/useIsNarrowForText';
 import { useVoiceOverAnnouncement } from '../hooks/useVoiceOverAnnouncement';
 import { createStyles, radii, sizes, spacing, type Tone, toneColors, useTheme } from '../theme';
 import { Icon, type IconName } from './Icon';
@@ -38,6 +38,9 @@ export function Notice({
   const { foreground, background } = toneColors[tone];
   const isActionBelow =
     useIsNarrowForText() || (action?.label.length ?? 0) > MAX_INLINE_ACTION_LENGTH;
+  const isNarrow = useIsNarrowForText(MIN_WIDTH_FOR_TITLE_ROW);
+  // A narrow row has no room for both the icon and an action beside the message.
+  const showsIcon = !action || isActionBelow || !isNarrow;
   useVoiceOverAnnouncement(tone === 'error' ? message : undefined);
 
   return (
@@ -48,7 +51,7 @@ export function Notice({
         { backgroundColor: colors[background] },
       ]}
     >
-      <Icon name={icon} size={22} color={foreground} />
+      {showsIcon && <Icon name={icon} size={22} color={foreground} />}
       <View
         accessible
         role={tone === 'error' ? 'alert' : undefined}

@@ -35,7 +35,13 @@ export function ScreenHeader({ title, subtitle, actions, backButton, onBack }: S
           {title}
         </Text>
         {subtitle ? (
-          <Text variant="caption" color="textMuted" align="center" numberOfLines={1}>
+          <Text
+            variant="caption"
+            color="textMuted"
+            align="center"
+            numberOfLines={1}
+            maxFontSizeMultiplier={1.5}
+          >
             {subtitle}
           </Text>
         ) : null}

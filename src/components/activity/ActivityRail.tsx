@@ -46,7 +46,7 @@ function ActivityRailCard({ activity }: { activity: ActivityCard }) {
             <FitPill fit={activity.fit} />
           </View>
         </View>
-        <Text variant="label" weight="semibold" numberOfLines={1}>
+        <Text variant="label" weight="semibold" numberOfLines={isWide ? 2 : 1}>
           {activity.title}
         </Text>
         <View style={styles.facts}>

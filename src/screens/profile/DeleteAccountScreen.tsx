@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { ConfirmDialog } from '../../components/ConfirmDialog';
 import { SubmitButton } from '../../components/form/SubmitButton';
 import { LargeTitle } from '../../components/LargeTitle';
-import { QueryView } from '../../components/QueryView';
+import { QueryNotice } from '../../components/QueryNotice';
 import { Screen } from '../../components/Screen';
 import { ListSkeleton } from '../../components/Skeleton';
 import { Text } from '../../components/Text';
@@ -34,15 +34,16 @@ export function DeleteAccountScreen() {
         Deleting your account is permanent, and signs you out on every phone. You can still browse
         as a guest.
       </Text>
-      <QueryView query={previewQuery} compact skeleton={<ListSkeleton rowCount={3} />}>
-        {(preview) => (
-          <ConsequenceList
-            preview={preview}
-            shouldDeleteReviews={shouldDeleteReviews}
-            onChange={setShouldDeleteReviews}
-          />
-        )}
-      </QueryView>
+      {previewQuery.data ? (
+        <ConsequenceList
+          preview={previewQuery.data}
+          shouldDeleteReviews={shouldDeleteReviews}
+          onChange={setShouldDeleteReviews}
+        />
+      ) : (
+        <QueryNotice query={previewQuery} offlineMessage="Connect to see what will be deleted." />
+      )}
+      {previewQuery.isLoading && <ListSkeleton rowCount={3} />}
       <ConfirmDialog
         visible={isConfirming}
         title="Delete your account?"

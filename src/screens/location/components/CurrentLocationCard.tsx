@@ -6,6 +6,7 @@ import { StatusPill } from '../../../components/StatusPill';
 import { Text } from '../../../components/Text';
 import { useSearchLocation } from '../../../contexts/SearchLocationContext';
 import { useServices } from '../../../contexts/ServicesContext';
+import { useIsNarrowForText } from '../../../hooks/useIsNarrowForText';
 import { getRegionForRadius } from '../../../services/map/region';
 import { radii, spacing } from '../../../theme';
 import { formatDistance } from '../../../utils/distance';
@@ -18,6 +19,7 @@ export function CurrentLocationCard() {
   const { MapView } = useServices();
   const { location, radiusKm } = useSearchLocation();
   const { lat, lng, label, postalCode } = location;
+  const isStacked = useIsNarrowForText();
 
   return (
     <Card padding={spacing.sm}>
@@ -34,8 +36,8 @@ export function CurrentLocationCard() {
           style={styles.map}
         />
       </View>
-      <View style={styles.details}>
-        <View style={styles.texts}>
+      <View style={[styles.details, !isStacked && styles.row]}>
+        <View style={!isStacked && styles.texts}>
           <Text weight="semibold">{label}</Text>
           <Text variant="caption" color="textMuted">
             {joinDetails(postalCode, `Within ${formatDistance(radiusKm)}`)}
@@ -50,12 +52,7 @@ export function CurrentLocationCard() {
 const styles = StyleSheet.create({
   mapFrame: { height: 148, overflow: 'hidden', borderRadius: radii.photo },
   map: { flex: 1 },
-  details: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.sm,
-    padding: spacing.sm,
-    paddingTop: spacing.md,
-  },
+  details: { gap: spacing.sm, padding: spacing.sm, paddingTop: spacing.md },
+  row: { flexDirection: 'row', alignItems: 'center' },
   texts: { flex: 1 },
 });
