@@ -5,7 +5,7 @@ import type { ActivityCard as Activity } from '../../api';
 import { useIsNarrowForText } from '../../hooks/useIsNarrowForText';
 import { useOpenActivity } from '../../hooks/useOpenActivity';
 import { radii, sizes, spacing } from '../../theme';
-import { joinDetails, preventLineBreaks } from '../../utils/text';
+import { joinDetails, preventBreaksInTimes, preventLineBreaks } from '../../utils/text';
 import { Card } from '../Card';
 import { Photo } from '../Photo';
 import { Rating } from '../Rating';
@@ -46,7 +46,7 @@ export function ActivityCard({ activity, badge, action }: ActivityCardProps) {
           </View>
           <Text variant="label" color="textSecondary">
             <Text variant="label" weight="medium">
-              {availability}
+              {preventBreaksInTimes(availability)}
             </Text>
             {distance && ` · ${preventLineBreaks(distance)}`}
           </Text>

@@ -11,7 +11,7 @@ import { useMoveBooking } from '../../../hooks/useBookings';
 import { useCloseScreen } from '../../../hooks/useCloseScreen';
 import type { Booking } from '../../../services/bookingCache';
 import { getPagedItems } from '../../../utils/paging';
-import { formatCount, preventLineBreaks } from '../../../utils/text';
+import { formatCount, preventBreaksInTimes } from '../../../utils/text';
 import { formatVenueDateTime } from '../../../utils/venueTime';
 import { AgeWarning } from '../../booking/components/AgeWarning';
 import { FooterHint } from '../../booking/components/FooterHint';
@@ -69,7 +69,7 @@ export function MoveForm({ booking, sessionsQuery, initialSessionId }: MoveFormP
         <Notice
           tone="info"
           icon="calendar-arrow-right"
-          title={`Moving to ${preventLineBreaks(formatVenueDateTime(session.startsAt))}`}
+          title={`Moving to ${preventBreaksInTimes(formatVenueDateTime(session.startsAt))}`}
           message="You keep your current seats until the new ones are yours."
         />
       )}
