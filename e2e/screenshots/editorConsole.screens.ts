@@ -1,10 +1,17 @@
 import { createFamily, openTab } from '../support/accounts';
 import { getButton, getInput, openStep } from '../support/activityEditor';
-import { confirmAction } from '../support/buttons';
-import { createFailedRefund, fileReports, openConsole, openTool } from '../support/editorConsole';
+import { createApiUser } from '../support/apiUsers';
+import {
+  createFailedRefund,
+  EDITOR,
+  fileReports,
+  openConsole,
+  openTool,
+} from '../support/editorConsole';
 import { test } from '../support/screenshots';
 
 const EMPTY_PAGE = { items: [], nextCursor: null, openCount: 0 };
+const LONG_NAME = 'Maximiliana Featherstonehaugh-Smythe';
 const TOOL_TITLES = {
   'unverified-providers': 'Providers to verify',
   'failed-refunds': 'Failed refunds',
@@ -13,7 +20,7 @@ const TOOL_TITLES = {
 };
 
 test.beforeEach(async ({ signIn }) => {
-  await signIn({ email: 'editor@example.com' });
+  await signIn({ email: EDITOR.email });
 });
 
 test('Profile', async ({ capture, page }) => {
@@ -34,16 +41,30 @@ test('Queue', async ({ api, capture, captureLargeText, captureStates, page }) =>
   await getButton(page, /^Remove Review/).click();
   await capture('remove');
 
-  await fileReports(
-    api,
-    'user',
-    (await createFamily(api, 'Maximiliana Featherstonehaugh-Smythe')).id,
-  );
+  await fileReports(api, 'user', (await createFamily(api, LONG_NAME)).id);
   await openConsole(page);
   await getButton(page, /^Suspend Max/).scrollIntoViewIfNeeded();
   await capture('queue-profile');
-  await getButton(page, /^Suspend Max/).click();
-  await confirmAction(page, 'Suspend');
+});
+
+test('An edited review', async ({ api, capture, captureLargeText, page }) => {
+  const [activity] = await (
+    await api.post('/dev/activities', { data: [{ title: 'Story Time' }] })
+  ).json();
+  const { headers } = await createFamily(api);
+  const data = { rating: 2, text: 'Message me for cheaper lessons.' };
+  const review = await (
+    await api.post(`/activities/${activity.id}/reviews`, { headers, data })
+  ).json();
+  await fileReports(api, 'review', review.id);
+  await api.patch(`/reviews/${review.id}`, { headers, data: { text: 'A bit crowded for us.' } });
+
+  await openConsole(page);
+  await page.getByText('When reported').waitFor();
+  await capture('queue-edited');
+  await getButton(page, /^Details of Review of Story Time/).click();
+  await capture('case-edited');
+  await captureLargeText('case-edited');
 });
 
 test('Lists', async ({ capture, captureLargeText, captureStates, page }) => {
@@ -87,6 +108,11 @@ test('Campaigns', async ({ capture, captureLargeText, captureStates, page }) => 
 
 test('Tools', async ({ api, capture, captureLargeText, page }) => {
   await createFailedRefund(api);
+  const { headers } = await createApiUser(api, undefined, EDITOR.email);
+  for (const displayName of ['Chris M.', LONG_NAME]) {
+    const { id } = await createFamily(api, displayName);
+    await api.post(`/editor/users/${id}/suspend`, { headers });
+  }
   await openConsole(page);
   await getButton(page, /^More tools/).click();
   await capture('tools');

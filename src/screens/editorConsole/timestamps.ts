@@ -1,8 +1,10 @@
-import { format, formatDistanceStrict, min } from 'date-fns';
+import { differenceInMinutes, format, formatDistanceStrict } from 'date-fns';
 
-/** "12 minutes ago". A timestamp ahead of the phone's clock counts as now. */
+/** "12 minutes ago", or "just now" under a minute and for a timestamp ahead of the phone's clock. */
 export function formatElapsedTime(timestamp: string, now = new Date()): string {
-  return `${formatDistanceStrict(min([timestamp, now]), now)} ago`;
+  return differenceInMinutes(now, timestamp) < 1
+    ? 'just now'
+    : `${formatDistanceStrict(timestamp, now)} ago`;
 }
 
 /** "Jul 2, 2027 at 2:30 PM", in the phone's time zone. */

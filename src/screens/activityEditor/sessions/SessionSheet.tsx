@@ -72,11 +72,7 @@ export function SessionSheet({ session, bookedAction, onClose }: SessionSheetPro
         />
       )}
       <SeatsField
-        subtitle={
-          session.booked > 0
-            ? `${session.booked} booked. We tell families if the time changes.`
-            : 'None booked yet'
-        }
+        subtitle={session.booked > 0 ? `${session.booked} booked` : 'None booked yet'}
         value={values.capacity}
         error={form.errors.capacity}
         onChange={(capacity) => setFieldValue('capacity', capacity)}
@@ -94,6 +90,7 @@ export function SessionSheet({ session, bookedAction, onClose }: SessionSheetPro
       />
       <TimeFields
         times={values}
+        hint={session.booked > 0 ? 'We tell families if the date or time changes.' : undefined}
         onChange={(changes) => form.setValues({ ...values, ...changes })}
       />
       <RemoveButton

@@ -6,13 +6,14 @@ import { getEndTimeError, moveStartTime, type SessionTimes } from '../form/sessi
 
 interface TimeFieldsProps {
   times: SessionTimes;
+  hint?: string;
   onChange: (changes: Partial<SessionTimes>) => void;
 }
 
-export function TimeFields({ times, onChange }: TimeFieldsProps) {
+export function TimeFields({ times, hint, onChange }: TimeFieldsProps) {
   return (
     <>
-      <Field error={getEndTimeError(times) ?? undefined}>
+      <Field hint={hint} error={getEndTimeError(times) ?? undefined}>
         <FieldRow>
           <DateField
             mode="time"

@@ -30,7 +30,7 @@ export function BusinessSetupScreen() {
   });
 
   return (
-    <FormScreen form={form} title="Business set-up" submitLabel="Create my business">
+    <FormScreen form={form} title="Your business" submitLabel="Create my business">
       <LargeTitle overline="You can change this later" title="Introduce yourself" />
       <FormTextField
         form={form}

@@ -16,7 +16,7 @@ export function useBookedSeatsRefusal(activityId: string, error: unknown, onNavi
     return undefined;
   }
   return {
-    title: 'Families are counting on it',
+    title: 'It still has bookings',
     message: getErrorMessage(error),
     confirmLabel: 'See who has booked',
     cancelLabel: 'Not now',

@@ -48,5 +48,5 @@ export function DropInPlacesScreen({ navigation }: RootScreenProps<'DropInPlaces
 }
 
 const styles = StyleSheet.create({
-  provider: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.sm },
+  provider: { paddingHorizontal: spacing.gutter, paddingVertical: spacing.sm },
 });

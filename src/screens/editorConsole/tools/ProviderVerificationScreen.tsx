@@ -91,7 +91,7 @@ function ProviderCard({ provider, onConfirm }: ProviderCardProps) {
         <FactRow label="Phone" value={phone ?? 'Not given'} />
         <FactRow label="Website" value={website ?? 'Not given'} />
         <FactRow label="Owed to them" value={formatBalances('owedCents')} />
-        <FactRow label="From upcoming sessions" value={formatBalances('upcomingCents')} />
+        <FactRow label="Upcoming sales" value={formatBalances('upcomingCents')} />
       </InsetPanel>
       <CommandButton
         label="Verify"
