@@ -107,7 +107,7 @@ test.describe('as an editor', () => {
     await pickValue(page, 'Last day', '2038-08-31');
     await getButton(page, 'Add activities').click();
     await page.getByRole('radio', { name: 'Trending' }).click();
-    await pickActivities(page, ['Splash Pad 0 bookings · 1 save']);
+    await pickActivities(page, ['Splash Pad 1 save']);
     await getButton(page, 'Save campaign').click();
     await getButton(page, 'Edit Summer splash').waitFor();
 

@@ -1,5 +1,6 @@
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
+import { FormSkeleton } from '../../components/form/FormSkeleton';
 import { QueryFallback } from '../../components/QueryView';
 import { Screen } from '../../components/Screen';
 import { useAuth } from '../../contexts/AuthContext';
@@ -7,7 +8,6 @@ import { useEditableActivity } from '../../hooks/useActivityEditing';
 import type { RootScreenProps } from '../../navigation/types';
 import { stateImages } from '../../theme';
 import { isNotFoundError } from '../../utils/errorMessages';
-import { FormSkeleton } from '../business/FormSkeleton';
 import { EditorSteps } from './components/EditorSteps';
 import { buildDraftKey } from './draftStorage';
 import { useLoadedDraft } from './useStoredDraft';

@@ -3,6 +3,7 @@ import { useQueryClient } from '@tanstack/react-query';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '../../components/Button';
+import { CardRowsSkeleton } from '../../components/CardRowsSkeleton';
 import { EmptyState } from '../../components/EmptyState';
 import { GuestState } from '../../components/GuestState';
 import { IconButton } from '../../components/IconButton';
@@ -61,6 +62,7 @@ function ConversationList() {
       query={useConversations()}
       renderItem={(conversation) => <ConversationRow conversation={conversation} />}
       ItemSeparatorComponent={RowGap}
+      skeleton={<CardRowsSkeleton />}
       emptyState={<NoConversations />}
       offlineMessage="Connect to get new messages."
       onRefresh={() => refreshInbox(queryClient)}

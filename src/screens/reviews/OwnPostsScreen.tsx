@@ -5,6 +5,7 @@ import type { OwnReview, ReviewKind } from '../../api';
 import { ActivityRow } from '../../components/activity/ActivityRow';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
+import { CardRowsSkeleton } from '../../components/CardRowsSkeleton';
 import { EmptyState } from '../../components/EmptyState';
 import { PagedList } from '../../components/PagedList';
 import { PostMenuButton } from '../../components/posts/PostMenuButton';
@@ -51,6 +52,7 @@ function OwnReviewList({ kind }: { kind: ReviewKind }) {
     <PagedList
       query={useOwnReviews(kind)}
       renderItem={(review) => <OwnReviewCard review={review} />}
+      skeleton={<CardRowsSkeleton />}
       emptyState={
         <EmptyState
           image={stateImages.noReviews}

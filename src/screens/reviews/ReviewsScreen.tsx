@@ -3,6 +3,7 @@ import { useState } from 'react';
 import type { ReviewKind } from '../../api';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
+import { CardRowsSkeleton } from '../../components/CardRowsSkeleton';
 import { EmptyState } from '../../components/EmptyState';
 import { PagedList } from '../../components/PagedList';
 import { Screen } from '../../components/Screen';
@@ -58,6 +59,7 @@ export function ReviewsScreen({ route }: RootScreenProps<'Reviews'>) {
             <ReviewItem review={review} />
           </Card>
         )}
+        skeleton={<CardRowsSkeleton />}
         emptyState={
           <EmptyState
             compact

@@ -74,7 +74,7 @@ function CheckInButton({ entry, onCheckInChange }: CheckInButtonProps) {
       aria-checked={isCheckedIn}
       disabled={!isOnline}
       onPress={toggleCheckIn}
-      style={styles.touchArea}
+      style={[styles.touchArea, isCheckedIn && styles.opaque]}
     >
       <View style={[styles.pill, isCheckedIn && styles.checkedPill]}>
         {isCheckedIn && <Icon name="check" size={16} color="success" />}
@@ -122,6 +122,8 @@ const useStyles = createStyles(({ colors }) => ({
   },
   titles: { flex: 1 },
   touchArea: { minHeight: sizes.touchTarget, justifyContent: 'center' },
+  // "Here" is also a status, which must stay legible while the control is disabled offline.
+  opaque: { opacity: 1 },
   pill: {
     minWidth: 88,
     minHeight: sizes.chip,

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { HeaderAction } from '../../../components/HeaderAction';
 import { LargeTitle } from '../../../components/LargeTitle';
 import { Notice } from '../../../components/Notice';
 import { OfflineNotice } from '../../../components/OfflineNotice';
@@ -9,7 +10,6 @@ import { ScreenHeader } from '../../../components/ScreenHeader';
 import { useDiscardGuard } from '../../../hooks/useDiscardGuard';
 import { spacing } from '../../../theme';
 import { joinDetails } from '../../../utils/text';
-import { HeaderAction } from '../../business/HeaderAction';
 import { EDITOR_STEPS, type EditorStep, getStepDetails } from '../form/steps';
 import { BasicsStep } from '../steps/BasicsStep';
 import { PhotosStep } from '../steps/PhotosStep';

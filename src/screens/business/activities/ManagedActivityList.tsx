@@ -2,13 +2,13 @@ import { useState } from 'react';
 
 import type { ActivityCounts, ActivityStatus, ManagedActivity } from '../../../api';
 import { Button } from '../../../components/Button';
+import { CardRowsSkeleton } from '../../../components/CardRowsSkeleton';
 import { EmptyState } from '../../../components/EmptyState';
 import { PagedList } from '../../../components/PagedList';
 import { SegmentedControl } from '../../../components/SegmentedControl';
 import { useOwnActivities, useOwnActivityCounts } from '../../../hooks/useOwnListings';
 import { stateImages } from '../../../theme';
 import { formatNumber } from '../../../utils/text';
-import { CardRowsSkeleton } from '../CardRowsSkeleton';
 import { ActivityActions } from './ActivityActions';
 import { ManagedActivityCard } from './ManagedActivityCard';
 

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 
 import type { SessionPeriod } from '../../../api';
+import { CardRowsSkeleton } from '../../../components/CardRowsSkeleton';
 import { EmptyState } from '../../../components/EmptyState';
 import { PagedList } from '../../../components/PagedList';
 import { QueryFallback, StaleDataNotice } from '../../../components/QueryView';
@@ -9,7 +10,6 @@ import { SectionHeader } from '../../../components/SectionHeader';
 import { Skeleton, SkeletonGroup } from '../../../components/Skeleton';
 import { useEarnings, useSessionEarnings } from '../../../hooks/useEarnings';
 import { radii, stateImages } from '../../../theme';
-import { CardRowsSkeleton } from '../CardRowsSkeleton';
 import { PeriodControl } from '../sessions/PeriodControl';
 import { BalanceCard } from './BalanceCard';
 import { SessionEarningsRow } from './SessionEarningsRow';

@@ -1,5 +1,6 @@
 import type { ProviderProfile } from '../../../api';
 import { FormScreen } from '../../../components/form/FormScreen';
+import { FormSkeleton } from '../../../components/form/FormSkeleton';
 import { ListGroup } from '../../../components/ListGroup';
 import { QueryFallback } from '../../../components/QueryView';
 import { Screen } from '../../../components/Screen';
@@ -7,7 +8,6 @@ import { useShowToast } from '../../../components/Toast';
 import { useCloseScreen } from '../../../hooks/useCloseScreen';
 import { useForm } from '../../../hooks/useForm';
 import { useOwnProvider, useUpdateOwnProvider } from '../../../hooks/useOwnProvider';
-import { FormSkeleton } from '../FormSkeleton';
 import { BusinessFields } from './BusinessFields';
 import { businessFormSchema, getBusinessValues } from './businessForm';
 import { PublicPageRow } from './PublicPageRow';

@@ -3,13 +3,13 @@ import { useState } from 'react';
 import type { SessionPeriod } from '../../../api';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
+import { CardRowsSkeleton } from '../../../components/CardRowsSkeleton';
 import { EmptyState } from '../../../components/EmptyState';
 import { PagedList } from '../../../components/PagedList';
 import { Screen } from '../../../components/Screen';
 import { useOwnSessions } from '../../../hooks/useOwnListings';
 import type { RootScreenProps } from '../../../navigation/types';
 import { spacing, stateImages } from '../../../theme';
-import { CardRowsSkeleton } from '../CardRowsSkeleton';
 import { PeriodControl } from './PeriodControl';
 import { SessionRow } from './SessionRow';
 

@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import type { PropsWithChildren } from 'react';
 
 import { FormScreen } from '../../../components/form/FormScreen';
+import { HeaderAction } from '../../../components/HeaderAction';
 import type { Form } from '../../../hooks/useForm';
-import { HeaderAction } from '../../business/HeaderAction';
 import { type CurationValues, getPublishedCards } from './curationForm';
 import type { CurationPreview } from './CurationPreviewScreen';
 

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 
+import { FormSkeleton } from '../../../components/form/FormSkeleton';
 import { RemovedState } from '../../../components/RemovedState';
 import { Screen } from '../../../components/Screen';
 import { QueryFallback, type QueryState } from '../../../components/QueryView';
 import { isNotFoundError } from '../../../utils/errorMessages';
-import { FormSkeleton } from '../../business/FormSkeleton';
 
 interface CurationLoaderProps<Data> {
   title: string;

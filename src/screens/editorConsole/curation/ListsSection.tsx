@@ -2,12 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 
 import { ActivityRow } from '../../../components/activity/ActivityRow';
 import { Card } from '../../../components/Card';
+import { CardRowsSkeleton } from '../../../components/CardRowsSkeleton';
 import { EmptyState } from '../../../components/EmptyState';
 import { PagedList } from '../../../components/PagedList';
 import { useEditorLists } from '../../../hooks/useEditorCuration';
 import { spacing, stateImages } from '../../../theme';
 import { formatCount, joinDetails } from '../../../utils/text';
-import { CardRowsSkeleton } from '../../business/CardRowsSkeleton';
 import { OFFLINE_MESSAGE } from '../components/CommandButton';
 import { useConfirmation } from '../components/useConfirmation';
 import { buildDeletionConfirmation, describeWindow, formatRadius } from './curationTexts';

@@ -38,8 +38,8 @@ export function TrendingChoices({ area, addedIds, onChoose }: TrendingChoicesPro
                 key={activity.id}
                 activity={activity}
                 subtitle={joinDetails(
-                  formatCount(bookingCount, 'booking'),
-                  formatCount(saveCount, 'save'),
+                  bookingCount > 0 && formatCount(bookingCount, 'booking'),
+                  saveCount > 0 && formatCount(saveCount, 'save'),
                 )}
                 caption={joinDetails(
                   formatAgeLabel(activity),

@@ -7,6 +7,7 @@ import { PagedList } from '../../../components/PagedList';
 import { Screen } from '../../../components/Screen';
 import type { IconName } from '../../../components/Icon';
 import { useAuditLog } from '../../../hooks/useEditorConsole';
+import { useIsNarrowForText } from '../../../hooks/useIsNarrowForText';
 import { stateImages, type Tone } from '../../../theme';
 import { joinDetails } from '../../../utils/text';
 import { formatTimestamp } from '../timestamps';
@@ -64,6 +65,7 @@ export function AuditLogScreen() {
 }
 
 function AuditRow({ entry }: AuditRowProps) {
+  const isNarrow = useIsNarrowForText();
   const { verb, icon, tone } = actionDetails[entry.action];
   // Removing a reported user deletes nothing; the suspension has an entry of its own.
   const isUserReport = entry.action === 'remove' && entry.targetType === 'user';
@@ -75,7 +77,7 @@ function AuditRow({ entry }: AuditRowProps) {
 
   return (
     <ListRow
-      leading={<IconCircle icon={icon} tone={tone} />}
+      leading={!isNarrow && <IconCircle icon={icon} tone={tone} />}
       title={`${isUserReport ? 'Upheld reports about' : verb} ${targetLabels[entry.targetType]}`}
       subtitle={[subject, attribution].filter(Boolean).join('\n')}
     />

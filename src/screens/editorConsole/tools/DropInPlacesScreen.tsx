@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { CardRowsSkeleton } from '../../../components/CardRowsSkeleton';
 import { SelectField } from '../../../components/form/SelectField';
 import { IconButton } from '../../../components/IconButton';
 import { Screen } from '../../../components/Screen';
@@ -9,7 +10,6 @@ import { useOperatorProviders } from '../../../hooks/useEditorConsole';
 import type { RootScreenProps } from '../../../navigation/types';
 import { spacing } from '../../../theme';
 import { ManagedActivityList } from '../../business/activities/ManagedActivityList';
-import { CardRowsSkeleton } from '../../business/CardRowsSkeleton';
 
 const TITLE = 'Drop-in places';
 

@@ -5,6 +5,7 @@ import { ListRow } from '../../../components/ListRow';
 import { PagedList } from '../../../components/PagedList';
 import { Screen } from '../../../components/Screen';
 import { useSuspendedUsers } from '../../../hooks/useEditorConsole';
+import { useIsNarrowForText } from '../../../hooks/useIsNarrowForText';
 import { stateImages } from '../../../theme';
 import { CommandButton, OFFLINE_MESSAGE } from '../components/CommandButton';
 import { ConsoleCard, ConsoleCardsSkeleton } from '../components/ConsoleCard';
@@ -25,6 +26,7 @@ function buildRestorationConfirmation({ id, displayName }: SuspendedUser): Confi
 
 export function SuspendedUsersScreen() {
   const usersQuery = useSuspendedUsers();
+  const isNarrow = useIsNarrowForText();
   const { requestConfirmation, dialog } = useConfirmation();
 
   return (
@@ -36,7 +38,7 @@ export function SuspendedUsersScreen() {
         renderItem={(user) => (
           <ConsoleCard>
             <ListRow
-              leading={<Avatar name={user.displayName} photoUrl={user.avatarUrl} />}
+              leading={!isNarrow && <Avatar name={user.displayName} photoUrl={user.avatarUrl} />}
               title={user.displayName}
               subtitle={`Suspended ${formatElapsedTime(user.suspendedAt)}`}
             />

@@ -72,7 +72,7 @@ export function ConversationRow({ conversation }: ConversationRowProps) {
               variant="label"
               weight={isUnread ? 'medium' : 'regular'}
               color={preview.color}
-              numberOfLines={1}
+              numberOfLines={isNarrow ? 2 : 1}
               style={styles.fill}
             >
               {preview.text}

@@ -69,7 +69,7 @@ export function SessionChoices({
   return (
     <>
       {isPlanDateEmpty && (
-        <Notice tone="neutral" message={`This has no sessions on ${formatPlanDate(planDate)}.`} />
+        <Notice tone="neutral" message={`No sessions on ${formatPlanDate(planDate)}.`} />
       )}
       <PickerField
         label="Time"

@@ -1,5 +1,5 @@
-import { Skeleton, SkeletonGroup } from '../../components/Skeleton';
-import { radii } from '../../theme';
+import { Skeleton, SkeletonGroup } from './Skeleton';
+import { radii } from '../theme';
 
 /** For a list in which each row is a card. */
 export function CardRowsSkeleton() {

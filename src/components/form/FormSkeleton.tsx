@@ -1,4 +1,4 @@
-import { Skeleton, SkeletonGroup } from '../../components/Skeleton';
+import { Skeleton, SkeletonGroup } from '../Skeleton';
 import { radii, sizes } from '../../theme';
 
 /** Two labelled fields and a multiline one. */

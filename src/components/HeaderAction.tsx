@@ -1,7 +1,7 @@
-import { Button } from '../../components/Button';
-import type { IconName } from '../../components/Icon';
-import { IconButton } from '../../components/IconButton';
-import { useIsNarrowForText } from '../../hooks/useIsNarrowForText';
+import { Button } from './Button';
+import type { IconName } from './Icon';
+import { IconButton } from './IconButton';
+import { useIsNarrowForText } from '../hooks/useIsNarrowForText';
 
 interface HeaderActionProps {
   label: string;
