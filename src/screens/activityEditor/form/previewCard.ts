@@ -1,7 +1,8 @@
 import type { ActivityCard, Availability, ManagedActivity, ManagedSession } from '../../../api';
+import { isPregnancyOnly } from '../../../utils/ages';
 import { MAX_AGES } from './ageText';
 import { buildActivityChanges } from './requests';
-import { type ActivityValues, isPregnancyOnly } from './values';
+import type { ActivityValues } from './values';
 
 /** The card that valid `values` give once saved, or null while they lack something that it shows. */
 export function buildPreviewCard(

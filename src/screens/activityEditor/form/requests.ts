@@ -1,9 +1,10 @@
 import { getISODay, parseISO } from 'date-fns';
 
 import type { ActivityChanges, SessionSchedule } from '../../../api';
+import { isPregnancyOnly } from '../../../utils/ages';
 import { parseAgeMonths } from './ageText';
 import { parsePrice } from './priceText';
-import { type ActivityValues, isPregnancyOnly } from './values';
+import type { ActivityValues } from './values';
 
 /** `values` must be valid. */
 export function buildActivityChanges(values: ActivityValues): Required<ActivityChanges> {

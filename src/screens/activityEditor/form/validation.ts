@@ -1,4 +1,5 @@
 import type { OpeningPeriod } from '../../../api';
+import { isPregnancyOnly } from '../../../utils/ages';
 import { formatNumber } from '../../../utils/text';
 import { type AgeBound, type AgeUnit, MAX_AGES, parseAgeMonths } from './ageText';
 import { parsePrice } from './priceText';
@@ -8,7 +9,6 @@ import {
   activityValuesSchema,
   type FieldName,
   hasPendingSchedule,
-  isPregnancyOnly,
 } from './values';
 import { getWeekdayName } from './weekdays';
 

@@ -1,3 +1,4 @@
+import { isPregnancyOnly } from '../../../utils/ages';
 import { createDefaultHours } from './openingHours';
 import { addDays } from 'date-fns';
 import { z } from 'zod';
@@ -141,10 +142,6 @@ export function convertActivityToValues(activity: ManagedActivity): ActivityValu
       closesAt: closesAt.slice(0, 5),
     })),
   };
-}
-
-export function isPregnancyOnly({ participants }: Pick<ActivityValues, 'participants'>): boolean {
-  return participants.length === 1 && participants[0] === 'pregnancy';
 }
 
 /** No day is chosen by default, so that passing through the step adds no session. */

@@ -1,5 +1,6 @@
 import type { Category, TicketUnit } from '../../../api';
 import { SelectField } from '../../../components/form/SelectField';
+import { isPregnancyOnly } from '../../../utils/ages';
 import { allCategories, categoryDetails } from '../../../utils/activityLabels';
 import { formatPrice } from '../../../utils/price';
 import { AudienceFields } from '../components/AudienceFields';
@@ -8,7 +9,6 @@ import { FieldRow } from '../components/FieldRow';
 import { currencyDetails } from '../form/currencies';
 import { parsePrice } from '../form/priceText';
 import { TEXT_LIMITS } from '../form/validation';
-import { isPregnancyOnly } from '../form/values';
 import type { EditorProps } from '../useActivityEditor';
 
 const CATEGORY_OPTIONS = allCategories.map((value) => ({
