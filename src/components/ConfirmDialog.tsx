@@ -1,6 +1,7 @@
 import type { PropsWithChildren } from 'react';
 import { Modal, ScrollView, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createStyles, spacing } from '../theme';
 import { getErrorMessage } from '../utils/errorMessages';
@@ -37,6 +38,7 @@ export function ConfirmDialog({
   children,
 }: ConfirmDialogProps) {
   const styles = useStyles();
+  const insets = useSafeAreaInsets();
 
   return (
     <Modal
@@ -48,7 +50,11 @@ export function ConfirmDialog({
       onRequestClose={onCancel}
     >
       <KeyboardAvoidingView behavior="padding" style={styles.backdrop}>
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          style={{ marginTop: insets.top, marginBottom: insets.bottom }}
+          contentContainerStyle={styles.content}
+        >
           <Card
             role="alertdialog"
             aria-modal
