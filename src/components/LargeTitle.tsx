@@ -11,7 +11,12 @@ interface LargeTitleProps {
   actions?: ReactNode;
 }
 
+/** A longer title, such as a name that a user typed, would fill a small screen at the large size. */
+const MAX_LARGE_TITLE_LENGTH = 32;
+
 export function LargeTitle({ title, overline, actions }: LargeTitleProps) {
+  const variant = title.length > MAX_LARGE_TITLE_LENGTH ? 'heading' : 'title';
+
   return (
     <View style={styles.row}>
       <View style={styles.titles}>
@@ -20,7 +25,7 @@ export function LargeTitle({ title, overline, actions }: LargeTitleProps) {
             {overline}
           </Text>
         ) : null}
-        <Text role="heading" variant="title" maxFontSizeMultiplier={1.5}>
+        <Text role="heading" variant={variant} maxFontSizeMultiplier={1.5}>
           {title}
         </Text>
       </View>
