@@ -20,7 +20,7 @@ export interface PagedListProps<Item> extends Pick<
   'onScroll' | 'ItemSeparatorComponent' | 'numColumns' | 'testID'
 > {
   query: PagedQuery<Item>;
-  renderItem: (item: Item) => ReactElement;
+  renderItem: (item: Item, index: number) => ReactElement;
   emptyState: ReactNode;
   skeleton?: ReactNode;
   /** Scrolls with the items and stays in every state. */
@@ -59,7 +59,7 @@ export function PagedList<Item extends { id: string }>({
     <FlashList
       data={items}
       keyExtractor={(item) => item.id}
-      renderItem={({ item }) => renderItem(item)}
+      renderItem={({ item, index }) => renderItem(item, index)}
       onEndReached={loadNextPage}
       onEndReachedThreshold={1.5}
       refreshControl={refreshControl}

@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import type { IdeaDetail } from '../../../api';
 import { Button } from '../../../components/Button';
@@ -15,39 +15,29 @@ interface IdeaGridProps {
   emptyTitle: string;
 }
 
-const CELL_PADDING = spacing.md / 2;
-
 export function IdeaGrid({ query, emptyTitle }: IdeaGridProps) {
   const requireSignIn = useRequireSignIn();
-  const columnCount = useIsNarrowForText() ? 1 : 2;
+  const isSingleColumn = useIsNarrowForText();
 
   return (
-    <View style={styles.grid}>
-      <PagedList
-        query={query}
-        numColumns={columnCount}
-        renderItem={(idea) => <IdeaCard idea={idea} style={styles.cell} />}
-        skeleton={
-          <View style={styles.cell}>
-            <IdeaCardsSkeleton />
-          </View>
-        }
-        emptyState={
-          <View style={styles.cell}>
-            <EmptyState
-              image={stateImages.noReviews}
-              title={emptyTitle}
-              message="A rainy-day game, a hidden playground, a picnic spot: other parents would love to know."
-            >
-              <Button
-                label="Share an idea"
-                onPress={() => requireSignIn({ name: 'IdeaComposer' })}
-              />
-            </EmptyState>
-          </View>
-        }
-      />
-    </View>
+    <PagedList
+      query={query}
+      numColumns={isSingleColumn ? 1 : 2}
+      renderItem={(idea, index) => {
+        const columnStyle = index % 2 === 0 ? styles.leftCell : styles.rightCell;
+        return <IdeaCard idea={idea} style={[styles.cell, !isSingleColumn && columnStyle]} />;
+      }}
+      skeleton={<IdeaCardsSkeleton />}
+      emptyState={
+        <EmptyState
+          image={stateImages.noReviews}
+          title={emptyTitle}
+          message="A rainy-day game, a hidden playground, a picnic spot: other parents would love to know."
+        >
+          <Button label="Share an idea" onPress={() => requireSignIn({ name: 'IdeaComposer' })} />
+        </EmptyState>
+      }
+    />
   );
 }
 
@@ -61,8 +51,9 @@ export function IdeaCardsSkeleton() {
 }
 
 const styles = StyleSheet.create({
-  grid: { flex: 1, marginHorizontal: -CELL_PADDING },
-  cell: { flexGrow: 1, paddingHorizontal: CELL_PADDING },
+  cell: { flexGrow: 1 },
+  leftCell: { paddingRight: spacing.md / 2 },
+  rightCell: { paddingLeft: spacing.md / 2 },
   skeleton: { flexDirection: 'row', gap: spacing.md },
   skeletonCard: { flex: 1 },
 });
