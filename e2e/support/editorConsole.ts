@@ -24,6 +24,7 @@ export async function openConsole(page: Page, section?: 'Lists' | 'Campaigns'): 
 export async function openTool(page: Page, title: string): Promise<void> {
   await getButton(page, /^More tools/).click();
   await getButton(page, new RegExp(`^${title}`)).click();
+  await page.getByRole('dialog').waitFor({ state: 'detached' });
 }
 
 /** The picker must be open; it is closed afterwards. */

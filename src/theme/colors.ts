@@ -78,7 +78,7 @@ export const avatarColors = [
 
 /** The foreground and background that express each status in pills and notices. */
 export const toneColors = {
-  neutral: { foreground: 'textSecondary', background: 'inset' },
+  neutral: { foreground: 'textSecondary', background: 'divider' },
   info: { foreground: 'onPrimaryTint', background: 'primaryTint' },
   success: { foreground: 'success', background: 'successTint' },
   warning: { foreground: 'warning', background: 'warningTint' },

@@ -20,9 +20,19 @@ const credits = [
     url: 'https://www.geonames.org/about.html',
   },
   {
+    title: 'Base Adresse Nationale',
+    subtitle: 'French postal codes, MIT License',
+    url: 'https://adresse.data.gouv.fr',
+  },
+  {
     title: 'Fluent Emoji',
     subtitle: 'Illustrations © Microsoft Corporation, MIT License',
     url: 'https://github.com/microsoft/fluentui-emoji/blob/main/LICENSE',
+  },
+  {
+    title: 'Fredoka and Inter',
+    subtitle: 'Typefaces © their project authors, SIL Open Font License',
+    url: 'https://openfontlicense.org',
   },
 ];
 
